@@ -1,0 +1,1 @@
+export type LocalNotification = { id: string; at: Date; title: string; body: string };

@@ -1,0 +1,31 @@
+export type Entitlement = { premium: boolean; expiresAt: number | null };
+
+export type PremiumFeature =
+  | 'todo'
+  | 'memo'
+  | 'longRangeAnalytics'
+  | 'longRangeReports'
+  | 'aiComment'
+  | 'dayStart'
+  | 'backupUpload'
+  | 'adFree';
+
+export type PlanState = { installedAt: number | null; premium: boolean; premiumExpiresAt: number | null };
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const TRIAL_DAY_COUNT = 14;
+const TRIAL_FEATURES: readonly PremiumFeature[] = ['todo', 'memo'];
+
+export function isPremiumActive({ premium, premiumExpiresAt }: PlanState, now: Date): boolean {
+  return premium && (premiumExpiresAt === null || now.getTime() < premiumExpiresAt);
+}
+
+/** Rounds up, so the result is 0 only from the instant `installedAt` + 14 days. */
+export function getRemainingTrialDays({ installedAt }: PlanState, now: Date): number {
+  const elapsedDays = installedAt === null ? 0 : (now.getTime() - installedAt) / MILLISECONDS_PER_DAY;
+  return Math.min(TRIAL_DAY_COUNT, Math.max(0, Math.ceil(TRIAL_DAY_COUNT - elapsedDays)));
+}
+
+export function canAccessFeature(feature: PremiumFeature, plan: PlanState, now: Date): boolean {
+  return isPremiumActive(plan, now) || (TRIAL_FEATURES.includes(feature) && getRemainingTrialDays(plan, now) > 0);
+}
