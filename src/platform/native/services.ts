@@ -1,0 +1,29 @@
+import BootSplash from 'react-native-bootsplash';
+import type { Services } from '../services';
+import { AdPlaceholder } from './AdPlaceholder';
+import { createStoreBilling } from './billing';
+import { clock } from './clock';
+import { deviceLocale } from './device-locale';
+import { haptics } from './haptics';
+import { settingsStorage } from './settings-storage';
+import NativeHinowaBilling from './specs/NativeHinowaBilling';
+import NativeHinowaWidget from './specs/NativeHinowaWidget';
+import { createSqliteDriver } from './sqlite-driver';
+import { tokenStorage } from './token-storage';
+
+export function createNativeServices({ apiBaseUrl }: { apiBaseUrl: string }): Services {
+  // @ts-expect-error The Notifee notifier is not wired yet.
+  return {
+    clock,
+    sqliteDriver: createSqliteDriver(),
+    settingsStorage,
+    tokenStorage,
+    createBilling: (verifyReceipt) => createStoreBilling(NativeHinowaBilling, verifyReceipt),
+    AdSlot: AdPlaceholder,
+    haptics,
+    widgetPublisher: NativeHinowaWidget,
+    deviceLocale,
+    hideLaunchScreen: () => void BootSplash.hide({ fade: true }),
+    apiBaseUrl,
+  };
+}

@@ -1,0 +1,48 @@
+import { AppState } from 'react-native';
+import type { Clock, ClockEvent } from './clock';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+/** A timer that fires further than this from its minute boundary indicates that the system time was set. */
+const MAX_TIMER_DRIFT_MILLISECONDS = 5_000;
+
+/**
+ * The device's clock. A change of time or time zone is reported on foreground, or by the next minute timer when it
+ * happens while the app is on screen.
+ *
+ * @param refreshTimeZone Makes `Date` use the device's current time zone, and returns that zone's name.
+ */
+export function createSystemClock(refreshTimeZone: () => string): Clock {
+  return {
+    getNow: () => new Date(),
+    subscribe(listener) {
+      let timeZone = refreshTimeZone();
+      let timer: ReturnType<typeof setTimeout>;
+
+      function scheduleTick(): void {
+        const now = Date.now();
+        const boundary = now - (now % MILLISECONDS_PER_MINUTE) + MILLISECONDS_PER_MINUTE;
+        timer = setTimeout(() => {
+          emitEvent(Math.abs(Date.now() - boundary) > MAX_TIMER_DRIFT_MILLISECONDS ? 'resync' : 'tick');
+        }, boundary - now);
+      }
+
+      function emitEvent(event: ClockEvent): void {
+        const previousTimeZone = timeZone;
+        timeZone = refreshTimeZone();
+        clearTimeout(timer);
+        scheduleTick();
+        listener(timeZone === previousTimeZone ? event : 'resync');
+      }
+
+      scheduleTick();
+      const appStateSubscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') emitEvent('resync');
+      });
+
+      return () => {
+        clearTimeout(timer);
+        appStateSubscription.remove();
+      };
+    },
+  };
+}
