@@ -1,0 +1,4 @@
+import { writeFile } from 'node:fs/promises';
+import { createOpenApiDocument } from '../src/openapi.ts';
+
+await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`);
