@@ -1,14 +1,7 @@
 export type Entitlement = { premium: boolean; expiresAt: number | null };
 
 export type PremiumFeature =
-  | 'todo'
-  | 'memo'
-  | 'longRangeAnalytics'
-  | 'longRangeReports'
-  | 'aiComment'
-  | 'dayStart'
-  | 'backupUpload'
-  | 'adFree';
+  'todo' | 'memo' | 'longRangeAnalytics' | 'longRangeReports' | 'aiComment' | 'dayStart' | 'backupUpload' | 'adFree';
 
 export type PlanState = { installedAt: number | null; premium: boolean; premiumExpiresAt: number | null };
 

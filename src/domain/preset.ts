@@ -1,0 +1,9 @@
+import type { NotifyOffset } from './block';
+
+export type Preset = {
+  id: string;
+  title: string;
+  categoryId: string;
+  durationMin: number;
+  notifyOffset: NotifyOffset | null;
+};
