@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { scenarioOptionsSchema } from '../scenarios/scenario-options';
+
+export const PERMISSIONS = ['granted', 'denied', 'undetermined'] as const;
+export const PURCHASE_RESULTS = ['success', 'cancelled', 'pending', 'unverified', 'failed', 'unavailable'] as const;
+
+const previewOptionsSchema = scenarioOptionsSchema.extend({
+  /** Stops the clock at this local time. */
+  now: z.string().optional(),
+  offline: z.union([z.boolean(), z.stringbool()]).default(false),
+  permission: z.enum(PERMISSIONS).optional(),
+  purchaseResult: z.enum(PURCHASE_RESULTS).default('success'),
+  /** Persists the scenario under this name, so that a reload keeps later changes. */
+  storage: z.string().optional(),
+});
+
+export type PreviewParameters = z.input<typeof previewOptionsSchema>;
+export type PreviewOptions = z.output<typeof previewOptionsSchema>;
+
+const DEFAULT_STORAGE_NAME = 'default';
+
+/** Without a scenario parameter, the preview is a first launch that persists in the default storage. */
+export function parsePreviewOptions(search: string): PreviewOptions {
+  const parameters = Object.fromEntries(new URLSearchParams(search));
+  const hasScenario = Object.keys(scenarioOptionsSchema.shape).some((name) => name in parameters);
+  const options = previewOptionsSchema.parse(parameters);
+  return hasScenario
+    ? { ...options, storage: options.storage && `scenario:${options.storage}` }
+    : { ...options, scenario: 'first-launch', storage: DEFAULT_STORAGE_NAME };
+}
+
+export function formatPreviewParameters(parameters: PreviewParameters): string {
+  const entries = Object.entries(parameters).filter(([, value]) => value !== undefined);
+  return `?${new URLSearchParams(entries.map(([name, value]) => [name, String(value)]))}`;
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from '../support/base-config';
+import type { FixtureOptions } from '../support/fixtures';
+import { getWebServers, previewServer } from '../support/servers';
+
+const LANGUAGES = ['en', 'ja'] as const;
+const BACKGROUNDS_BY_THEME = { light: 'white', dark: 'dark' } as const;
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+
+export default defineConfig<FixtureOptions>(baseConfig, {
+  testMatch: '*.screenshots.ts',
+  webServer: getWebServers(previewServer),
+  projects: LANGUAGES.flatMap((language) =>
+    Object.entries(BACKGROUNDS_BY_THEME).flatMap(([theme, background]) =>
+      VIEWPORTS.map((viewport) => ({
+        name: `${language}-${theme}-${viewport.width}`,
+        use: { viewport, deviceScaleFactor: 2, defaultParameters: { language, background, scenario: 'demo' } },
+      })),
+    ),
+  ),
+});

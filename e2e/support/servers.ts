@@ -1,0 +1,33 @@
+import { resolve } from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+type WebServer = Extract<PlaywrightTestConfig['webServer'], unknown[]>[number];
+
+const API_PORT = '4100';
+const MAIL_SMTP_PORT = '4101';
+const MAIL_WEB_PORT = '4102';
+const PREVIEW_PORT = '4103';
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts';
+
+export const PROJECT_DIRECTORY = resolve(__dirname, '../..');
+export const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
+
+export const previewServer: WebServer = {
+  command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+  cwd: PROJECT_DIRECTORY,
+  url: PREVIEW_URL,
+  env: { PREVIEW_PORT, PREVIEW_API_URL: `http://127.0.0.1:${API_PORT}` },
+  timeout: 300_000,
+};
+
+export const apiServer: WebServer = {
+  command: 'npm run dev --prefix server',
+  cwd: PROJECT_DIRECTORY,
+  url: `http://127.0.0.1:${API_PORT}/health`,
+  env: { PORT: API_PORT, MAIL_SMTP_PORT, MAIL_WEB_PORT },
+};
+
+/** With PREVIEW_URL set, the run uses that preview and starts no server. */
+export function getWebServers(...servers: WebServer[]) {
+  return process.env.PREVIEW_URL ? [] : servers;
+}
