@@ -1,7 +1,15 @@
 import './preview.css';
 import { parsePreviewOptions } from './preview-options';
-import { startApp } from './start-app';
+
+/** Room for the phone and the panel. The phone's own frame is narrower, so it always starts the app. */
+const MIN_PANEL_WINDOW_WIDTH = 760;
 
 const rootElement = document.getElementById('root')!;
 
-void startApp(rootElement, parsePreviewOptions(location.search));
+if (document.documentElement.clientWidth >= MIN_PANEL_WINDOW_WIDTH) {
+  const { startPanel } = await import('./panel/start-panel');
+  startPanel(rootElement);
+} else {
+  const { startApp } = await import('./start-app');
+  await startApp(rootElement, parsePreviewOptions(location.search));
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { scenarioOptionsSchema } from '../scenarios/scenario-options';
+import { flagSchema, scenarioOptionsSchema } from '../scenarios/scenario-options';
 
 export const PERMISSIONS = ['granted', 'denied', 'undetermined'] as const;
 export const PURCHASE_RESULTS = ['success', 'cancelled', 'pending', 'unverified', 'failed', 'unavailable'] as const;
@@ -7,7 +7,7 @@ export const PURCHASE_RESULTS = ['success', 'cancelled', 'pending', 'unverified'
 const previewOptionsSchema = scenarioOptionsSchema.extend({
   /** Stops the clock at this local time. */
   now: z.string().optional(),
-  offline: z.union([z.boolean(), z.stringbool()]).default(false),
+  offline: flagSchema.default(false),
   permission: z.enum(PERMISSIONS).optional(),
   purchaseResult: z.enum(PURCHASE_RESULTS).default('success'),
   /** Persists the scenario under this name, so that a reload keeps later changes. */
@@ -19,12 +19,14 @@ export type PreviewOptions = z.output<typeof previewOptionsSchema>;
 
 const DEFAULT_STORAGE_NAME = 'default';
 
+export function isScenarioUrl(search: string): boolean {
+  return [...new URLSearchParams(search).keys()].some((name) => name in scenarioOptionsSchema.shape);
+}
+
 /** Without a scenario parameter, the preview is a first launch that persists in the default storage. */
 export function parsePreviewOptions(search: string): PreviewOptions {
-  const parameters = Object.fromEntries(new URLSearchParams(search));
-  const hasScenario = Object.keys(scenarioOptionsSchema.shape).some((name) => name in parameters);
-  const options = previewOptionsSchema.parse(parameters);
-  return hasScenario
+  const options = previewOptionsSchema.parse(Object.fromEntries(new URLSearchParams(search)));
+  return isScenarioUrl(search)
     ? { ...options, storage: options.storage && `scenario:${options.storage}` }
     : { ...options, scenario: 'first-launch', storage: DEFAULT_STORAGE_NAME };
 }

@@ -2,6 +2,8 @@ import { createRoot } from 'react-dom/client';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { App } from '@/app/App';
+import { AdPlaceholder } from '@/platform/native/AdPlaceholder';
+import { createSystemClock } from '@/platform/system-clock';
 import { loadScenario } from '../scenarios/load-scenario';
 import { createFakeClock } from '../stand-ins/fake-clock';
 import { createFakeServices } from '../stand-ins/fake-services';
@@ -26,7 +28,7 @@ export async function startApp(rootElement: HTMLElement, options: PreviewOptions
     ...[...document.fonts].map((font) => font.load()),
   ]);
   const services = createFakeServices({
-    clock: createFakeClock(options.now ?? new Date()),
+    clock: createFakeClock(options.now ?? createSystemClock(() => Intl.DateTimeFormat().resolvedOptions().timeZone)),
     sqliteDriver: createSqlJsDriver(new sqlJs.Database(storage.databaseFile), storage.saveDatabaseFile),
     createStorage: storage.createTextStorage,
     deviceLanguage: options.language,
@@ -40,5 +42,5 @@ export async function startApp(rootElement: HTMLElement, options: PreviewOptions
   const start = performance.now();
   const hideLaunchScreen = (): void => void performance.measure(LAUNCH_MEASURE_NAME, { start });
   document.body.className = 'phone';
-  createRoot(rootElement).render(<App services={{ ...services, hideLaunchScreen }} />);
+  createRoot(rootElement).render(<App services={{ ...services, AdSlot: AdPlaceholder, hideLaunchScreen }} />);
 }

@@ -1,4 +1,5 @@
-import { addMonths, max } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
 import uuid from 'react-native-uuid';
 import type { Entitlement } from '@/domain/premium';
 import { BillingError, type Billing, type BillingErrorCode, type Plan, type VerifyReceipt } from '@/platform/billing';

@@ -3,6 +3,8 @@ import type { Clock, ClockEvent } from '@/platform/clock';
 export type FakeClock = Clock & {
   /** Stops the clock at `now` and emits `resync`. A string without an offset is local time. */
   setNow(now: Date | string): void;
+  /** Emits `resync` without changing the time, as a return to the foreground does. */
+  resync(): void;
   /** Moves the clock forward one minute at a time, emitting `tick` for each. */
   advanceMinutes(minuteCount: number): void;
 };
@@ -43,6 +45,7 @@ export function createFakeClock(source: Date | string | Clock): FakeClock {
       stopAt(now);
       emitEvent('resync');
     },
+    resync: () => emitEvent('resync'),
     advanceMinutes(minuteCount) {
       for (let index = 0; index < minuteCount; index += 1) {
         stopAt(getNow().getTime() + MILLISECONDS_PER_MINUTE);

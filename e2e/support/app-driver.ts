@@ -28,6 +28,7 @@ function createAppDriver(page: Page, parameters: PreviewParameters) {
     },
     /** Sets the local time and emits `resync`, as a return to the foreground does. */
     setNow: (now: string) => page.evaluate((value) => window.previewControls.clock.setNow(value), now),
+    returnToForeground: () => page.evaluate(() => window.previewControls.clock.resync()),
     advanceMinutes: (minuteCount: number) =>
       page.evaluate((value) => window.previewControls.clock.advanceMinutes(value), minuteCount),
     setOffline: (isOffline: boolean) =>
