@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': `${__dirname}/src` } }],
+    ['module-resolver', { extensions: ['.ts', '.tsx', '.js'], alias: { '@': `${__dirname}/src` } }],
     ['transform-inline-environment-variables', { include: ['HINOWA_API_URL'] }],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

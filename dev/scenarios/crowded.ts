@@ -1,5 +1,5 @@
 import { addDays, listDates } from '@/domain/calendar-date';
-import { MAX_TITLE_LENGTH } from '@/domain/text';
+import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/text';
 import { createId } from '@/stores/create-id';
 import { createDemoRows, createGoal, EVERY_DAY } from './demo';
 import { pickItem, type LocalizedText, type ScenarioContext, type ScenarioRows } from './scenario-context';
@@ -8,7 +8,6 @@ const CATEGORY_COUNT = 30;
 const BLOCKS_PER_DAY = 40;
 const BLOCK_INTERVAL_MINUTES = 25;
 const FIRST_BLOCK_MINUTE = 360;
-const MAX_CATEGORY_NAME_LENGTH = 20;
 
 const LONG_TEXT: LocalizedText = {
   en: 'Quarterly international partnership review with the regional marketing and customer support teams',
@@ -27,7 +26,7 @@ export function createCrowdedRows(context: ScenarioContext): ScenarioRows {
     (_, index) =>
       demo.categories[index] ?? {
         id: `category-${index}`,
-        name: createText(index, MAX_CATEGORY_NAME_LENGTH),
+        name: createText(index, MAX_NAME_LENGTH),
         colorIndex: index,
         archived: 0,
         sortOrder: index,
