@@ -95,7 +95,7 @@ export const authPaths: ZodOpenApiPathsObject = {
       operationId: 'deleteAccount',
       summary: 'Delete the account',
       description:
-        'Deletes the email address, every token, the backup, AI usage, AI reports and subscription links. ' +
+        'Deletes the email address, every token, the backup, AI reports and subscription links. ' +
         'It does not cancel the subscription in the store.',
       security: BEARER_SECURITY,
       responses: { 204: { description: 'The account is deleted.' }, ...describeErrors('unauthorized') },
