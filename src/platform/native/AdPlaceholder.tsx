@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { AdSlotProps } from '../ad-slot';
+import type { AdSlotProps } from '@/platform/ad-slot';
 
 /** Reserves the space of a standard 320 × 50 banner. */
 export function AdPlaceholder({ label, textColor, backgroundColor, fontFamily }: AdSlotProps): ReactElement {

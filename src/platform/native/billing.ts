@@ -1,6 +1,6 @@
 import { type EventSubscription, Linking, Platform } from 'react-native';
 import type { Entitlement } from '@/domain/premium';
-import { type Billing, BillingError, type BillingErrorCode, type Plan, type VerifyReceipt } from '../billing';
+import { type Billing, BillingError, type BillingErrorCode, type Plan, type VerifyReceipt } from '@/platform/billing';
 import type { Spec as StoreModule, StorePurchase } from './specs/NativeHinowaBilling';
 
 const PLAN_PERIODS: Record<string, Plan['period']> = {

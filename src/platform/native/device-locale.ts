@@ -1,6 +1,6 @@
 import { findBestLanguageTag, uses24HourClock } from 'react-native-localize';
 import { LANGUAGES } from '@/domain/language';
-import type { DeviceLocale } from '../device-locale';
+import type { DeviceLocale } from '@/platform/device-locale';
 
 export const deviceLocale: DeviceLocale = {
   getLanguage: () => findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',

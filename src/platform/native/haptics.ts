@@ -1,5 +1,5 @@
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
-import type { HapticKind, Haptics } from '../haptics';
+import type { HapticKind, Haptics } from '@/platform/haptics';
 
 const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
   selection: HapticFeedbackTypes.selection,

@@ -1,5 +1,5 @@
 import BootSplash from 'react-native-bootsplash';
-import type { Services } from '../services';
+import type { Services } from '@/platform/services';
 import { AdPlaceholder } from './AdPlaceholder';
 import { createStoreBilling } from './billing';
 import { clock } from './clock';

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { SettingsStorage } from '../settings-storage';
+import type { SettingsStorage } from '@/platform/settings-storage';
 
 const SETTINGS_KEY = 'settings';
 const storage = createAsyncStorage('hinowa');

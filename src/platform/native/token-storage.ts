@@ -1,5 +1,5 @@
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
-import type { TokenStorage } from '../token-storage';
+import type { TokenStorage } from '@/platform/token-storage';
 
 const service = 'app.hinowa.session';
 
