@@ -10,7 +10,7 @@ export type RuleViolation =
   | { code: 'premiumRequired' }
   | { code: 'notFound' };
 
-/** A write that a product rule refuses. `useErrorMessage` words each violation for the user. */
+/** A write that a product rule refuses. `getErrorMessage` words each violation for the user. */
 export class RuleError extends Error {
   constructor(readonly violation: RuleViolation) {
     super(`Rule violation: ${JSON.stringify(violation)}`);

@@ -1,0 +1,3 @@
+export function OnlineSync(): null {
+  return null;
+}

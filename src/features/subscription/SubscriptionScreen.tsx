@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { AppBar } from '@/shared/ui/AppBar';
+import { Screen } from '@/shared/ui/Screen';
+
+export function SubscriptionScreen(): ReactElement {
+  return (
+    <Screen>
+      <AppBar title="SubscriptionScreen" />
+    </Screen>
+  );
+}

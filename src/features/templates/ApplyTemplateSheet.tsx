@@ -1,0 +1,3 @@
+export function ApplyTemplateSheet(_props: { date: string; onClose: () => void }): null {
+  return null;
+}

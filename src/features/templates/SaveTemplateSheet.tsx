@@ -1,0 +1,3 @@
+export function SaveTemplateSheet(_props: { date: string; onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import type { BlockContent } from '@/domain/block';
+import { listGaps } from '@/domain/minute-range';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import { useTheme } from '@/shared/theme/use-theme';
+import type { Arc } from './ArcLayer';
+
+export type CategoryRange = Pick<BlockContent, 'startMin' | 'endMin' | 'categoryId'>;
+
+/** An arc for each block in its category's colour, and a grey one for each gap. */
+export function useDayArcs(blocks: readonly CategoryRange[]): Arc[] {
+  const { getCategoryColor } = useCategoryLookup();
+  const { unrecorded } = useTheme().colors;
+
+  return useMemo(
+    () => [
+      ...listGaps(blocks).map((gap) => ({ ...gap, color: unrecorded })),
+      ...blocks.map(({ startMin, endMin, categoryId }) => ({ startMin, endMin, color: getCategoryColor(categoryId) })),
+    ],
+    [blocks, getCategoryColor, unrecorded],
+  );
+}

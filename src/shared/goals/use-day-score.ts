@@ -1,0 +1,3 @@
+export function useDayScore(_date: string): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function DayNotes(_props: { date: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TemplateShortcuts(_props: { date: string }): null {
+  return null;
+}

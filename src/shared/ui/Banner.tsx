@@ -1,0 +1,64 @@
+import ErrorIcon from '@material-symbols/svg-400/rounded/error.svg';
+import InfoIcon from '@material-symbols/svg-400/rounded/info.svg';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
+import { useTheme } from '@/shared/theme/use-theme';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+export type Action = { label: string; onPress: () => void };
+
+type BannerProps = {
+  message: string;
+  isError?: boolean;
+  icon?: IconSource;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The action moves to its own line when the message leaves no room beside it. */
+export function Banner({ message, isError, icon, action, style }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isError ? 'danger' : 'accent';
+
+  return (
+    <View style={[styles.banner, { backgroundColor: isError ? colors.dangerSubtle : colors.accentSubtle }, style]}>
+      <View style={styles.message}>
+        <Icon source={icon ?? (isError ? ErrorIcon : InfoIcon)} size={18} color={color} />
+        <Text
+          role={isError ? 'alert' : undefined}
+          variant="caption"
+          color={isError ? 'danger' : 'text'}
+          style={styles.text}
+        >
+          {message}
+        </Text>
+      </View>
+      {action && <TextButton {...action} variant="captionStrong" color={color} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.field,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});
