@@ -42,7 +42,7 @@ export const en = {
     duplicateName: '“{{name}}” already exists.',
     lastCategory: 'Keep at least one category.',
     weekdayRequired: 'Choose at least one day.',
-    invalidColor: 'Enter a colour such as #1F6FEB.',
+    invalidColor: 'Enter a color such as #1F6FEB.',
     premiumRequired: 'This needs Premium.',
     notFound: 'This item no longer exists.',
     saveFailed: 'Couldn’t save. Nothing was changed. Check your free storage and try again.',
