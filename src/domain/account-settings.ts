@@ -4,6 +4,13 @@ import { z } from 'zod';
 export const accountSettingsSchema = z.object({
   premium: z.boolean().default(false),
   premiumExpiresAt: z.int().nullable().default(null),
+  /** The receipt that last granted premium. */
+  premiumReceipt: z
+    .object({ platform: z.enum(['ios', 'android']), receipt: z.string() })
+    .nullable()
+    .default(null),
   userId: z.string().nullable().default(null),
+  email: z.string().nullable().default(null),
   lastBackupAt: z.int().nullable().default(null),
+  hasAiConsent: z.boolean().default(false),
 });

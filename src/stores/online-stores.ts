@@ -1,9 +1,17 @@
-import type { Billing } from '@/platform/billing';
+import { createApiClient } from '@/api/api-client';
+import { createSessionStore, type SessionStore } from './session-store';
 import type { StoreDependencies } from './store-dependencies';
+import { createSubscriptionStore, type SubscriptionStore } from './subscription-store';
 
-/** The stores and clients that talk to the server or the app store. */
-export type OnlineStores = { billing: Billing };
+/** The stores that talk to the server or the app store. */
+export type OnlineStores = { sessionStore: SessionStore; subscriptionStore: SubscriptionStore };
 
-export async function createOnlineStores({ services }: StoreDependencies): Promise<OnlineStores> {
-  return { billing: services.createBilling(() => Promise.reject(new Error('verifyReceipt is not connected'))) };
+export async function createOnlineStores(dependencies: StoreDependencies): Promise<OnlineStores> {
+  const sessionStore = await createSessionStore(dependencies);
+  const api = createApiClient({
+    baseUrl: dependencies.services.apiBaseUrl,
+    getToken: () => sessionStore.getState().token,
+    onUnauthorized: sessionStore.getState().expireSession,
+  });
+  return { sessionStore, subscriptionStore: createSubscriptionStore(dependencies, api) };
 }

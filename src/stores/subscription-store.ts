@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '@/api/api-client';
+import type { Entitlement } from '@/domain/premium';
+import type { Plan, Receipt } from '@/platform/billing';
+import type { StoreDependencies } from './store-dependencies';
+
+/** The actions store the entitlement in the settings. They reject with a `BillingError`, which changes nothing. */
+export type SubscriptionState = {
+  getPlans(): Promise<Plan[]>;
+  purchase(planId: string): Promise<Entitlement>;
+  /** May prompt for the store's credentials. Resolves to the store's answer. */
+  restore(): Promise<Entitlement>;
+  /** Verifies the purchase again, which also links it to the signed-in account. Never rejects. */
+  refresh(): Promise<void>;
+  /** Follows purchases that complete outside the app, and retries unverified ones. Returns the stop function. */
+  observePurchases(): () => void;
+  openSubscriptionSettings(): Promise<void>;
+};
+
+export type SubscriptionStore = StoreApi<SubscriptionState>;
+
+export function createSubscriptionStore(
+  { services, settingsStore }: StoreDependencies,
+  api: ApiClient,
+): SubscriptionStore {
+  const { updateSettings } = settingsStore.getState();
+  const billing = services.createBilling(verifyReceipt);
+  let grantCount = 0;
+
+  async function verifyReceipt(receipt: Receipt): Promise<Entitlement> {
+    const entitlement = await api.verifyReceipt(receipt);
+    if (entitlement.premium) await updateSettings({ premiumReceipt: receipt });
+    return entitlement;
+  }
+
+  function grantPremium({ expiresAt }: Entitlement): Promise<void> {
+    grantCount += 1;
+    return updateSettings({ premium: true, premiumExpiresAt: expiresAt });
+  }
+
+  /**
+   * A store lists no purchase after a refund, but also while the device uses another store account. Only the server's
+   * answer for the receipt that granted premium tells the two apart; without that answer premium runs to its expiry.
+   */
+  async function recheckStoredReceipt(): Promise<void> {
+    const { premiumReceipt } = settingsStore.getState().settings;
+    if (premiumReceipt === null) return;
+    const initialGrantCount = grantCount;
+    const entitlement = await api.verifyReceipt(premiumReceipt).catch(() => null);
+    // A purchase that completed during the request is newer than this answer.
+    if (entitlement === null || grantCount !== initialGrantCount) return;
+    if (entitlement.premium) await grantPremium(entitlement);
+    else await updateSettings({ premium: false, premiumExpiresAt: null, premiumReceipt: null });
+  }
+
+  async function saveEntitlement<Result extends Entitlement | null>(entitlement: Result): Promise<Result> {
+    await (entitlement?.premium ? grantPremium(entitlement) : recheckStoredReceipt());
+    return entitlement;
+  }
+
+  return createStore<SubscriptionState>(() => ({
+    getPlans: billing.getPlans,
+    openSubscriptionSettings: billing.openSubscriptionSettings,
+    purchase: (planId) => billing.purchase(planId).then(saveEntitlement),
+    restore: () => billing.restore().then(saveEntitlement),
+    // The next launch or foreground repeats a check that failed.
+    refresh: () => billing.refresh().then(saveEntitlement).then(ignoreResult, ignoreResult),
+    observePurchases: () => billing.subscribe((entitlement) => void saveEntitlement(entitlement).catch(ignoreResult)),
+  }));
+}
+
+function ignoreResult(): void {}
