@@ -4,22 +4,26 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ANDROID_SOURCE_DIRECTORY, listFiles, listMatches, PROJECT_ROOT, readText } from './project-files';
 
+// The two scripts that React Native's Gradle plugin runs.
+const COMBINE_SCHEMA_SCRIPT = 'node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js';
+const GENERATE_SPECS_SCRIPT = 'node_modules/react-native/scripts/generate-specs-cli.js';
+
 const { codegenConfig, dependencies } = JSON.parse(readText('package.json'));
 
 function runNode(script: string, ...args: string[]) {
   return execFileSync(process.execPath, [script, ...args], { cwd: PROJECT_ROOT, encoding: 'utf8' });
 }
 
+function readFileByName(directory: string, name: string) {
+  return readText(listFiles([directory], new RegExp(`/${name}$`))[0]!);
+}
+
+function hasPodspec(directory: string) {
+  return readdirSync(directory).some((file) => file.endsWith('.podspec'));
+}
+
 describe('codegen', () => {
   let outputDirectory: string;
-
-  function readGeneratedFile(name: string) {
-    return readText(listFiles([outputDirectory], new RegExp(`/${name}$`))[0]!);
-  }
-
-  function readSourceFile(directory: string, name: string) {
-    return readText(listFiles([directory], new RegExp(`/${name}$`))[0]!);
-  }
 
   /** Returns each method's signature without white space. */
   function listObjectiveCMethods(source: string) {
@@ -28,23 +32,34 @@ describe('codegen', () => {
 
   beforeAll(() => {
     outputDirectory = mkdtempSync(path.join(tmpdir(), 'hinowa-codegen-'));
-    const script = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-    runNode(script, '--path', '.', '--targetPlatform', 'all', '--source', 'library', '--outputPath', outputDirectory);
+    const schemaFile = path.join(outputDirectory, 'schema.json');
+    runNode(COMBINE_SCHEMA_SCRIPT, schemaFile, codegenConfig.jsSrcsDir);
+    for (const platform of ['ios', 'android']) {
+      runNode(
+        GENERATE_SPECS_SCRIPT,
+        `--platform=${platform}`,
+        `--schemaPath=${schemaFile}`,
+        `--outputDir=${path.join(outputDirectory, platform)}`,
+        `--libraryName=${codegenConfig.name}`,
+        `--libraryType=${codegenConfig.type}`,
+        `--javaPackageName=${codegenConfig.android.javaPackageName}`,
+      );
+    }
   }, 120_000);
 
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
   test.each(['HinowaBilling', 'HinowaWidget'])('the iOS class of %s implements the generated protocol', (name) => {
-    const header = readGeneratedFile('HinowaSpecs/HinowaSpecs.h');
+    const header = readFileByName(`${outputDirectory}/ios`, 'HinowaSpecs.h');
     const [protocol] = listMatches(header, new RegExp(`@protocol Native${name}Spec([^]+?)@end`, 'g'));
-    const source = readSourceFile('ios/Hinowa', `${codegenConfig.ios.modulesProvider[name]}.mm`);
+    const source = readFileByName('ios/Hinowa', `${codegenConfig.ios.modulesProvider[name]}.mm`);
     const implementedMethods = listObjectiveCMethods(source).filter((method) => method !== '(void)invalidate');
     expect(implementedMethods).toEqual(listObjectiveCMethods(protocol!));
   });
 
   test.each(['Billing', 'Widget'])('the Android %sModule overrides each generated method', (name) => {
-    const spec = readGeneratedFile(`NativeHinowa${name}Spec.java`);
-    const source = readSourceFile(ANDROID_SOURCE_DIRECTORY, `${name}Module.kt`);
+    const spec = readFileByName(outputDirectory, `NativeHinowa${name}Spec.java`);
+    const source = readFileByName(ANDROID_SOURCE_DIRECTORY, `${name}Module.kt`);
     const expectedMethods = listMatches(spec, /abstract void (\w+\(.*\));/g).map((signature) =>
       signature.replace(/(@Nullable )?(\w+) (\w+)/g, (_, nullable, type, id) => `${id}: ${type}${nullable ? '?' : ''}`),
     );
@@ -54,7 +69,7 @@ describe('codegen', () => {
 
   test('the C++ time-zone module extends the generated class', () => {
     const [baseClass] = listMatches(readText('cpp/TimeZoneModule.cpp'), /public react::(\w+)</g);
-    expect(readGeneratedFile('HinowaSpecsJSI.h')).toContain(`class JSI_EXPORT ${baseClass} `);
+    expect(readFileByName(outputDirectory, 'HinowaSpecsJSI.h')).toContain(`class JSI_EXPORT ${baseClass} `);
   });
 });
 
@@ -69,7 +84,3 @@ test('autolinking links every dependency that has a podspec on both platforms', 
   });
   expect(linkedPackages).toEqual(nativePackages);
 }, 120_000);
-
-function hasPodspec(directory: string) {
-  return readdirSync(directory).some((file) => file.endsWith('.podspec'));
-}
