@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
+import type { TFunction } from 'i18next';
 import type { Language } from '@/domain/language';
+import { createI18n } from '@/shared/i18n/create-i18n';
 import type { PreviewParameters } from '../../dev/preview/preview-options';
 import type { AppDriver } from './app-driver';
 import { expect, test } from './fixtures';
@@ -10,6 +12,8 @@ type StepContext = {
   page: Page;
   app: AppDriver;
   language: Language;
+  /** Translates into the variant's language. */
+  t: TFunction;
   allowConsoleError(pattern: RegExp): void;
 };
 
@@ -43,7 +47,7 @@ export function defineScreenshots(feature: string, statesByName: Record<string, 
     test(`${feature}/${name}`, async ({ page, openApp, defaultParameters, allowConsoleError }, { project }) => {
       const app = await openApp(parameters);
       const language = parameters.language ?? defaultParameters.language ?? 'en';
-      await steps?.({ page, app, language, allowConsoleError });
+      await steps?.({ page, app, language, t: createI18n(language).t, allowConsoleError });
       await saveSettledScreenshot(
         page,
         `${PROJECT_DIRECTORY}/build/screenshots/${feature}/${name}.${project.name}.png`,

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -6,3 +7,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// TanStack Query's five-minute garbage collection timers would otherwise keep the process alive after the last test.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
