@@ -1,0 +1,84 @@
+import { getWeekRange, WEEKDAY_INDEXES } from './calendar-date';
+import type { Goal } from './goal';
+import { isTargetExceeded, type DayEvaluation, type DayMeasurement, type GoalResult } from './goal-evaluation';
+import { calculateMean } from './statistics';
+
+/** `pending` is an unmet goal whose day or week is not over, and that more blocks can still meet. */
+export type GoalStatus = 'met' | 'missed' | 'pending';
+
+/** One applicable day, or for `weeklyTotal` one week, represented by its last applicable day. */
+export type GoalOutcome = { day: DayMeasurement; result: GoalResult; status: GoalStatus };
+
+export type GoalHistory = {
+  /** The last definition within the evaluated days. */
+  goal: Goal;
+  /** In date order, and never empty. */
+  outcomes: GoalOutcome[];
+};
+
+export type GoalStatistics = {
+  applicableCount: number;
+  metCount: number;
+  /** From 0 to 1. */
+  successRate: number;
+  /** The met outcomes since the last missed one. Dates on which the goal does not apply leave a run intact. */
+  currentRun: number;
+  bestRun: number;
+};
+
+export function getGoalStatus(result: GoalResult, day: DayMeasurement, today: string): GoalStatus {
+  if (result.isMet) return 'met';
+  const isOpen = result.goal.type === 'weeklyTotal' ? day.weekStart >= getWeekRange(today).from : day.date >= today;
+  return isOpen && !isTargetExceeded(result) ? 'pending' : 'missed';
+}
+
+/** An edit of the category or the type starts a new history, since the earlier results measure something else. */
+export function getHistoryKey({ id, categoryId, type }: Goal): string {
+  return `${id}/${categoryId}/${type}`;
+}
+
+/** One history for each goal that applies on at least one of `days`, which is in date order. */
+export function listGoalHistories(days: readonly DayEvaluation[], today: string): GoalHistory[] {
+  const historyByKey = new Map<string, GoalHistory>();
+  for (const day of days) {
+    for (const result of day.goalResults) {
+      const { goal } = result;
+      const key = getHistoryKey(goal);
+      const outcomes = historyByKey.get(key)?.outcomes ?? [];
+      if (goal.type === 'weeklyTotal' && outcomes.at(-1)?.day.weekStart === day.weekStart) outcomes.pop();
+      outcomes.push({ day, result, status: getGoalStatus(result, day, today) });
+      historyByKey.set(key, { goal, outcomes });
+    }
+  }
+  return [...historyByKey.values()];
+}
+
+export function listGoalOutcomes(goal: Goal, days: readonly DayEvaluation[], today: string): GoalOutcome[] {
+  const key = getHistoryKey(goal);
+  return listGoalHistories(days, today).find((history) => getHistoryKey(history.goal) === key)?.outcomes ?? [];
+}
+
+export function calculateGoalStatistics(outcomes: readonly GoalOutcome[]): GoalStatistics {
+  let metCount = 0;
+  let currentRun = 0;
+  let bestRun = 0;
+  for (const { status } of outcomes) {
+    if (status === 'missed') currentRun = 0;
+    if (status !== 'met') continue;
+    metCount += 1;
+    currentRun += 1;
+    bestRun = Math.max(bestRun, currentRun);
+  }
+  const applicableCount = outcomes.length;
+  return { applicableCount, metCount, successRate: applicableCount && metCount / applicableCount, currentRun, bestRun };
+}
+
+/** In the unit of the goal's `valueMin`; null when no outcome has an actual value. */
+export function calculateMeanActual(outcomes: readonly GoalOutcome[]): number | null {
+  return calculateMean(outcomes.flatMap(({ result }) => result.actualMin ?? []));
+}
+
+/** Monday first. */
+export function countByWeekday(outcomes: readonly GoalOutcome[]): number[] {
+  return WEEKDAY_INDEXES.map((index) => outcomes.filter(({ day }) => day.weekdayIndex === index).length);
+}

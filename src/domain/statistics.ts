@@ -1,0 +1,36 @@
+import type { MinutesByCategory } from './time-totals';
+
+type DayMinutes = { minutesByCategory: MinutesByCategory };
+
+export type CategoryDifference = { categoryId: string; minutes: number };
+
+/** A comparison between two groups of days is reported only when each group has this many. */
+export const MIN_SAMPLE_SIZE = 3;
+const MIN_DIFFERENCE_MINUTES = 20;
+
+/** Null for no `values`. */
+export function calculateMean(values: readonly number[]): number | null {
+  return values.length === 0 ? null : values.reduce((total, value) => total + value, 0) / values.length;
+}
+
+/** Each category's daily mean over all of `days`, those without the category included. */
+export function calculateMeanMinutes(days: readonly DayMinutes[]): MinutesByCategory {
+  const totals: MinutesByCategory = new Map();
+  for (const { minutesByCategory } of days) {
+    minutesByCategory.forEach((minutes, categoryId) => totals.set(categoryId, (totals.get(categoryId) ?? 0) + minutes));
+  }
+  return new Map([...totals].map(([categoryId, minutes]) => [categoryId, minutes / days.length]));
+}
+
+/** The categories with a notably larger daily mean on `days` than on `otherDays`, largest difference first. */
+export function listLongerCategories(
+  days: readonly DayMinutes[],
+  otherDays: readonly DayMinutes[],
+): CategoryDifference[] {
+  if (days.length < MIN_SAMPLE_SIZE || otherDays.length < MIN_SAMPLE_SIZE) return [];
+  const otherMeans = calculateMeanMinutes(otherDays);
+  return [...calculateMeanMinutes(days)]
+    .map(([categoryId, mean]) => ({ categoryId, minutes: Math.round(mean - (otherMeans.get(categoryId) ?? 0)) }))
+    .filter(({ minutes }) => minutes >= MIN_DIFFERENCE_MINUTES)
+    .sort((first, second) => second.minutes - first.minutes);
+}
