@@ -1,6 +1,6 @@
-import type { MinutesByCategory } from './time-totals';
+import { sumPeriodTotals, type MinutesByCategory, type PeriodTotals } from './time-totals';
 
-type DayMinutes = { minutesByCategory: MinutesByCategory };
+type DayMinutes = { date: string; minutesByCategory: MinutesByCategory };
 
 export type CategoryDifference = { categoryId: string; minutes: number };
 
@@ -13,12 +13,14 @@ export function calculateMean(values: readonly number[]): number | null {
   return values.length === 0 ? null : values.reduce((total, value) => total + value, 0) / values.length;
 }
 
+export function sumDayTotals(days: readonly DayMinutes[]): PeriodTotals {
+  const dailyTotals = new Map(days.map((day) => [day.date, day.minutesByCategory]));
+  return sumPeriodTotals(dailyTotals, [...dailyTotals.keys()]);
+}
+
 /** Each category's daily mean over all of `days`, those without the category included. */
 export function calculateMeanMinutes(days: readonly DayMinutes[]): MinutesByCategory {
-  const totals: MinutesByCategory = new Map();
-  for (const { minutesByCategory } of days) {
-    minutesByCategory.forEach((minutes, categoryId) => totals.set(categoryId, (totals.get(categoryId) ?? 0) + minutes));
-  }
+  const totals = sumDayTotals(days).minutesByCategory;
   return new Map([...totals].map(([categoryId, minutes]) => [categoryId, minutes / days.length]));
 }
 
