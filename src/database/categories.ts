@@ -1,8 +1,37 @@
 import type { Category } from '@/domain/category';
+import { insertRows } from './insert-rows';
 import type { Database } from './schema';
+
+const REFERENCING_TABLES = ['blocks', 'presets', 'templateBlocks', 'goalRevisions'] as const;
 
 /** Includes the archived categories. */
 export async function listCategories(database: Database): Promise<Category[]> {
   const rows = await database.selectFrom('categories').selectAll().orderBy('sortOrder').execute();
   return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+}
+
+export function insertCategories(database: Database, categories: readonly Category[]): Promise<void> {
+  const rows = categories.map((category) => ({ ...category, archived: Number(category.archived) }));
+  return insertRows(database, 'categories', rows);
+}
+
+export async function updateCategory(database: Database, { id, archived, ...fields }: Category): Promise<void> {
+  await database
+    .updateTable('categories')
+    .set({ ...fields, archived: Number(archived) })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteCategory(database: Database, categoryId: string): Promise<void> {
+  await database.deleteFrom('categories').where('id', '=', categoryId).execute();
+}
+
+/** Whether a block, a preset, a template or any revision of a goal refers to the category. */
+export async function isCategoryUsed(database: Database, categoryId: string): Promise<boolean> {
+  for (const table of REFERENCING_TABLES) {
+    const query = database.selectFrom(table).select('categoryId').where('categoryId', '=', categoryId).limit(1);
+    if (await query.executeTakeFirst()) return true;
+  }
+  return false;
 }

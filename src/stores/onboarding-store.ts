@@ -1,10 +1,29 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { STARTER_TABLES, writeStarterData } from '@/database/starter-data';
+import type { Language } from '@/domain/language';
 import type { StoreDependencies } from './store-dependencies';
 
-export type OnboardingState = Record<string, never>;
+export type OnboardingState = {
+  /** Creates the starter data, then writes `installedAt`. Safe to repeat after a failure between the two. */
+  completeOnboarding(language: Language): Promise<void>;
+};
 
 export type OnboardingStore = StoreApi<OnboardingState>;
 
-export async function createOnboardingStore(_dependencies: StoreDependencies): Promise<OnboardingStore> {
-  return createStore<OnboardingState>(() => ({}));
+export async function createOnboardingStore({
+  services,
+  databaseStore,
+  settingsStore,
+}: StoreDependencies): Promise<OnboardingStore> {
+  return createStore<OnboardingState>(() => ({
+    async completeOnboarding(language) {
+      const now = services.clock.getNow();
+      await databaseStore
+        .getState()
+        .write(STARTER_TABLES, (transaction) => writeStarterData(transaction, language, now));
+      await settingsStore
+        .getState()
+        .updateSettings(({ installedAt }) => ({ installedAt: installedAt ?? now.getTime() }));
+    },
+  }));
 }

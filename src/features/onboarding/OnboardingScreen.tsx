@@ -1,11 +1,86 @@
-import type { ReactElement } from 'react';
-import { AppBar } from '@/shared/ui/AppBar';
-import { Screen } from '@/shared/ui/Screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { clamp } from '@/domain/math';
+import { BUILT_IN_PALETTE_IDS } from '@/domain/palette';
+import { PalettePicker } from '@/shared/appearance/PalettePicker';
+import { SampleDayChart } from '@/shared/appearance/SampleDayChart';
+import { useLanguage } from '@/shared/i18n/use-language';
+import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
+import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
+import { TextButton } from '@/shared/ui/TextButton';
+import { useSubmit } from '@/shared/ui/use-submit';
+import { useStores } from '@/stores/stores-context';
+import { FormatStep } from './FormatStep';
+import { SampleNotification } from './SampleNotification';
+import { StepHeader } from './StepHeader';
+
+const STEPS = ['format', 'palette', 'notifications'] as const;
+
+/** The height of the screen outside the chart, on the tallest step. */
+const CONTROLS_HEIGHT = 480;
+const MIN_CHART_SIZE = 210;
 
 export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { onboardingStore, services } = useStores();
+  const frame = useSafeAreaFrame();
+  const language = useLanguage();
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex]!;
+
+  const completion = useSubmit(() => onboardingStore.getState().completeOnboarding(language));
+  // The planner works without notifications, so a refused or failed request must not stop the onboarding.
+  const requestPermission = (): void =>
+    void services.notifier.requestPermission().then(completion.submit, completion.submit);
+
+  useEffect(() => {
+    if (stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
   return (
     <Screen>
-      <AppBar title="OnboardingScreen" />
+      <StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={() => setStepIndex(stepIndex - 1)} />
+      <ScreenScrollView key={step} contentContainerStyle={styles.content}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" align="center">
+            {t(`onboarding.${step}.title`)}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t(`onboarding.${step}.message`)}
+          </Text>
+        </View>
+        <SampleDayChart size={clamp(frame.height - CONTROLS_HEIGHT, MIN_CHART_SIZE, frame.width)} />
+        {step === 'format' && <FormatStep />}
+        {step === 'palette' && <PalettePicker paletteIds={BUILT_IN_PALETTE_IDS} />}
+        {step === 'notifications' && <SampleNotification />}
+      </ScreenScrollView>
+      <View style={styles.footer}>
+        {step === 'notifications' ? (
+          <>
+            {completion.errorMessage && <Banner isError message={completion.errorMessage} />}
+            <Button label={t('onboarding.notifications.allow')} onPress={requestPermission} />
+            <TextButton label={t('onboarding.notifications.skip')} color="textSecondary" onPress={completion.submit} />
+          </>
+        ) : (
+          <Button label={t('onboarding.continue')} onPress={() => setStepIndex(stepIndex + 1)} />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'space-between', paddingHorizontal: SCREEN_MARGIN },
+  titles: { gap: SPACING.xs },
+  footer: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+});

@@ -1,5 +1,45 @@
 import type { Translation } from '@/shared/i18n/translation';
 
-export const en = {} as const;
+export const en = {
+  progress: 'Step {{step}} of {{stepCount}}',
+  continue: 'Continue',
+  format: {
+    title: 'Your whole day in one ring',
+    message: 'Welcome to Hinowa. Choose your language and how times are shown.',
+    hours24: '24-hour',
+    hours12: '12-hour',
+  },
+  palette: {
+    title: 'Pick your colors',
+    message: 'You can change them later in Settings, or make a palette of your own.',
+  },
+  notifications: {
+    title: 'Stay on schedule',
+    message: 'Get a reminder before a block starts, and a look at your day each morning and evening.',
+    sample: 'Deep work starts in 10 min',
+    allow: 'Turn on notifications',
+    skip: 'Not now',
+  },
+} as const;
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  progress: 'ステップ {{step}} / {{stepCount}}',
+  continue: '次へ',
+  format: {
+    title: '1日を、ひとつの輪に',
+    message: 'Hinowaへようこそ。\n言語と時刻の表示を選びましょう。',
+    hours24: '24時間表示',
+    hours12: '12時間表示',
+  },
+  palette: {
+    title: '好きな配色を選ぶ',
+    message: 'あとから設定で変更できます。\n自分だけの配色も作れます。',
+  },
+  notifications: {
+    title: '予定を見逃さない',
+    message: '予定の開始前と、朝の予定確認・\n夜の振り返りをお知らせします。',
+    sample: '10分後に「集中作業」',
+    allow: '通知をオンにする',
+    skip: 'あとで',
+  },
+};
