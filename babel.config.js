@@ -1,4 +1,4 @@
-module.exports = {
+const config = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { extensions: ['.ts', '.tsx', '.js'], alias: { '@': `${__dirname}/src` } }],
@@ -14,4 +14,12 @@ module.exports = {
       plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'],
     },
   ],
+};
+
+module.exports = (api) => {
+  // Every release bundle passes through here, including those that Xcode and Gradle build.
+  if (api.env('production') && !/^\s*https:\/\//i.test(process.env.HINOWA_API_URL ?? '')) {
+    throw new Error('Set HINOWA_API_URL to the https:// address of the API server before building a release bundle.');
+  }
+  return config;
 };

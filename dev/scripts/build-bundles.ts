@@ -47,8 +47,4 @@ function buildBundle(platform: string): void {
   console.log(`${relative('.', bytecodePath)}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
 }
 
-if (!process.env.HINOWA_API_URL?.startsWith('https://')) {
-  console.error('Set HINOWA_API_URL to the https:// address of the API server. It is compiled into the bundles.');
-  process.exit(1);
-}
 PLATFORMS.forEach(buildBundle);
