@@ -33,18 +33,20 @@ export function DonutChart({ size, margin, holeRatio, center, children }: DonutC
 
   return (
     <View style={{ width: size, height: size }}>
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}
-        aria-hidden
-        style={styles.svg}
-      >
-        <RingContext value={ring}>{children}</RingContext>
-      </Svg>
-      {center && (
-        <View style={[styles.center, { paddingHorizontal: size / 2 - ring.innerRadius * 0.9 }]}>{center}</View>
-      )}
+      <RingContext value={ring}>
+        <Svg
+          width={size}
+          height={size}
+          viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}
+          aria-hidden
+          style={styles.svg}
+        >
+          {children}
+        </Svg>
+        {center && (
+          <View style={[styles.center, { paddingHorizontal: size / 2 - ring.innerRadius * 0.9 }]}>{center}</View>
+        )}
+      </RingContext>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Path, Text } from 'react-native-svg';
 import { getPoint } from '@/domain/donut-geometry';
 import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/logical-day';
+import { containsMinute, type MinuteRange } from '@/domain/minute-range';
 import { estimateTextWidth } from '@/domain/text-width';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { FONTS } from '@/shared/theme/tokens';
@@ -60,11 +61,12 @@ export const HourMarkLayer = memo(function HourMarkLayer() {
   );
 });
 
-/** Hairlines that divide the ring into hours. Draw it between the grey arcs and the blocks. */
-export const HourGridLayer = memo(function HourGridLayer() {
+/** Hairlines on the hours inside `ranges`, which show where a tap on unrecorded time will land. */
+export const HourGridLayer = memo(function HourGridLayer({ ranges }: { ranges: readonly MinuteRange[] }) {
   const { innerRadius, outerRadius } = useRing();
   const { colors } = useTheme();
-  const lines = HOUR_MINUTES.map((minute) => {
+  const minutes = HOUR_MINUTES.filter((minute) => ranges.some((range) => containsMinute(range, minute)));
+  const lines = minutes.map((minute) => {
     const inner = getPoint(minute, innerRadius);
     const outer = getPoint(minute, outerRadius);
     return `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`;

@@ -7,16 +7,23 @@ import type { Arc } from './ArcLayer';
 
 export type CategoryRange = Pick<BlockContent, 'startMin' | 'endMin' | 'categoryId'>;
 
-/** An arc for each block in its category's colour, and a grey one for each gap. */
-export function useDayArcs(blocks: readonly CategoryRange[]): Arc[] {
+/** An arc for each block, in its category's colour. */
+export function useBlockArcs(blocks: readonly CategoryRange[]): Arc[] {
   const { getCategoryColor } = useCategoryLookup();
-  const { unrecorded } = useTheme().colors;
-
   return useMemo(
-    () => [
-      ...listGaps(blocks).map((gap) => ({ ...gap, color: unrecorded })),
-      ...blocks.map(({ startMin, endMin, categoryId }) => ({ startMin, endMin, color: getCategoryColor(categoryId) })),
-    ],
-    [blocks, getCategoryColor, unrecorded],
+    () => blocks.map(({ startMin, endMin, categoryId }) => ({ startMin, endMin, color: getCategoryColor(categoryId) })),
+    [blocks, getCategoryColor],
   );
+}
+
+/** A grey arc for each gap between `blocks`. */
+export function useGapArcs(blocks: readonly CategoryRange[]): Arc[] {
+  const { unrecorded } = useTheme().colors;
+  return useMemo(() => listGaps(blocks).map((gap) => ({ ...gap, color: unrecorded })), [blocks, unrecorded]);
+}
+
+export function useDayArcs(blocks: readonly CategoryRange[]): Arc[] {
+  const gapArcs = useGapArcs(blocks);
+  const blockArcs = useBlockArcs(blocks);
+  return useMemo(() => [...gapArcs, ...blockArcs], [gapArcs, blockArcs]);
 }

@@ -17,6 +17,8 @@ type MinuteSliderProps = {
   valueText: string;
   min: number;
   max: number;
+  /** Where the thumb stops, when that is above the start of the track. */
+  lowerLimit?: number;
   step?: number;
   color?: string;
   onChange: (value: number) => void;
@@ -29,13 +31,15 @@ export function MinuteSlider({
   valueText,
   min,
   max,
+  lowerLimit = min,
   step = STEP_MINUTES,
   color,
   onChange,
 }: MinuteSliderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const changeValue = (nextValue: number): void => onChange(clamp(Math.round(nextValue / step) * step, min, max));
+  const changeValue = (nextValue: number): void =>
+    onChange(clamp(Math.round(nextValue / step) * step, lowerLimit, max));
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
@@ -51,6 +55,7 @@ export function MinuteSlider({
         value={value}
         minimumValue={min}
         maximumValue={max}
+        lowerLimit={lowerLimit}
         step={step}
         tapToSeek
         onValueChange={changeValue}
@@ -64,7 +69,7 @@ export function MinuteSlider({
           icon={RemoveIcon}
           size={18}
           label={t('common.decrease', { label })}
-          isDisabled={value <= min}
+          isDisabled={value <= lowerLimit}
           onPress={() => changeValue(value - step)}
         />
         <Text variant="bodyStrong" align="center" isTabular isCompact style={styles.value}>

@@ -1,0 +1,67 @@
+import { getRingPoint, tapRing } from '../support/day';
+import { defineScreenshots } from '../support/screenshots';
+import { startTouch } from '../support/touch';
+
+defineScreenshots('day', {
+  planned: {},
+  empty: { scenario: 'empty' },
+  crowded: { scenario: 'crowded' },
+  'night-shift': { dayStartHour: 5, use12h: true, now: '2027-01-14T02:10' },
+  'other-date': { steps: ({ page }) => page.getByRole('radiogroup').first().getByRole('radio').first().tap() },
+  list: { steps: ({ page, t }) => page.getByText(t('day.dragHint')).scrollIntoViewIfNeeded() },
+  resizing: {
+    async steps({ page }) {
+      const touch = await startTouch(page, await getRingPoint(page, '16:50'), { longPress: true });
+      await touch.moveTo(await getRingPoint(page, '17:20'));
+    },
+  },
+  'month-picker': { steps: ({ page, t }) => page.getByRole('button', { name: t('day.pickDate') }).tap() },
+  menu: { steps: ({ page, t }) => page.getByRole('button', { name: t('day.menu') }).tap() },
+  'write-failed': {
+    async steps({ page, app, t }) {
+      await app.failWrites();
+      await page.getByRole('radio', { name: t('common.mood.1') }).tap();
+    },
+  },
+});
+
+defineScreenshots('block-editor', {
+  new: { steps: ({ page }) => tapRing(page, '17:30') },
+  crowded: { scenario: 'crowded', use12h: true, steps: ({ page }) => tapRing(page, '03:00') },
+  overnight: { steps: ({ page }) => tapRing(page, '23:30') },
+  overlap: {
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page
+        .getByRole('radiogroup', { name: t('blockEditor.duration') })
+        .getByRole('radio')
+        .nth(3)
+        .tap();
+    },
+  },
+  'past-day-end': {
+    scenario: 'empty',
+    async steps({ page, t }) {
+      await tapRing(page, '22:30');
+      await page
+        .getByRole('radiogroup', { name: t('blockEditor.duration') })
+        .getByRole('radio')
+        .last()
+        .tap();
+    },
+  },
+  'notification-denied': {
+    permission: 'denied',
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page.getByRole('button', { name: t('common.notifyOffset.title') }).tap();
+    },
+  },
+  discard: {
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page.getByRole('textbox').fill('Walk');
+      await page.getByRole('button', { name: t('common.cancel') }).tap();
+    },
+  },
+});

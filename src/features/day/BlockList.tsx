@@ -1,0 +1,98 @@
+import { Fragment, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Block } from '@/domain/block';
+import { containsMinute, listGaps, sortByStart, type MinuteRange } from '@/domain/minute-range';
+import { findNextPart, findPreviousPart } from '@/domain/overnight';
+import { BlockRow, GapRow } from '@/shared/block-form/BlockRows';
+import { TemplateShortcuts } from '@/shared/templates/TemplateShortcuts';
+import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Divider } from '@/shared/ui/Divider';
+import { Text } from '@/shared/ui/Text';
+import { useLoadedBlocks } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+import { useBlockEditor } from './use-block-editor';
+
+/** The day's blocks and gaps. Today's list starts at the current one, and those already past follow. */
+export function BlockList({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const { clockStore, dayStore } = useStores();
+  const blocks = useLoadedBlocks(date);
+  const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
+  const { editBlock, addBlockInGap } = useBlockEditor(date);
+  const items = useMemo(() => sortByStart<Block | MinuteRange>([...blocks, ...listGaps(blocks)]), [blocks]);
+  const currentItem = useStore(clockStore, ({ today, minute }) =>
+    today === date ? items.find((item) => containsMinute(item, minute)) : undefined,
+  );
+
+  function getOvernightNote(block: Block): string | undefined {
+    if (findPreviousPart(block, blocksByDate)) return t('day.fromPreviousDay');
+    return findNextPart(block, blocksByDate) && t('day.intoNextDay');
+  }
+
+  function renderItem(item: Block | MinuteRange): ReactElement {
+    return (
+      <Fragment key={item.startMin}>
+        <Divider />
+        {'id' in item ? (
+          <BlockRow
+            block={item}
+            badge={item === currentItem ? t('day.now') : undefined}
+            note={getOvernightNote(item)}
+            onPress={editBlock}
+          />
+        ) : (
+          <GapRow gap={item} onPress={addBlockInGap} />
+        )}
+      </Fragment>
+    );
+  }
+
+  if (blocks.length === 0) return <EmptyDay date={date} />;
+  const firstIndex = currentItem ? items.indexOf(currentItem) : 0;
+
+  return (
+    <View testID="block-list">
+      {items.slice(firstIndex).map(renderItem)}
+      {firstIndex > 0 && (
+        <>
+          <Divider />
+          <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
+            {t('day.earlier')}
+          </Text>
+        </>
+      )}
+      {items.slice(0, firstIndex).map(renderItem)}
+      <Divider />
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {t('day.dragHint')}
+      </Text>
+    </View>
+  );
+}
+
+function EmptyDay({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Divider />
+      <View style={styles.empty}>
+        <Text role="heading" variant="bodyStrong">
+          {t('day.emptyTitle')}
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.emptyMessage}>
+          {t('day.emptyMessage')}
+        </Text>
+        <TemplateShortcuts date={date} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+  hint: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
+  empty: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.lg },
+  emptyMessage: { marginBottom: SPACING.sm },
+});

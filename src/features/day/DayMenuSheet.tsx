@@ -1,0 +1,35 @@
+import PresetsIcon from '@material-symbols/svg-400/rounded/bolt.svg';
+import SaveIcon from '@material-symbols/svg-400/rounded/bookmark_add.svg';
+import TemplatesIcon from '@material-symbols/svg-400/rounded/bookmarks.svg';
+import CopyIcon from '@material-symbols/svg-400/rounded/content_copy.svg';
+import ApplyIcon from '@material-symbols/svg-400/rounded/donut_large.svg';
+import SettingsIcon from '@material-symbols/svg-400/rounded/settings.svg';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { MenuSheet } from '@/shared/ui/MenuSheet';
+import { useLoadedBlocks } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+
+export function DayMenuSheet({ date, onClose }: { date: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const { openSheet } = useStores().sheetStore.getState();
+  const hasBlocks = useLoadedBlocks(date).length > 0;
+
+  const itemsForPlannedDay = [
+    { icon: SaveIcon, label: t('day.saveTemplate'), onPress: () => openSheet({ kind: 'saveTemplate', date }) },
+    { icon: CopyIcon, label: t('day.copyDay'), onPress: () => openSheet({ kind: 'copyDay', date }) },
+  ];
+  const items = [
+    { icon: ApplyIcon, label: t('day.applyTemplate'), onPress: () => openSheet({ kind: 'applyTemplate', date }) },
+    ...(hasBlocks ? itemsForPlannedDay : []),
+    { icon: TemplatesIcon, label: t('day.templates'), onPress: () => navigation.navigate('Templates') },
+    { icon: PresetsIcon, label: t('day.presets'), onPress: () => navigation.navigate('Presets') },
+    { icon: SettingsIcon, label: t('day.settings'), onPress: () => navigation.navigate('Settings') },
+  ];
+
+  return <MenuSheet title={formatDate(date)} items={items} onClose={onClose} />;
+}

@@ -1,0 +1,82 @@
+import StreakIcon from '@material-symbols/svg-400/rounded/local_fire_department-fill.svg';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MINUTES_PER_DAY } from '@/domain/logical-day';
+import { sumDurations } from '@/domain/minute-range';
+import { useDayScore } from '@/shared/goals/use-day-score';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { useLoadedBlocks, useToday } from '@/stores/hooks';
+import { MoodPicker } from './MoodPicker';
+import { useStreak } from './use-streak';
+
+export function DaySummary({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  const isFuture = useToday() < date;
+  const unrecordedMinutes = MINUTES_PER_DAY - sumDurations(useLoadedBlocks(date));
+  const score = useDayScore(date);
+  const streak = useStreak();
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.statistics}>
+        <Statistic
+          testID="streak"
+          icon={<Icon source={StreakIcon} size={17} color={streak ? 'streak' : 'textDisabled'} />}
+          value={String(streak ?? '')}
+          label={t('day.streak')}
+        />
+        <Statistic testID="unrecorded" value={formatDuration(unrecordedMinutes)} label={t('common.unrecorded')} />
+        <Touchable
+          aria-label={`${score} ${t('day.score')}`}
+          disabled={isFuture}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Reports', params: { level: 'day', date } })}
+          style={styles.score}
+        >
+          <Statistic testID="score" value={String(score)} label={t('day.score')} />
+        </Touchable>
+      </View>
+      {!isFuture && <MoodPicker date={date} />}
+    </View>
+  );
+}
+
+type StatisticProps = { icon?: ReactNode; value: string; label: string; testID: string };
+
+function Statistic({ icon, value, label, testID }: StatisticProps): ReactElement {
+  return (
+    <View accessible style={styles.statistic}>
+      <View style={styles.value}>
+        {icon}
+        <Text testID={testID} variant="bodyStrong" isCompact>
+          {value}
+        </Text>
+      </View>
+      <Text variant="microRegular" color="textSecondary" isCompact>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
+  statistics: { flexGrow: 1, maxWidth: 220, flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  statistic: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  value: { minHeight: 21, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  score: { minWidth: MIN_TOUCH_SIZE - SPACING.sm },
+});

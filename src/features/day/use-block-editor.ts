@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { NO_BLOCKS, type Block } from '@/domain/block';
+import { getHourInGap, suggestRange, suggestRangeInGap } from '@/domain/free-range';
+import { MINUTES_PER_HOUR, toLogicalMinute } from '@/domain/logical-day';
+import { containsMinute, listGaps, type MinuteRange } from '@/domain/minute-range';
+import { getBlockParts } from '@/domain/overnight';
+import type { BlockEditorRequest } from '@/stores/sheet-store';
+import { useStores } from '@/stores/stores-context';
+
+/** Where a new block starts on a date other than today. */
+const DEFAULT_START_CLOCK_MINUTE = 9 * MINUTES_PER_HOUR;
+
+export type BlockEditor = {
+  addBlock: () => void;
+  addBlockInGap: (gap: MinuteRange) => void;
+  editBlock: (block: Block) => void;
+  /** Edits the block at `minute`, or adds one in that hour of the gap. */
+  openAtMinute: (minute: number) => void;
+};
+
+/** The ways in which Day opens the block editor for `date`. */
+export function useBlockEditor(date: string): BlockEditor {
+  const { dayStore, clockStore, sheetStore, toastStore } = useStores();
+
+  return useMemo(() => {
+    function openEditor(request: BlockEditorRequest): void {
+      // An earlier Undo would overwrite what the user is about to save.
+      toastStore.getState().dismissToast();
+      sheetStore.getState().openSheet(request);
+    }
+    function getPreferredMinute(): number {
+      const { today, minute, dayStartHour } = clockStore.getState();
+      return date === today ? minute : toLogicalMinute(DEFAULT_START_CLOCK_MINUTE, dayStartHour);
+    }
+    const getBlocks = (): readonly Block[] => dayStore.getState().blocksByDate[date] ?? NO_BLOCKS;
+    const addBlockInRange = (range: MinuteRange): void => openEditor({ kind: 'newBlock', date, range });
+    const editBlock = (block: Block): void =>
+      openEditor({ kind: 'editBlock', parts: getBlockParts(block, dayStore.getState().blocksByDate) });
+
+    return {
+      editBlock,
+      addBlock: () => addBlockInRange(suggestRange(getBlocks(), getPreferredMinute())),
+      addBlockInGap: (gap) => addBlockInRange(suggestRangeInGap(gap, getPreferredMinute())),
+      openAtMinute(minute) {
+        const block = getBlocks().find((range) => containsMinute(range, minute));
+        const gap = listGaps(getBlocks()).find((range) => containsMinute(range, minute));
+        if (block) editBlock(block);
+        if (gap) addBlockInRange(getHourInGap(gap, minute));
+      },
+    };
+  }, [date, dayStore, clockStore, sheetStore, toastStore]);
+}

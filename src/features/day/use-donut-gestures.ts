@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCompetingGestures, useTapGesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { Block } from '@/domain/block';
+import { listDragTargets, type DragTarget } from '@/domain/block-drag';
+import { getMinuteAtPoint, isPointOnRing } from '@/domain/donut-geometry';
+import type { MinuteRange } from '@/domain/minute-range';
+import { getRing, type DonutDimensions } from '@/shared/donut-chart/DonutChart';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { useRunAction } from '@/shared/ui/use-run-action';
+import { useLoadedBlocks } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+import { useBlockEditor } from './use-block-editor';
+import { useDragGestures } from './use-drag-gestures';
+
+/** A long press selects a block for adjustment, and its handles stay until the next tap. */
+export type Adjustment = {
+  /** The block at the range that it has been dragged to. */
+  block: Block;
+  target: DragTarget;
+  liveRange: SharedValue<MinuteRange>;
+};
+
+type Options = { date: string; dimensions: DonutDimensions; isEnabled: boolean };
+
+const MAX_TAP_DISTANCE = 12;
+
+export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
+  gesture: ComposedGesture;
+  adjustment: Adjustment | null;
+} {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
+  const { dayStore, toastStore, services } = useStores();
+  const runAction = useRunAction();
+  const { openAtMinute } = useBlockEditor(date);
+  const blocks = useLoadedBlocks(date);
+  const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
+  const targets = useMemo(() => listDragTargets(blocks, blocksByDate), [blocks, blocksByDate]);
+  const ring = getRing(dimensions);
+  const radius = dimensions.size / 2;
+
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [draggedRange, setDraggedRange] = useState<MinuteRange | null>(null);
+  const selectedBlock = isEnabled ? blocks.find(({ id }) => id === selectedId) : undefined;
+  const selectedTarget = targets.find(({ id }) => id === selectedBlock?.id);
+  if (selectedId !== null && !selectedBlock) setSelectedId(null);
+
+  async function saveRange(blockId: string, range: MinuteRange): Promise<void> {
+    const block = blocks.find(({ id }) => id === blockId);
+    if (!block || (block.startMin === range.startMin && block.endMin === range.endMin)) return;
+    const undo = await dayStore.getState().moveBlock(block, range);
+    const message = t('day.moved', { title: block.title, range: formatTimeRange(range) });
+    toastStore.getState().showToast({ message, undo });
+  }
+
+  const { longPressDrag, handleDrag, liveRange } = useDragGestures({
+    ring,
+    radius,
+    targets,
+    selectedTarget,
+    isDragging: draggedRange !== null,
+    onStart(target) {
+      services.haptics.trigger('impact');
+      setSelectedId(target.id);
+      setDraggedRange({ startMin: target.startMin, endMin: target.endMin });
+    },
+    onStep(range) {
+      services.haptics.trigger('selection');
+      setDraggedRange(range);
+    },
+    onRelease: (blockId, range) => runAction(() => saveRange(blockId, range).finally(() => setDraggedRange(null))),
+  });
+
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: ({ x, y }) => {
+      const point = { x: x - radius, y: y - radius };
+      // The hour marks around the ring count as part of it.
+      const isOnRing = isPointOnRing(point, { ...ring, outerRadius: radius });
+      if (selectedBlock) setSelectedId(null);
+      else if (isOnRing) openAtMinute(getMinuteAtPoint(point));
+    },
+  });
+
+  return {
+    gesture: useCompetingGestures(handleDrag, longPressDrag, tap),
+    adjustment:
+      selectedBlock && selectedTarget
+        ? { block: { ...selectedBlock, ...draggedRange }, target: selectedTarget, liveRange }
+        : null,
+  };
+}

@@ -1,0 +1,152 @@
+import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BlockContent } from '@/domain/block';
+import {
+  applyPreset,
+  createDraft,
+  isOvernight,
+  needsNextDayConsent,
+  setEndsNextDay,
+  updateContent,
+  type BlockDraft,
+} from '@/domain/block-draft';
+import { findEarliestOverlap } from '@/domain/minute-range';
+import { MAX_TITLE_LENGTH } from '@/domain/text';
+import { CategoryPicker } from '@/shared/category/CategoryPicker';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import { SPACING } from '@/shared/theme/tokens';
+import { Button } from '@/shared/ui/Button';
+import { Divider } from '@/shared/ui/Divider';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Sheet } from '@/shared/ui/Sheet';
+import { SwitchRow } from '@/shared/ui/SwitchRow';
+import { TextField } from '@/shared/ui/TextField';
+import { useSubmit } from '@/shared/ui/use-submit';
+import { DraftStatus } from './DraftStatus';
+import { NotifyOffsetRow } from './NotifyOffsetRow';
+import { PresetChips } from './PresetChips';
+import { TimeFields } from './TimeFields';
+
+type BlockFormSheetProps = {
+  initialContent: BlockContent;
+  /** The other blocks of this day, and those of the next day shifted by 1440. */
+  occupied: readonly BlockContent[];
+  /** Names the date or the template that the block belongs to. */
+  contextLabel: string;
+  renderNote?: (content: BlockContent) => ReactNode;
+  /** `content.endMin` exceeds 1440 for an overnight block, and `content.title` is as typed. */
+  onSave: (content: BlockContent, savesPreset: boolean) => Promise<void>;
+  /** Given for an existing block only. */
+  onDelete?: () => Promise<void>;
+  onClose: () => void;
+};
+
+/** The form for a block of a day or of a template. It closes itself once `onSave` or `onDelete` resolves. */
+export function BlockFormSheet({
+  initialContent,
+  occupied,
+  contextLabel,
+  renderNote,
+  onSave,
+  onDelete,
+  onClose,
+}: BlockFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { getCategoryName } = useCategoryLookup();
+  const [initialDraft] = useState(() => createDraft(initialContent));
+  const [draft, setDraft] = useState(initialDraft);
+  const [savesPreset, setSavesPreset] = useState(false);
+  // The title field is uncontrolled, so a preset fills it by remounting it.
+  const [titleField, setTitleField] = useState({ key: 0, defaultValue: initialContent.title });
+  const { content } = draft;
+  const overlapping = findEarliestOverlap(content, occupied);
+
+  const saving = useSubmit(() => onSave(content, savesPreset).then(onClose));
+  const deletion = useSubmit(async () => onDelete?.().then(onClose));
+
+  function changeDraft(nextDraft: BlockDraft): void {
+    setDraft(nextDraft);
+    saving.clearError();
+    deletion.clearError();
+  }
+
+  return (
+    <Sheet
+      title={t(onDelete ? 'blockEditor.editTitle' : 'blockEditor.newTitle')}
+      onClose={onClose}
+      hasUnsavedChanges={JSON.stringify(content) !== JSON.stringify(initialDraft.content)}
+      headerTrailing={
+        onDelete && <IconButton icon={DeleteIcon} color="danger" label={t('common.delete')} onPress={deletion.submit} />
+      }
+      contentStyle={styles.content}
+      footer={
+        <>
+          <DraftStatus
+            draft={draft}
+            occupied={occupied}
+            overlapping={overlapping}
+            errorMessage={saving.errorMessage ?? deletion.errorMessage}
+            contextLabel={contextLabel}
+            note={renderNote?.(content)}
+            onChange={changeDraft}
+          />
+          <Button
+            label={t('common.save')}
+            isDisabled={overlapping !== undefined || needsNextDayConsent(draft)}
+            onPress={saving.submit}
+          />
+        </>
+      }
+    >
+      <PresetChips
+        onSelect={(preset) => {
+          changeDraft(applyPreset(draft, preset));
+          setTitleField({ key: titleField.key + 1, defaultValue: preset.title });
+        }}
+      />
+      <TextField
+        key={titleField.key}
+        label={t('blockEditor.title')}
+        isLabelHidden
+        defaultValue={titleField.defaultValue}
+        placeholder={t('blockEditor.titlePlaceholder', { category: getCategoryName(content.categoryId) })}
+        lengthLimit={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+        onChangeText={(title) => changeDraft(updateContent(draft, { title }))}
+      />
+      <CategoryPicker
+        value={content.categoryId}
+        onChange={(categoryId) => changeDraft(updateContent(draft, { categoryId }))}
+      />
+      <TimeFields draft={draft} occupied={occupied} onChange={changeDraft} />
+      <View>
+        <SwitchRow
+          title={t('blockEditor.endsNextDay')}
+          isOn={isOvernight(draft)}
+          onChange={(endsNextDay) => changeDraft(setEndsNextDay(draft, endsNextDay))}
+          style={styles.row}
+        />
+        <Divider />
+        <NotifyOffsetRow
+          value={content.notifyOffset}
+          onChange={(notifyOffset) => changeDraft(updateContent(draft, { notifyOffset }))}
+          style={styles.row}
+        />
+        <Divider />
+        <SwitchRow
+          title={t('blockEditor.saveAsPreset')}
+          isOn={savesPreset}
+          onChange={setSavesPreset}
+          style={styles.row}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingBottom: 0 },
+  row: { minHeight: 44, paddingHorizontal: 0 },
+});

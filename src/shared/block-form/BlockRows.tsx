@@ -1,0 +1,77 @@
+import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
+import NotificationIcon from '@material-symbols/svg-400/rounded/notifications.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BlockContent } from '@/domain/block';
+import { getDuration, type MinuteRange } from '@/domain/minute-range';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Badge } from '@/shared/ui/Badge';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+type BlockRowProps<Content> = { block: Content; badge?: string; note?: string; onPress: (block: Content) => void };
+
+export function BlockRow<Content extends BlockContent>({
+  block,
+  badge,
+  note,
+  onPress,
+}: BlockRowProps<Content>): ReactElement {
+  const { formatTimeRange, formatDuration } = useFormatters();
+  const { getCategoryColor, getCategoryName } = useCategoryLookup();
+  const details = [formatTimeRange(block), getCategoryName(block.categoryId), note].filter(Boolean).join(' · ');
+
+  return (
+    <Touchable onPress={() => onPress(block)} style={styles.row}>
+      <View style={[styles.colorBar, { backgroundColor: getCategoryColor(block.categoryId) }]} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {block.title}
+          </Text>
+          {badge && <Badge label={badge} />}
+          {block.notifyOffset !== null && <Icon source={NotificationIcon} size={15} color="textSecondary" />}
+        </View>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {details}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary" isCompact>
+        {formatDuration(getDuration(block))}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function GapRow({ gap, onPress }: { gap: MinuteRange; onPress: (gap: MinuteRange) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
+
+  return (
+    <Touchable accessibilityHint={t('day.addBlock')} onPress={() => onPress(gap)} style={styles.row}>
+      <Icon source={AddIcon} size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" isTabular style={styles.texts}>
+        {formatTimeRange(gap)} · {t('common.unrecorded')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 10,
+  },
+  colorBar: { alignSelf: 'stretch', width: 4, marginVertical: 2, borderRadius: RADIUS.pill },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm - 2 },
+  title: { flexShrink: 1 },
+});
