@@ -20,7 +20,7 @@ defineScreenshots('day', {
   'write-failed': {
     async steps({ page, app, t }) {
       await app.failWrites();
-      await page.getByRole('radio', { name: t('common.mood.1') }).tap();
+      await page.getByRole('radio', { name: t('common.mood.level1') }).tap();
     },
   },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { OnlineSync } from '@/features/account/OnlineSync';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ReminderSync } from '@/features/reminders/ReminderSync';
+import { WidgetSync } from '@/features/widget/WidgetSync';
 import { useSetting } from '@/stores/hooks';
 import { AppSheets } from './AppSheets';
 import { ClockSync } from './ClockSync';
@@ -18,6 +19,7 @@ export function AppContent(): ReactElement {
           <AppSheets />
           <ReminderSync />
           <OnlineSync />
+          <WidgetSync />
         </>
       ) : (
         <OnboardingScreen />

@@ -7,3 +7,10 @@ export function readPlannerState(database: Database): Promise<PlannerStateRow> {
 export async function updatePlannerState(database: Database, changes: Partial<PlannerStateRow>): Promise<void> {
   await database.updateTable('plannerState').set(changes).execute();
 }
+
+export async function incrementChangeCount(database: Database): Promise<void> {
+  await database
+    .updateTable('plannerState')
+    .set((expression) => ({ changeCount: expression('changeCount', '+', 1) }))
+    .execute();
+}

@@ -16,6 +16,8 @@ export type Row<Record> = { [Key in keyof Record]: Record[Key] extends boolean ?
 export type PlannerStateRow = {
   id: 1;
   dayStartHour: number;
+  /** The number of committed writes to user data, over all launches. */
+  changeCount: number;
   lastBlockSavedAt: number | null;
   /** Restored preferences as JSON, from the restore's commit until they are copied to the settings storage. */
   stagedSettings: string | null;

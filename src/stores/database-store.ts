@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { incrementChangeCount } from '@/database/planner-state';
 import type { Database, TableName } from '@/database/schema';
 
 export type DatabaseState = {
@@ -25,7 +26,11 @@ export function createDatabaseStore(database: Database): DatabaseStore {
     revisions: {},
 
     async write(tables, mutate) {
-      const result = await database.transaction().execute(mutate);
+      const result = await database.transaction().execute(async (transaction) => {
+        // AI comments are a cache, so writing one does not make the backup outdated.
+        if (tables.some((table) => table !== 'aiComments')) await incrementChangeCount(transaction);
+        return mutate(transaction);
+      });
       const affectedWatchers = watchers.filter((watcher) => watcher.tables.some((table) => tables.includes(table)));
       await Promise.all(affectedWatchers.map((watcher) => watcher.load()));
 

@@ -17,6 +17,7 @@ export const initialSchema: readonly string[] = [
   `CREATE TABLE plannerState (
     id INTEGER NOT NULL PRIMARY KEY CHECK (id = 1),
     dayStartHour INTEGER NOT NULL DEFAULT 0 CHECK (dayStartHour BETWEEN 0 AND 23),
+    changeCount INTEGER NOT NULL DEFAULT 0,
     lastBlockSavedAt INTEGER,
     stagedSettings TEXT
   )`,

@@ -27,7 +27,7 @@ export function MoodPicker({ date }: { date: string }): ReactElement {
             key={level}
             role="radio"
             aria-checked={isSelected}
-            aria-label={`${t('common.mood.title')}: ${t(`common.mood.${level}`)}`}
+            aria-label={`${t('common.mood.title')}: ${t(`common.mood.level${level}`)}`}
             onPress={() => {
               services.haptics.trigger('selection');
               runAction(() => dayStore.getState().setMood(date, isSelected ? null : level));

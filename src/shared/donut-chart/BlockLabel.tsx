@@ -12,9 +12,14 @@ import { useRing } from './DonutChart';
 /** The distance from the middle of a line of text to its baseline, in em. */
 const BASELINE_OFFSET = 0.36;
 
-type BlockLabelProps = { block: BlockContent; handMinute?: number | null };
+type BlockLabelProps = {
+  block: BlockContent;
+  handMinute?: number | null;
+  /** The arc's fill, when it is not a stored category's colour. */
+  color?: string;
+};
 
-export const BlockLabel = memo(function BlockLabel({ block, handMinute = null }: BlockLabelProps) {
+export const BlockLabel = memo(function BlockLabel({ block, handMinute = null, color }: BlockLabelProps) {
   const ring = useRing();
   const { formatDuration } = useFormatters();
   const { getCategoryColor } = useCategoryLookup();
@@ -24,7 +29,7 @@ export const BlockLabel = memo(function BlockLabel({ block, handMinute = null }:
   const { x, y, rotation, fontSize, title, durationText } = label;
   const lineOffset = durationText === null ? 0 : (fontSize * ARC_LABEL_LINE_HEIGHT) / 2;
   const baseline = fontSize * BASELINE_OFFSET;
-  const fill = getLabelColor(getCategoryColor(block.categoryId));
+  const fill = getLabelColor(color ?? getCategoryColor(block.categoryId));
 
   return (
     <G transform={`translate(${x} ${y}) rotate(${rotation})`}>

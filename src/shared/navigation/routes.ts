@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-
-export type ReportLevel = 'day' | 'week' | 'month' | 'year';
+import type { ReportLevel } from '@/domain/report-period';
 
 export type TabParamList = {
   Day: undefined;

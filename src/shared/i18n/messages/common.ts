@@ -25,7 +25,7 @@ export const en = {
   nextMonth: 'Next month',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
-  mood: { title: 'Mood', 1: 'Bad', 2: 'Okay', 3: 'Good' },
+  mood: { title: 'Mood', level1: 'Bad', level2: 'Okay', level3: 'Good' },
   notifyOffset: { title: 'Notification', none: 'None', atStart: 'At start', before: '{{minutes}} min before' },
   tabs: { Day: 'Day', Analytics: 'Analytics', Reports: 'Reports', Todo: 'ToDo', Memo: 'Memo' },
   discard: {
@@ -82,7 +82,7 @@ export const ja: Translation<typeof en> = {
   nextMonth: '次の月',
   decrease: '{{label}}を減らす',
   increase: '{{label}}を増やす',
-  mood: { title: '気分', 1: 'いまいち', 2: 'ふつう', 3: 'よい' },
+  mood: { title: '気分', level1: 'いまいち', level2: 'ふつう', level3: 'よい' },
   notifyOffset: { title: '通知', none: 'なし', atStart: '開始時', before: '{{minutes}}分前' },
   tabs: { Day: '予定', Analytics: '分析', Reports: 'レポート', Todo: 'ToDo', Memo: 'メモ' },
   discard: {
