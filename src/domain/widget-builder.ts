@@ -1,5 +1,5 @@
 import { NO_BLOCKS, type Block } from './block';
-import { addDays, DAYS_PER_WEEK, expandRange, listDates, type DateRange } from './calendar-date';
+import { addDays, DAYS_PER_WEEK, type DateRange } from './calendar-date';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toLogicalMinute } from './logical-day';
 import { containsMinute, getDuration, listGaps, sortByStart, type MinuteRange } from './minute-range';
 import { getBlockParts, joinParts } from './overnight';
@@ -8,7 +8,6 @@ import { createArcTexts, createCompactDial, createDetailedDial } from './widget-
 import type { WidgetInput } from './widget-input';
 import { WIDGET_PAYLOAD_VERSION, type WidgetDay, type WidgetPayload, type WidgetText } from './widget-payload';
 
-type Dials = Pick<WidgetPayload, 'compactDial' | 'detailedDial'>;
 /** A block, or an unrecorded gap. */
 type Segment = MinuteRange & { color: string; block?: Block };
 
@@ -17,19 +16,17 @@ const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DAY;
 const MILLISECONDS_PER_MINUTE = 60_000;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
-function getPublishedRange(today: string): DateRange {
-  return { from: today, to: addDays(today, DAYS_PER_WEEK) };
-}
+/** Today and the seven days after it. */
+export const WIDGET_DAY_COUNT = DAYS_PER_WEEK + 1;
 
 /** The extra date on each side shows whether the first and last blocks belong to overnight pairs. */
 export function getWidgetBlockRange(today: string): DateRange {
-  return expandRange(getPublishedRange(today), 1);
+  return { from: addDays(today, -1), to: addDays(today, WIDGET_DAY_COUNT) };
 }
 
-/** Describes today and the seven days after it. */
-export function buildWidgetPayload(input: WidgetInput): WidgetPayload {
+/** `builtDays` are the first days of the payload, for a caller that spreads the work over several frames. */
+export function buildWidgetPayload(input: WidgetInput, builtDays: readonly WidgetDay[] = []): WidgetPayload {
   const { colors, messages } = input;
-  const dials = { compactDial: createCompactDial(), detailedDial: createDetailedDial(input) };
   return {
     version: WIDGET_PAYLOAD_VERSION,
     backgroundColor: colors.background,
@@ -39,8 +36,9 @@ export function buildWidgetPayload(input: WidgetInput): WidgetPayload {
     dotColor: colors.textDisabled,
     clockPattern: getClockPattern(input),
     expiredMessage: messages.expired,
-    ...dials,
-    days: listDates(getPublishedRange(input.today)).map((date) => buildDay(date, dials, input)),
+    compactDial: createCompactDial(),
+    detailedDial: createDetailedDial(input),
+    days: Array.from({ length: WIDGET_DAY_COUNT }, (_, index) => builtDays[index] ?? buildWidgetDay(input, index)),
   };
 }
 
@@ -69,8 +67,12 @@ function listEntryRanges(segments: readonly Segment[], dayStartHour: number): Mi
     .map((startMin, index, minutes) => ({ startMin, endMin: minutes[index + 1] ?? MINUTES_PER_DAY }));
 }
 
-function buildDay(date: string, { compactDial, detailedDial }: Dials, input: WidgetInput): WidgetDay {
+/** `dayIndex` 0 is today. */
+export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay {
   const { blocksByDate, dayStartHour, getCategoryColor, colors, formatters, messages } = input;
+  const date = addDays(input.today, dayIndex);
+  const compactDial = createCompactDial();
+  const detailedDial = createDetailedDial(input);
   const blocks = blocksByDate[date] ?? NO_BLOCKS;
   const isDayEmpty = blocks.length === 0;
   // `Date.parse` reads a date without a time as UTC, which leaves the UTC offset out as a wall-clock minute must.
