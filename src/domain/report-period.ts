@@ -13,6 +13,7 @@ import { calculateMean } from './statistics';
 
 export const REPORT_LEVELS = ['day', 'week', 'month', 'year'] as const;
 export type ReportLevel = (typeof REPORT_LEVELS)[number];
+export type PeriodLevel = Exclude<ReportLevel, 'day'>;
 
 export type ReportDay = DayEvaluation & { mood: MoodLevel | null };
 
@@ -22,7 +23,7 @@ export type ReportPeriod = {
   days: readonly ReportDay[];
 };
 
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 /** The length of a goal's recent history. */
 export const RECENT_DAY_COUNT = 30;
 

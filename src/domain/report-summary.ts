@@ -1,0 +1,107 @@
+import { addMonths, getMonthRange, getWeekRange, isDateInRange, listDates, type DateRange } from './calendar-date';
+import type { Goal } from './goal';
+import { calculateGoalStatistics, listGoalHistories, type GoalStatistics } from './goal-history';
+import { MOOD_LEVELS, type MoodLevel } from './mood';
+import {
+  calculateAverageScore,
+  listRecordedDays,
+  MONTHS_PER_YEAR,
+  type PeriodLevel,
+  type ReportDay,
+  type ReportPeriod,
+} from './report-period';
+import { calculateMeanMinutes, listLongerCategories, MIN_SAMPLE_SIZE, type CategoryDifference } from './statistics';
+import type { MinutesByCategory } from './time-totals';
+
+export type GoalSummary = GoalStatistics & { goal: Goal };
+
+/** A day of a week, a week of a month (clipped to the month), or a month of a year. */
+export type ScoreBucket = { range: DateRange; score: number | null };
+
+export type Highlight =
+  | { kind: 'bestDay'; date: string; score: number }
+  | { kind: 'allGoalsMet'; dayCount: number }
+  | { kind: 'bestGoal' | 'longestRun'; summary: GoalSummary };
+
+export type MoodSummary = {
+  level: MoodLevel;
+  dayCount: number;
+  averageScore: number | null;
+  meanMinutes: MinutesByCategory;
+  /** The category that most exceeds its mean on the days with another mood. */
+  longerCategory: CategoryDifference | undefined;
+};
+
+export function listGoalSummaries(days: readonly ReportDay[], today: string): GoalSummary[] {
+  return listGoalHistories(days, today).map(({ goal, outcomes }) => ({ goal, ...calculateGoalStatistics(outcomes) }));
+}
+
+function listBucketRanges(level: PeriodLevel, range: DateRange): DateRange[] {
+  switch (level) {
+    case 'week':
+      return listDates(range).map((date) => ({ from: date, to: date }));
+    case 'month':
+      return listDates(range)
+        .map((date) => ({ date, week: getWeekRange(date) }))
+        .filter(({ date, week }) => date === range.from || date === week.from)
+        .map(({ date, week }) => ({ from: date, to: week.to < range.to ? week.to : range.to }));
+    case 'year':
+      return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => getMonthRange(addMonths(range.from, index)));
+  }
+}
+
+export function listScoreBuckets(level: PeriodLevel, period: ReportPeriod): ScoreBucket[] {
+  return listBucketRanges(level, period.range).map((range) => ({
+    range,
+    score: calculateAverageScore(period.days.filter((day) => isDateInRange(day.date, range))),
+  }));
+}
+
+/** The first of `items` with the highest value. */
+function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) => number): Item | undefined {
+  return items.reduce<Item | undefined>(
+    (max, item) => (max && getValue(max) >= getValue(item) ? max : item),
+    undefined,
+  );
+}
+
+export function listHighlights(days: readonly ReportDay[], summaries: readonly GoalSummary[]): Highlight[] {
+  const highlights: Highlight[] = [];
+  const recordedDays = listRecordedDays(days);
+
+  const bestDay = findMaxBy(recordedDays, (day) => day.score);
+  if (bestDay) highlights.push({ kind: 'bestDay', date: bestDay.date, score: bestDay.score });
+
+  const dayCount = recordedDays.filter(
+    (day) => day.metGoalCount > 0 && day.metGoalCount === day.goalResults.length,
+  ).length;
+  if (dayCount > 0) highlights.push({ kind: 'allGoalsMet', dayCount });
+
+  const regularGoals = summaries.filter(({ metCount }) => metCount >= MIN_SAMPLE_SIZE);
+  const bestGoal = findMaxBy(regularGoals, ({ successRate }) => successRate);
+  if (bestGoal) highlights.push({ kind: 'bestGoal', summary: bestGoal });
+
+  const longestRun = findMaxBy(regularGoals, ({ bestRun }) => bestRun);
+  // The run of a goal that was never missed repeats its success count.
+  if (longestRun && longestRun.bestRun >= MIN_SAMPLE_SIZE && !(longestRun === bestGoal && bestGoal.successRate === 1)) {
+    highlights.push({ kind: 'longestRun', summary: longestRun });
+  }
+  return highlights;
+}
+
+/** One summary for each mood that was logged on a recorded day, best mood first. */
+export function listMoodSummaries(days: readonly ReportDay[]): MoodSummary[] {
+  const moodDays = listRecordedDays(days).filter((day) => day.mood !== null);
+  return [...MOOD_LEVELS].reverse().flatMap((level) => {
+    const levelDays = moodDays.filter((day) => day.mood === level);
+    if (levelDays.length === 0) return [];
+    const otherDays = moodDays.filter((day) => day.mood !== level);
+    return {
+      level,
+      dayCount: levelDays.length,
+      averageScore: calculateAverageScore(levelDays),
+      meanMinutes: calculateMeanMinutes(levelDays),
+      longerCategory: listLongerCategories(levelDays, otherDays)[0],
+    };
+  });
+}

@@ -1,0 +1,103 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { findDayPreset, includesWeekday, type GoalRule, type GoalType } from '@/domain/goal';
+import { getTargetDistance, type GoalResult } from '@/domain/goal-evaluation';
+import type { GoalStatistics, GoalStatus } from '@/domain/goal-history';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import type { Formatters } from '@/shared/i18n/formatters';
+import type { en } from '@/shared/i18n/messages/goals';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+
+export type GoalFormatters = {
+  /** A target or an actual value: "2h", "18:00". */
+  formatValue(type: GoalType, minutes: number): string;
+  /** "At least 2h". */
+  formatRule(rule: GoalRule): string;
+  /** "Study · At least 2h". */
+  formatNamedRule(rule: GoalRule): string;
+  /** "Weekdays", "Mon, Thu". */
+  formatDays(days: number): string;
+  /** "Spend at least 2h on Study every day." */
+  formatSentence(rule: GoalRule): string;
+  /** "30m to go", "15m late". */
+  formatDistance(result: GoalResult, status: GoalStatus): string;
+  /** "4 days", or for `weeklyTotal` "4 weeks". */
+  formatOutcomeCount(type: GoalType, count: number): string;
+  /** "22 of 30 days". */
+  formatMetCount(type: GoalType, statistics: GoalStatistics): string;
+};
+
+function getDistanceKey({ goal, actualMin, isMet }: GoalResult, status: GoalStatus): keyof typeof en.distance {
+  const isExact = actualMin === goal.valueMin;
+  switch (goal.type) {
+    case 'min':
+    case 'weeklyTotal':
+      return ({ met: 'reached', pending: 'toGo', missed: 'short' } as const)[status];
+    case 'max':
+      if (isExact) return 'atLimit';
+      return isMet ? 'spare' : 'over';
+    case 'startBy':
+    case 'endBy':
+      if (actualMin === null) return goal.type === 'startBy' ? 'noStart' : 'noEnd';
+      if (isExact) return 'onTime';
+      return isMet ? 'early' : 'late';
+  }
+}
+
+function createGoalFormatters(
+  t: TFunction,
+  { formatDuration, formatTime, formatEndTime, formatWeekday }: Formatters,
+  getCategoryName: (categoryId: string) => string,
+): GoalFormatters {
+  function formatValue(type: GoalType, minutes: number): string {
+    if (type === 'startBy') return formatTime(minutes);
+    return type === 'endBy' ? formatEndTime(minutes) : formatDuration(minutes);
+  }
+
+  function formatDays(days: number): string {
+    const preset = findDayPreset(days);
+    if (preset) return t(`goals.days.${preset}`);
+    return WEEKDAY_INDEXES.filter((index) => includesWeekday(days, index))
+      .map((index) => formatWeekday(index, 'short'))
+      .join(t('goals.days.separator'));
+  }
+
+  const formatRule = ({ type, valueMin }: GoalRule): string =>
+    t(`goals.rules.${type}`, { target: formatValue(type, valueMin) });
+  const formatOutcomeCount = (type: GoalType, count: number): string =>
+    t(type === 'weeklyTotal' ? 'goals.counts.weeks' : 'goals.counts.days', { count });
+
+  return {
+    formatValue,
+    formatRule,
+    formatDays,
+    formatOutcomeCount,
+    formatNamedRule: (rule) => t('goals.named', { category: getCategoryName(rule.categoryId), rule: formatRule(rule) }),
+    formatSentence: ({ categoryId, type, valueMin, days }) =>
+      t(`goals.sentences.${type}`, {
+        target: formatValue(type, valueMin),
+        days: t(`goals.daysInSentence.${findDayPreset(days) ?? 'custom'}`, { days: formatDays(days) }),
+        category: getCategoryName(categoryId),
+      }),
+    formatDistance: (result, status) =>
+      t(`goals.distance.${getDistanceKey(result, status)}`, {
+        distance: formatDuration(getTargetDistance(result) ?? 0),
+      }),
+    formatMetCount: (type, { metCount, applicableCount }) =>
+      t('goals.counts.metOf', { metCount, total: formatOutcomeCount(type, applicableCount) }),
+  };
+}
+
+export function useGoalFormatters(): GoalFormatters {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { getCategoryName } = useCategoryLookup();
+  return useMemo(() => createGoalFormatters(t, formatters, getCategoryName), [t, formatters, getCategoryName]);
+}
+
+/** From a ratio: "73%". */
+export function formatPercent(ratio: number): string {
+  return `${Math.round(ratio * 100)}%`;
+}
