@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { NO_BLOCKS, type Block } from './block';
 import { addDays, DAYS_PER_WEEK, type DateRange } from './calendar-date';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toLogicalMinute } from './logical-day';
@@ -13,7 +14,6 @@ type Segment = MinuteRange & { color: string; block?: Block };
 
 const MAX_ROW_COUNT = 3;
 const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DAY;
-const MILLISECONDS_PER_MINUTE = 60_000;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
 /** Today and the seven days after it. */
@@ -76,7 +76,7 @@ export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay 
   const blocks = blocksByDate[date] ?? NO_BLOCKS;
   const isDayEmpty = blocks.length === 0;
   // `Date.parse` reads a date without a time as UTC, which leaves the UTC offset out as a wall-clock minute must.
-  const startMinute = Date.parse(date) / MILLISECONDS_PER_MINUTE + dayStartHour * MINUTES_PER_HOUR;
+  const startMinute = Date.parse(date) / millisecondsInMinute + dayStartHour * MINUTES_PER_HOUR;
 
   const segments = sortByStart<Segment>([
     ...listGaps(blocks).map((gap) => ({ ...gap, color: colors.unrecorded })),

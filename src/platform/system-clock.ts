@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import type { Clock, ClockEvent } from './clock';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 /** A timer that fires further than this from its minute boundary indicates that the system time was set. */
 const MAX_TIMER_DRIFT_MILLISECONDS = 5_000;
 
@@ -20,7 +20,7 @@ export function createSystemClock(refreshTimeZone: () => string): Clock {
 
       function scheduleTick(): void {
         const now = Date.now();
-        const boundary = now - (now % MILLISECONDS_PER_MINUTE) + MILLISECONDS_PER_MINUTE;
+        const boundary = now - (now % millisecondsInMinute) + millisecondsInMinute;
         timer = setTimeout(() => {
           emitEvent(Math.abs(Date.now() - boundary) > MAX_TIMER_DRIFT_MILLISECONDS ? 'resync' : 'tick');
         }, boundary - now);

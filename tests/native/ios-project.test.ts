@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
@@ -55,6 +56,12 @@ test('the app embeds the widget before its bundling script, which avoids a build
   const embedIndex = phaseNames.indexOf('Embed Foundation Extensions');
   expect(listPhaseFiles('Hinowa', 'PBXCopyFilesBuildPhase')).toEqual(['ios/HinowaWidget.appex']);
   expect(embedIndex).toBeLessThan(phaseNames.indexOf('Bundle React Native code and images'));
+});
+
+test.each(['', 'http://api.example.com'])('a release build fails when HINOWA_API_URL is %j', (apiUrl) => {
+  const env = { CONFIGURATION: 'Release', HINOWA_API_URL: apiUrl };
+  const { status, stderr } = spawnSync(path.join(PROJECT_ROOT, 'ios/bundle-javascript.sh'), { env, encoding: 'utf8' });
+  expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringContaining('must be an https:// address') });
 });
 
 test('Info.plist registers every font', () => {
