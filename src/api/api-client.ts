@@ -72,6 +72,21 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
     reportComment: (body: ApiSchemas['AiCommentReport']) =>
       sendRequest((options) => client.POST('/ai/reports', { ...options, body })),
     getBackupMetadata: () => sendRequest((options) => client.GET('/backup/metadata', options)),
+    /** `etag` names the backup to replace; null requires that there is none. */
+    uploadBackup: (snapshotJson: string, { etag, uploadId }: { etag: string | null; uploadId: string }) =>
+      sendRequest(
+        (options) =>
+          client.PUT('/backup', {
+            ...options,
+            params: {
+              header: { 'Upload-Id': uploadId, ...(etag === null ? { 'If-None-Match': '*' } : { 'If-Match': etag }) },
+            },
+            // The caller serialises in batches, because one `JSON.stringify` of a large snapshot stalls the UI.
+            body: snapshotJson as never,
+            bodySerializer: () => snapshotJson,
+          }),
+        TRANSFER_TIMEOUT_MILLISECONDS,
+      ),
     downloadBackup: () => sendRequest((options) => client.GET('/backup', options), TRANSFER_TIMEOUT_MILLISECONDS),
   };
 }

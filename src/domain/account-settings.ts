@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { backupLinkSchema } from './backup';
 
 /** The settings that belong to this installation. A backup never carries them. */
 export const accountSettingsSchema = z.object({
@@ -12,5 +13,7 @@ export const accountSettingsSchema = z.object({
   userId: z.string().nullable().default(null),
   email: z.string().nullable().default(null),
   lastBackupAt: z.int().nullable().default(null),
+  /** Null until the first sign-in. It outlives a sign-out. */
+  backupLink: backupLinkSchema.nullable().default(null),
   hasAiConsent: z.boolean().default(false),
 });

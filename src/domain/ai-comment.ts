@@ -1,4 +1,8 @@
-export type AiCommentKind = 'daily' | 'weekly' | 'monthly' | 'yearly' | 'bottleneck';
+import type { DateRange } from './calendar-date';
+import type { ReportLevel } from './report-period';
+
+export type AiReviewKind = 'daily' | 'weekly' | 'monthly' | 'yearly';
+export type AiCommentKind = AiReviewKind | 'bottleneck';
 
 export type AiComment = {
   id: string;
@@ -11,3 +15,20 @@ export type AiComment = {
   requestJson: string;
   createdAt: number;
 };
+
+/** What a comment is about. */
+export type AiSubject = { kind: AiCommentKind; range: DateRange; goalId: string };
+
+export const AI_REPORT_REASONS = ['offensive', 'inaccurate', 'other'] as const;
+export type AiReportReason = (typeof AI_REPORT_REASONS)[number];
+
+export const REPORT_LEVEL_BY_KIND: Record<AiReviewKind, ReportLevel> = {
+  daily: 'day',
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
+};
+
+export function getPeriodKey({ kind, range: { from, to } }: AiSubject): string {
+  return { daily: from, weekly: from, monthly: from.slice(0, 7), yearly: from.slice(0, 4), bottleneck: to }[kind];
+}

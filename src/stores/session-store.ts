@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createBackupLink } from '@/domain/backup';
 import type { StoreDependencies } from './store-dependencies';
 
 /** `expired` keeps the user id and the email address, but has no usable token. */
@@ -31,7 +32,7 @@ export async function createSessionStore({ services, settingsStore }: StoreDepen
       // In this order, an interruption never leaves one account's token beside another account's id.
       await get().endSession();
       await tokenStorage.write(token);
-      await updateSettings({ userId, email });
+      await updateSettings(({ backupLink }) => ({ userId, email, backupLink: backupLink ?? createBackupLink(userId) }));
       set({ status: 'signedIn', token });
     },
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/api-client';
+import { isApiError } from '@/api/api-error';
 import type { Entitlement } from '@/domain/premium';
 import type { Plan, Receipt } from '@/platform/billing';
 import type { StoreDependencies } from './store-dependencies';
@@ -12,6 +13,8 @@ export type SubscriptionState = {
   restore(): Promise<Entitlement>;
   /** Verifies the purchase again, which also links it to the signed-in account. Never rejects. */
   refresh(): Promise<void>;
+  /** Sends a request that needs premium. If the server knows no subscription, links it and sends once more. */
+  sendPremiumRequest<Result>(send: () => Promise<Result>): Promise<Result>;
   /** Follows purchases that complete outside the app, and retries unverified ones. Returns the stop function. */
   observePurchases(): () => void;
   openSubscriptionSettings(): Promise<void>;
@@ -58,13 +61,19 @@ export function createSubscriptionStore(
     return entitlement;
   }
 
-  return createStore<SubscriptionState>(() => ({
+  return createStore<SubscriptionState>((_set, get) => ({
     getPlans: billing.getPlans,
     openSubscriptionSettings: billing.openSubscriptionSettings,
     purchase: (planId) => billing.purchase(planId).then(saveEntitlement),
     restore: () => billing.restore().then(saveEntitlement),
     // The next launch or foreground repeats a check that failed.
     refresh: () => billing.refresh().then(saveEntitlement).then(ignoreResult, ignoreResult),
+    sendPremiumRequest: (send) =>
+      send().catch(async (error: unknown) => {
+        if (!isApiError(error, 'premium_required')) throw error;
+        await get().refresh();
+        return send();
+      }),
     observePurchases: () => billing.subscribe((entitlement) => void saveEntitlement(entitlement).catch(ignoreResult)),
   }));
 }

@@ -1,0 +1,121 @@
+import { getPeriodKey, type AiSubject } from '@/domain/ai-comment';
+import type { Category } from '@/domain/category';
+import { isTimeOfDayType } from '@/domain/goal';
+import {
+  calculateGoalStatistics,
+  calculateMeanActual,
+  countByWeekday,
+  type GoalHistory,
+  type GoalStatus,
+} from '@/domain/goal-history';
+import { MINUTES_PER_HOUR } from '@/domain/logical-day';
+import type { MoodLevel } from '@/domain/mood';
+import type { ReportDay } from '@/domain/report-period';
+import { MIN_SAMPLE_SIZE, sumDayTotals } from '@/domain/statistics';
+import type { PeriodTotals } from '@/domain/time-totals';
+import type { ApiSchemas } from './api-client';
+
+export type AiRequest = ApiSchemas['AiCommentRequest'];
+
+export type AiRequestInput = {
+  subject: AiSubject;
+  days: readonly ReportDay[];
+  previousDays: readonly ReportDay[];
+  /** For a bottleneck, only that goal's. */
+  goalHistories: readonly GoalHistory[];
+  categories: readonly Category[];
+  dayStartHour: number;
+};
+
+/** The server's limit on each list. */
+const MAX_ENTRY_COUNT = 200;
+
+/** A null `categoryId` selects the unrecorded time. */
+function getMinutes(totals: PeriodTotals, categoryId: string | null): number {
+  return categoryId === null ? totals.unrecordedMinutes : (totals.minutesByCategory.get(categoryId) ?? 0);
+}
+
+function getMeanMinutes(totals: PeriodTotals, categoryId: string | null, minDayCount = 1): number | undefined {
+  return totals.dayCount < minDayCount ? undefined : Math.round(getMinutes(totals, categoryId) / totals.dayCount);
+}
+
+function filterByMood(days: readonly ReportDay[], level: MoodLevel): ReportDay[] {
+  return days.filter((day) => day.mood === level);
+}
+
+/** Empty except for a bottleneck. The outcome of a weekly goal covers every day of its week. */
+function filterByGoalStatus({ subject, days, goalHistories }: AiRequestInput, status: GoalStatus): ReportDay[] {
+  const history = goalHistories[0];
+  if (subject.kind !== 'bottleneck' || !history) return [];
+  const periodField = history.goal.type === 'weeklyTotal' ? 'weekStart' : 'date';
+  const periods = history.outcomes.filter((outcome) => outcome.status === status).map(({ day }) => day[periodField]);
+  return days.filter((day) => periods.includes(day[periodField]));
+}
+
+function summarizeCategories(input: AiRequestInput): AiRequest['minutesByCategory'] {
+  const { days, previousDays, categories } = input;
+  const totals = sumDayTotals(days);
+  const previousTotals = sumDayTotals(previousDays);
+  const metTotals = sumDayTotals(filterByGoalStatus(input, 'met'));
+  const missedTotals = sumDayTotals(filterByGoalStatus(input, 'missed'));
+  const badMoodTotals = sumDayTotals(filterByMood(days, 1));
+  const goodMoodTotals = sumDayTotals(filterByMood(days, 3));
+  const usedCategories = categories
+    .filter(({ id }) => totals.minutesByCategory.has(id) || previousTotals.minutesByCategory.has(id))
+    // Independent of the user's order, so that reordering categories does not make a comment outdated.
+    .sort(
+      (first, second) =>
+        getMinutes(totals, second.id) - getMinutes(totals, first.id) || (first.id < second.id ? -1 : 1),
+    );
+
+  return [{ id: null, name: null }, ...usedCategories].slice(0, MAX_ENTRY_COUNT).map(({ id, name }) => ({
+    category: name,
+    minutes: getMinutes(totals, id),
+    previousMinutes: previousDays.length === 0 ? undefined : getMinutes(previousTotals, id),
+    averageMinutesOnMetDays: getMeanMinutes(metTotals, id),
+    averageMinutesOnMissedDays: getMeanMinutes(missedTotals, id),
+    averageMinutesOnGoodMoodDays: getMeanMinutes(goodMoodTotals, id, MIN_SAMPLE_SIZE),
+    averageMinutesOnBadMoodDays: getMeanMinutes(badMoodTotals, id, MIN_SAMPLE_SIZE),
+  }));
+}
+
+function summarizeGoals({
+  subject,
+  goalHistories,
+  categories,
+  dayStartHour,
+}: AiRequestInput): AiRequest['goalResults'] {
+  return goalHistories.slice(0, MAX_ENTRY_COUNT).map(({ goal, outcomes }) => {
+    const clockOffset = isTimeOfDayType(goal.type) ? dayStartHour * MINUTES_PER_HOUR : 0;
+    const meanActual = calculateMeanActual(outcomes);
+    const { applicableCount, metCount } = calculateGoalStatistics(outcomes);
+    const hasWeekdayPattern = subject.kind !== 'daily' && goal.type !== 'weeklyTotal';
+    return {
+      category: categories.find(({ id }) => id === goal.categoryId)!.name,
+      type: goal.type,
+      targetMinutes: goal.valueMin + clockOffset,
+      averageActualMinutes: meanActual === null ? undefined : Math.round(meanActual) + clockOffset,
+      applicableCount,
+      metCount,
+      missedCountByWeekday: hasWeekdayPattern
+        ? countByWeekday(outcomes.filter(({ status }) => status === 'missed'))
+        : undefined,
+    };
+  });
+}
+
+/** Category names are the only text of the user's in the result. */
+export function buildAiRequest(input: AiRequestInput): AiRequest {
+  const { subject, days } = input;
+  return {
+    kind: subject.kind,
+    periodKey: getPeriodKey(subject),
+    minutesByCategory: summarizeCategories(input),
+    goalResults: summarizeGoals(input),
+    mood: {
+      badDayCount: filterByMood(days, 1).length,
+      neutralDayCount: filterByMood(days, 2).length,
+      goodDayCount: filterByMood(days, 3).length,
+    },
+  };
+}
