@@ -8,6 +8,7 @@ import type { Settings } from '@/domain/settings';
 import type { FakeServices } from '../stand-ins/fake-services';
 import { createCrowdedRows } from './crowded';
 import { createDemoRows } from './demo';
+import { createEmptyRows } from './empty';
 import { createHistoryRows } from './history';
 import { createCategories, type ScenarioContext, type ScenarioRows } from './scenario-context';
 import type { ScenarioOptions } from './scenario-options';
@@ -18,7 +19,8 @@ type SeededScenario = Exclude<ScenarioOptions['scenario'], 'first-launch'>;
 const INSTALLED_DAY_COUNT_AFTER_TRIAL = 15;
 
 export const ROW_FACTORIES: Record<SeededScenario, (context: ScenarioContext) => ScenarioRows> = {
-  empty: (context) => ({ categories: createCategories(context) }),
+  empty: createEmptyRows,
+  'categories-only': (context) => ({ categories: createCategories(context) }),
   demo: createDemoRows,
   crowded: createCrowdedRows,
   'one-week': (context) => createHistoryRows(context, 7),

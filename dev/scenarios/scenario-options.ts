@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { BACKGROUNDS } from '@/domain/background';
 import { LANGUAGES } from '@/domain/language';
 
-export const SCENARIOS = ['first-launch', 'empty', 'demo', 'crowded', 'one-week', 'one-year', 'ten-years'] as const;
+export const SCENARIOS = [
+  'first-launch',
+  'empty',
+  'categories-only',
+  'demo',
+  'crowded',
+  'one-week',
+  'one-year',
+  'ten-years',
+] as const;
 export const PLANS = ['trial', 'free', 'premium'] as const;
 
 export const flagSchema = z.union([z.boolean(), z.stringbool()]);

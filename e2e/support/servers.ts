@@ -16,7 +16,7 @@ export const MAIL_INBOX_URL = `http://127.0.0.1:${process.env.PREVIEW_URL ? (pro
 
 /** The server creates this database, named after its role so that two roles never share one. */
 function getDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL ?? `postgresql://${userInfo().username}@localhost:5432`);
+  const url = new URL(process.env.TEST_DATABASE_URL ?? `postgresql://${userInfo().username}@localhost:5432`);
   url.pathname = `hinowa_e2e_${url.username}`;
   return url.href;
 }

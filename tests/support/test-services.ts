@@ -13,13 +13,13 @@ export type TestOptions = ScenarioParameters & { now?: Date | string; permission
 /** msw intercepts requests to this address. The `.test` domain never resolves. */
 export const TEST_API_URL = 'https://api.hinowa.test';
 
-/** Defaults to the `empty` scenario on the trial plan at `DEFAULT_NOW`. */
+/** Defaults to the `categories-only` scenario on the trial plan at `DEFAULT_NOW`. */
 export async function createTestServices({
   now = DEFAULT_NOW,
   permission = 'granted',
   ...parameters
 }: TestOptions = {}) {
-  const options = scenarioOptionsSchema.parse(parameters);
+  const options = scenarioOptionsSchema.parse({ scenario: 'categories-only', ...parameters });
   const { Database } = await initSqlJs();
   const services = createFakeServices({
     clock: createFakeClock(now),
