@@ -5,6 +5,8 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toClockMinute, toLogicalMinute } fro
 import { getDuration, sortByStart } from './minute-range';
 import { isOvernightPair, splitAtDayEnd } from './overnight';
 
+export const DEFAULT_DAY_START_HOUR = 0;
+
 export type DayStartChange = { fromHour: number; toHour: number };
 
 /** A block joined with its continuations on the following dates. */

@@ -43,3 +43,8 @@ export function getPaletteColors(paletteId: PaletteId, customColors: readonly st
 export function getPaletteColor(colors: readonly string[], colorIndex: number): string {
   return colors[colorIndex % colors.length]!;
 }
+
+/** The first default colour that `colors` lacks, as the starting point for one more custom colour. */
+export function suggestPaletteColor(colors: readonly string[]): string {
+  return BUILT_IN_PALETTES.vivid.find((color) => !colors.includes(color)) ?? BUILT_IN_PALETTES.vivid[0]!;
+}

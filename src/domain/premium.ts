@@ -6,6 +6,7 @@ export type PremiumFeature =
 export type PlanState = { installedAt: number | null; premium: boolean; premiumExpiresAt: number | null };
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MONTHS_PER_YEAR = 12;
 const TRIAL_DAY_COUNT = 14;
 const TRIAL_FEATURES: readonly PremiumFeature[] = ['todo', 'memo'];
 
@@ -21,4 +22,10 @@ export function getRemainingTrialDays({ installedAt }: PlanState, now: Date): nu
 
 export function canAccessFeature(feature: PremiumFeature, plan: PlanState, now: Date): boolean {
   return isPremiumActive(plan, now) || (TRIAL_FEATURES.includes(feature) && getRemainingTrialDays(plan, now) > 0);
+}
+
+/** What a yearly plan saves over twelve monthly payments. Rounds down, so that it never overstates the saving. */
+export function getYearlySavingsPercent(yearlyPrice: number, monthlyPrice: number): number {
+  const twelveMonthPrice = monthlyPrice * MONTHS_PER_YEAR;
+  return Math.max(0, Math.floor((100 * (twelveMonthPrice - yearlyPrice)) / twelveMonthPrice));
 }

@@ -1,11 +1,55 @@
-import type { ReactElement } from 'react';
-import { AppBar } from '@/shared/ui/AppBar';
-import { Screen } from '@/shared/ui/Screen';
+import ColorizeIcon from '@material-symbols/svg-400/rounded/colorize.svg';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BACKGROUNDS, getBackgroundColor } from '@/domain/background';
+import { PaletteDonut } from '@/shared/appearance/PaletteDonut';
+import { TilePicker } from '@/shared/appearance/TilePicker';
+import { useUpdateSettings } from '@/shared/appearance/use-update-settings';
+import { useTheme } from '@/shared/theme/use-theme';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { useSetting } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+import { AppearanceScreen } from './AppearanceScreen';
+import { ColorEditorSheet } from './ColorEditorSheet';
 
 export function BackgroundSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  const { settingsStore } = useStores();
+  const updateSettings = useUpdateSettings();
+  const customColor = useSetting('customBg');
+  const [isEditing, setIsEditing] = useState(false);
+
   return (
-    <Screen>
-      <AppBar title="BackgroundSettingsScreen" />
-    </Screen>
+    <AppearanceScreen title={t('settings.background.title')}>
+      <TilePicker
+        label={t('settings.background.title')}
+        options={BACKGROUNDS.map((background) => ({
+          value: background,
+          label: t(`settings.background.names.${background}`),
+          backgroundColor: getBackgroundColor(background, customColor),
+          preview: <PaletteDonut palette={palette} size={28} />,
+        }))}
+        value={useSetting('background')}
+        onChange={(background) => updateSettings({ background })}
+      />
+      <RowGroup footnote={t('settings.background.footnote')}>
+        <ListRow
+          icon={ColorizeIcon}
+          title={t('settings.background.customColor')}
+          value={customColor.toUpperCase()}
+          onPress={() => setIsEditing(true)}
+        />
+      </RowGroup>
+      {isEditing && (
+        <ColorEditorSheet
+          title={t('settings.background.customColor')}
+          initialColor={customColor}
+          onSave={(customBg) => settingsStore.getState().updateSettings({ background: 'custom', customBg })}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </AppearanceScreen>
   );
 }

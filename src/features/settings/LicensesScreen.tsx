@@ -1,11 +1,37 @@
-import type { ReactElement } from 'react';
-import { AppBar } from '@/shared/ui/AppBar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { AppBar, BackButton } from '@/shared/ui/AppBar';
+import { Divider } from '@/shared/ui/Divider';
+import { ListRow } from '@/shared/ui/ListRow';
 import { Screen } from '@/shared/ui/Screen';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Text } from '@/shared/ui/Text';
+import notices from './licenses.generated.json';
 
 export function LicensesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [openNotice, setOpenNotice] = useState<(typeof notices)[number] | null>(null);
+
   return (
     <Screen>
-      <AppBar title="LicensesScreen" />
+      <AppBar title={t('settings.about.licensesTitle')} leading={<BackButton />} />
+      <FlatList
+        data={notices}
+        keyExtractor={({ name }) => name}
+        initialNumToRender={16}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />
+        )}
+      />
+      {openNotice && (
+        <Sheet title={openNotice.name} closeLabel={t('common.close')} onClose={() => setOpenNotice(null)}>
+          <Text variant="caption" selectable>
+            {openNotice.text}
+          </Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }

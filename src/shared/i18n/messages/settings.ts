@@ -2,13 +2,24 @@ import type { Translation } from '@/shared/i18n/translation';
 
 export const en = {
   title: 'Settings',
-  sections: { appearance: 'Appearance', planner: 'Planner', general: 'General', account: 'Account' },
+  sections: { appearance: 'Appearance', planner: 'Planner', general: 'General' },
   use12h: '12-hour format',
   animations: 'Animations',
   notifications: 'Notifications',
-  account: { title: 'Account and backup', signedIn: 'Signed in', signedOut: 'Not signed in' },
+  account: { title: 'Account and backup', signedIn: 'Signed in', signedOut: 'Not signed in', expired: 'Sign in again' },
+  plan: {
+    premium: 'Your subscription is active',
+    trial_one: 'ToDo and Memo trial: {{count}} day left',
+    trial_other: 'ToDo and Memo trial: {{count}} days left',
+    free: 'Longer reports, AI advice, backup and more',
+  },
   language: { title: 'Language', names: { system: 'System', en: 'English', ja: '日本語' } },
-  color: { hex: 'Hex color', saturation: 'Saturation and brightness', hue: 'Hue' },
+  color: {
+    hex: 'Hex color',
+    saturation: 'Saturation and brightness',
+    saturationHint: 'Double tap to switch between saturation and brightness',
+    hue: 'Hue',
+  },
   background: {
     title: 'Background',
     customColor: 'Custom color',
@@ -51,7 +62,7 @@ export const en = {
     lapsed: 'Without Premium you can keep this day start, or go back to {{time}}.',
     earlier: 'One hour earlier',
     later: 'One hour later',
-    reset: 'Reset to {{time}}',
+    reset: 'Reset',
     changed: 'Your day now starts at {{time}}',
   },
   about: {
@@ -62,19 +73,35 @@ export const en = {
     terms: 'Terms of use',
     privacy: 'Privacy policy',
     licenses: 'Open-source licenses',
+    licensesTitle: 'Licenses',
     linkFailed: 'Couldn’t open the page. Check that a browser is installed.',
   },
 } as const;
 
 export const ja: Translation<typeof en> = {
   title: '設定',
-  sections: { appearance: '外観', planner: '予定', general: '一般', account: 'アカウント' },
+  sections: { appearance: '表示', planner: '予定', general: 'その他' },
   use12h: '12時間表示',
   animations: 'アニメーション',
   notifications: '通知',
-  account: { title: 'アカウントとバックアップ', signedIn: 'ログイン中', signedOut: '未ログイン' },
-  language: { title: '言語', names: { system: '端末の設定に合わせる', en: 'English', ja: '日本語' } },
-  color: { hex: 'カラーコード', saturation: '彩度と明るさ', hue: '色相' },
+  account: {
+    title: 'アカウントとバックアップ',
+    signedIn: 'ログイン中',
+    signedOut: '未ログイン',
+    expired: '再ログインが必要です',
+  },
+  plan: {
+    premium: 'ご利用中',
+    trial_other: 'ToDo・メモの体験は残り{{count}}日',
+    free: '長期の分析、AI、バックアップなど',
+  },
+  language: { title: '言語', names: { system: 'システム設定', en: 'English', ja: '日本語' } },
+  color: {
+    hex: 'カラーコード',
+    saturation: '彩度と明るさ',
+    saturationHint: 'ダブルタップで彩度と明るさを切り替えます',
+    hue: '色相',
+  },
   background: {
     title: '背景色',
     customColor: 'カスタムの色',
@@ -117,7 +144,7 @@ export const ja: Translation<typeof en> = {
     lapsed: '無料プランでは、今の設定のまま使うか、{{time}}に戻すことができます。',
     earlier: '1時間早める',
     later: '1時間遅らせる',
-    reset: '{{time}}に戻す',
+    reset: 'リセット',
     changed: '1日の開始時刻を{{time}}に変更しました',
   },
   about: {
@@ -128,6 +155,7 @@ export const ja: Translation<typeof en> = {
     terms: '利用規約',
     privacy: 'プライバシーポリシー',
     licenses: 'オープンソースライセンス',
+    licensesTitle: 'ライセンス',
     linkFailed: 'ページを開けませんでした。ブラウザが使えるかご確認ください。',
   },
 };
