@@ -21,12 +21,30 @@ function raiseRateLimits({ dailyCommentsPerSubscription, ...limits }: RateLimits
   return { ...Object.fromEntries(entries), dailyCommentsPerSubscription } as RateLimits;
 }
 
-const smtpPort = portSchema.parse(process.env.MAIL_SMTP_PORT || 1025);
-const inboxPort = portSchema.parse(process.env.MAIL_WEB_PORT || 1080);
+const databaseUrl = process.env.DATABASE_URL || getLocalDatabaseUrl('hinowa_dev');
+try {
+  await ensureDatabase(databaseUrl);
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(
+    `The API did not start (${message || code}): start PostgreSQL, or set DATABASE_URL to postgresql://user:password@host:5432/hinowa_dev`,
+  );
+  process.exit(1);
+}
+await migrateDatabase(databaseUrl);
+
+const inbox = new MailDev({
+  ip: HOST,
+  smtp: portSchema.parse(process.env.MAIL_SMTP_PORT || 1025),
+  webIp: HOST,
+  web: portSchema.parse(process.env.MAIL_WEB_PORT || 1080),
+  silent: true,
+});
+const inboxServers = await inbox.start();
+
 const config = loadConfig(
-  { ...process.env, SMTP_URL: `smtp://${HOST}:${smtpPort}` },
+  { ...process.env, DATABASE_URL: databaseUrl, SMTP_URL: `smtp://${HOST}:${inboxServers.smtp.getAddress().port}` },
   {
-    DATABASE_URL: getLocalDatabaseUrl('hinowa_dev'),
     MAIL_FROM: 'Hinowa <no-reply@example.com>',
     AUTH_SECRET: 'development-secret-for-loopback-only',
     OPERATOR_NAME: 'Hinowa',
@@ -35,21 +53,6 @@ const config = loadConfig(
     AI_DAILY_QUOTA: '1000',
   },
 );
-
-try {
-  await ensureDatabase(config.DATABASE_URL);
-} catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(
-    `The API did not start (${message || code}): start PostgreSQL, or set DATABASE_URL to postgresql://user:password@host:5432/hinowa_dev`,
-  );
-  process.exit(1);
-}
-await migrateDatabase(config.DATABASE_URL);
-
-const inbox = new MailDev({ ip: HOST, smtp: smtpPort, webIp: HOST, web: inboxPort, silent: true });
-await inbox.start();
-
 const configured = createDependencies(config, createLogger(config.LOG_LEVEL));
 const dependencies: Dependencies = {
   ...configured,
@@ -62,6 +65,7 @@ const app = express()
   .use(createApp(dependencies));
 const server = await startServer(app, dependencies, { host: HOST, port: config.PORT });
 const termination = waitForTermination();
+const inboxPort = inboxServers.api?.getAddress()?.port;
 console.log(`API on http://${HOST}:${server.port}, mail inbox on http://${HOST}:${inboxPort}`);
 
 await termination;

@@ -7,6 +7,8 @@ import { healthPaths } from './health/contract.ts';
 import { MAX_JSON_BODY_BYTES } from './http/contract.ts';
 import { pagePaths } from './pages/contract.ts';
 
+export const paths = { ...authPaths, ...backupPaths, ...aiPaths, ...billingPaths, ...pagePaths, ...healthPaths };
+
 export function createOpenApiDocument(): ReturnType<typeof createDocument> {
   return createDocument(
     {
@@ -23,7 +25,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
           bearerToken: { type: 'http', scheme: 'bearer', description: 'The `token` from POST /auth/verify.' },
         },
       },
-      paths: { ...authPaths, ...backupPaths, ...aiPaths, ...billingPaths, ...pagePaths, ...healthPaths },
+      paths,
     },
     {
       // Responses may gain properties, and a schema that is used in both directions keeps a single name.

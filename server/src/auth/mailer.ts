@@ -10,10 +10,10 @@ export type Mailer = {
 
 const SMTP_STEP_TIMEOUT_MS = 5000;
 
-/** Enhanced status codes 5.1.1 to 5.1.3 mean a bad destination. Other refusals, such as 5.7.1, are relay faults. */
+/** Reply 501 and the enhanced codes 5.1.1 to 5.1.3 mean a bad address. Other refusals, such as 5.7.1, are relay faults. */
 function isUnknownRecipient(error: unknown): boolean {
   const { command, response = '' } = error as { command?: string; response?: string };
-  return command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
+  return command === 'RCPT TO' && /^(501|5\d\d[ -]5\.1\.[1-3]\b)/.test(response);
 }
 
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Database, Transaction } from '../database/database.ts';
+import { createRowLoader } from '../database/row-loader.ts';
 import { sessions, users } from '../database/schema.ts';
 import { ApiError } from '../http/api-error.ts';
 import { DAY_MS, getTimeFromNow } from '../time.ts';
@@ -28,14 +29,18 @@ export async function createSession(transaction: Transaction, email: string): Pr
 }
 
 export class Authenticator {
-  private readonly sessionQuery;
+  private readonly sessionLoader;
 
   constructor(private readonly database: Database) {
-    this.sessionQuery = database
+    const query = database
       .select()
       .from(sessions)
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-      .prepare('find_session');
+      .where(sql`${sessions.tokenHash} = ANY(${sql.placeholder('tokenHashes')})`)
+      .prepare('find_sessions');
+    this.sessionLoader = createRowLoader(
+      (tokenHashes) => query.execute({ tokenHashes }),
+      (session) => session.tokenHash,
+    );
   }
 
   /** Returns the session of the request's bearer token, if valid, and extends its expiry at most once a day. */
@@ -44,7 +49,7 @@ export class Authenticator {
     if (token === undefined) return undefined;
 
     const tokenHash = hash('sha256', token);
-    const [session] = await this.sessionQuery.execute({ tokenHash });
+    const session = await this.sessionLoader.load(tokenHash);
     if (!session || session.expiresAt <= new Date()) return undefined;
 
     if (session.expiresAt < getTimeFromNow(SESSION_LIFETIME_MS - DAY_MS)) {

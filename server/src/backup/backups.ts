@@ -4,6 +4,7 @@ import { gzip } from 'node:zlib';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
+import { createRowLoader } from '../database/row-loader.ts';
 import { backups } from '../database/schema.ts';
 import { ApiError } from '../http/api-error.ts';
 import { parseJson } from '../http/request-body.ts';
@@ -46,15 +47,19 @@ function buildResponseJson(metadata: BackupMetadata, snapshotJson: Buffer): Buff
 }
 
 export class Backups {
-  private readonly metadataQuery;
+  private readonly metadataLoader;
 
   constructor(private readonly database: Database) {
-    const { etag, lastBackupAt, blockCount, formatVersion } = backups;
-    this.metadataQuery = database
-      .select({ etag, lastBackupAt, blockCount, formatVersion })
+    const { userId, etag, lastBackupAt, blockCount, formatVersion } = backups;
+    const query = database
+      .select({ userId, metadata: { etag, lastBackupAt, blockCount, formatVersion } })
       .from(backups)
-      .where(eq(backups.userId, sql.placeholder('userId')))
+      .where(sql`${userId} = ANY(${sql.placeholder('userIds')})`)
       .prepare('find_backup_metadata');
+    this.metadataLoader = createRowLoader(
+      (userIds) => query.execute({ userIds }),
+      (row) => row.userId,
+    );
   }
 
   /** Validates and stores the snapshot. One statement checks the precondition and writes, so one of two racers wins. */
@@ -85,9 +90,9 @@ export class Backups {
   }
 
   async getMetadata(userId: string): Promise<BackupMetadata> {
-    const [metadata] = await this.metadataQuery.execute({ userId });
-    if (!metadata) throw new ApiError('backup_not_found');
-    return metadata;
+    const row = await this.metadataLoader.load(userId);
+    if (!row) throw new ApiError('backup_not_found');
+    return row.metadata;
   }
 
   async getDownload(userId: string): Promise<{ etag: string; gzippedResponse: Buffer }> {

@@ -1,6 +1,5 @@
 import { X509Certificate } from 'node:crypto';
-import { AsnConvert } from '@peculiar/asn1-schema';
-import { Certificate } from '@peculiar/asn1-x509';
+import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import { z } from 'zod';
 
@@ -15,9 +14,9 @@ const DEVELOPER_RELATIONS_CA_OID = '1.2.840.113635.100.6.2.1';
 const certificateSchema = z.base64().transform((der) => new X509Certificate(Buffer.from(der, 'base64')));
 const chainSchema = z.tuple([certificateSchema, certificateSchema, certificateSchema]);
 
+/** Node's X509Certificate does not expose arbitrary extensions. */
 function hasExtension(certificate: X509Certificate, oid: string): boolean {
-  const { extensions } = AsnConvert.parse(certificate.raw, Certificate).tbsCertificate;
-  return extensions?.some((extension) => extension.extnID === oid) ?? false;
+  return new ParsedCertificate(certificate.toString()).getExtension(oid) !== null;
 }
 
 function isSignedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
