@@ -3,16 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import { sumDurations } from '@/domain/minute-range';
 import { useDayScore } from '@/shared/goals/use-day-score';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { MoodPicker } from '@/shared/mood/MoodPicker';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useLoadedBlocks, useToday } from '@/stores/hooks';
-import { MoodPicker } from './MoodPicker';
+import { useStores } from '@/stores/stores-context';
 import { useStreak } from './use-streak';
 
 export function DaySummary({ date }: { date: string }): ReactElement {
@@ -22,6 +24,7 @@ export function DaySummary({ date }: { date: string }): ReactElement {
   const isFuture = useToday() < date;
   const unrecordedMinutes = MINUTES_PER_DAY - sumDurations(useLoadedBlocks(date));
   const score = useDayScore(date);
+  const moodLevel = useStore(useStores().dayStore, (state) => state.moodByDate[date] ?? null);
   const streak = useStreak();
 
   return (
@@ -43,7 +46,7 @@ export function DaySummary({ date }: { date: string }): ReactElement {
           <Statistic testID="score" value={String(score)} label={t('day.score')} />
         </Touchable>
       </View>
-      {!isFuture && <MoodPicker date={date} />}
+      {!isFuture && <MoodPicker date={date} level={moodLevel} />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { DonutDateCell } from '@/shared/donut-chart/DonutDateCell';
 import { SPACING } from '@/shared/theme/tokens';
 import { WeekdayHeader } from '@/shared/ui/WeekdayHeader';
 import { useStores } from '@/stores/stores-context';
-import { getSwipeDirection, HORIZONTAL_SWIPE_CONFIG } from './swipe';
+import { getSwipeDirection, SWIPE_SLOP } from './swipe';
 import { useSelectDate } from './use-select-date';
 
 /** Swiping the strip moves by a week. */
@@ -17,7 +17,8 @@ export function WeekStrip({ date: selectedDate }: { date: string }): ReactElemen
   const blocksByDate = useStore(useStores().dayStore, (state) => state.blocksByDate);
   const { selectDate, stepDate } = useSelectDate();
   const gesture = usePanGesture({
-    ...HORIZONTAL_SWIPE_CONFIG,
+    activeOffsetX: SWIPE_SLOP,
+    failOffsetY: SWIPE_SLOP,
     onDeactivate: (event) => scheduleOnRN(stepDate, getSwipeDirection(event) * DAYS_PER_WEEK),
   });
 

@@ -1,11 +1,9 @@
-import type { PanGestureConfig } from 'react-native-gesture-handler';
-
 const MIN_SWIPE_DISTANCE = 60;
 /** A quick flick counts as the distance that it would cover in this many more seconds. */
 const VELOCITY_PROJECTION_SECONDS = 0.12;
 
-/** Leaves vertical drags to the scroll view. */
-export const HORIZONTAL_SWIPE_CONFIG = { activeOffsetX: [-14, 14], failOffsetY: [-14, 14] } satisfies PanGestureConfig;
+/** A touch that leaves this range sideways first is a swipe; one that leaves it vertically first is a scroll. */
+export const SWIPE_SLOP: [number, number] = [-14, 14];
 
 type SwipeEnd = { translationX: number; velocityX: number; canceled: boolean };
 

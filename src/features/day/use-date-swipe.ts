@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { countDaysBetween } from '@/domain/calendar-date';
 import { clamp } from '@/domain/math';
 import { useAnimationDuration } from '@/shared/theme/use-animation-duration';
-import { getSwipeDirection, HORIZONTAL_SWIPE_CONFIG } from './swipe';
+import { getSwipeDirection, SWIPE_SLOP } from './swipe';
 import { useSelectDate } from './use-select-date';
 
 export type DatePages = {
@@ -35,7 +35,8 @@ export function useDateSwipe(date: string): DatePages & { gesture: PanGesture } 
   useLayoutEffect(() => position.set(withTiming(pageIndex, { duration, easing })), [position, pageIndex, duration]);
 
   const gesture = usePanGesture({
-    ...HORIZONTAL_SWIPE_CONFIG,
+    activeOffsetX: SWIPE_SLOP,
+    failOffsetY: SWIPE_SLOP,
     onUpdate: (event) => position.set(pageIndex - clamp(event.translationX / width, -1, 1)),
     onDeactivate: (event) => {
       const direction = getSwipeDirection(event);

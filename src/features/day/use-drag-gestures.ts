@@ -105,16 +105,19 @@ export function useDragGestures(options: Options): DragGestures {
     if (target) scheduleOnRN(onRelease, target.id, canceled ? target : liveRange.get());
   }
 
-  const callbacks = { onActivate: startDrag, onUpdate: updateDrag, onDeactivate: finishDrag };
   const longPressDrag = usePanGesture({
-    ...callbacks,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onTouchesDown: (event) => prepareDrag(event, 'longPress'),
+    onActivate: startDrag,
+    onUpdate: updateDrag,
+    onDeactivate: finishDrag,
   });
   const handleDrag = usePanGesture({
-    ...callbacks,
     minDistance: 2,
     onTouchesDown: (event) => prepareDrag(event, 'handle'),
+    onActivate: startDrag,
+    onUpdate: updateDrag,
+    onDeactivate: finishDrag,
   });
 
   return { longPressDrag, handleDrag, liveRange };

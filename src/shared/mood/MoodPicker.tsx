@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { MOOD_LEVELS } from '@/domain/mood';
+import { MOOD_LEVELS, type MoodLevel } from '@/domain/mood';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { MoodIcon } from '@/shared/ui/MoodIcon';
@@ -11,12 +10,11 @@ import { useRunAction } from '@/shared/ui/use-run-action';
 import { useStores } from '@/stores/stores-context';
 
 /** Pressing the selected face clears the mood. */
-export function MoodPicker({ date }: { date: string }): ReactElement {
+export function MoodPicker({ date, level: selectedLevel }: { date: string; level: MoodLevel | null }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { dayStore, services } = useStores();
   const runAction = useRunAction();
-  const selectedLevel = useStore(dayStore, (state) => state.moodByDate[date]);
 
   return (
     <View role="radiogroup" aria-label={t('common.mood.title')} style={styles.picker}>
