@@ -1,6 +1,6 @@
 import { NO_BLOCKS, type Block, type BlockContent, type BlocksByDate } from './block';
 import { addDays } from './calendar-date';
-import { createGoalComparator, isGoalApplicable, listGoalsOnDate, type GoalRevision } from './goal';
+import { createGoalComparator, isGoalTracked, listGoalsOnDate, type GoalRevision } from './goal';
 import { evaluateDay, evaluateGoal, isTargetExceeded, type GoalResult } from './goal-evaluation';
 import { sortByStart } from './minute-range';
 import { splitAtDayEnd } from './overnight';
@@ -11,8 +11,8 @@ export type BlockDraft = { date: string; content: BlockContent; replaced: readon
 export type GoalEffect = GoalResult & { isMetWithoutDraft: boolean };
 
 /**
- * The results that the goals of the draft's category would have once it is saved, ordered by type. A weekly total is
- * included on every date, since any block of the week counts toward it. `endBy` uses the date on which the draft ends.
+ * The results that the goals of the draft's category would have once it is saved, ordered by type.
+ * `endBy` uses the date on which the draft ends.
  */
 export function listDraftEffects(
   { date, content, replaced }: BlockDraft,
@@ -34,7 +34,7 @@ export function listDraftEffects(
       return listGoalsOnDate(revisions, part.date)
         .filter((goal) => goal.categoryId === content.categoryId)
         .filter((goal) => index === (goal.type === 'endBy' ? parts.length - 1 : 0))
-        .filter((goal) => (goal.type === 'weeklyTotal' ? goal.active : isGoalApplicable(goal, after.weekdayIndex)))
+        .filter((goal) => isGoalTracked(goal, after.weekdayIndex))
         .map((goal) => ({ ...evaluateGoal(goal, after), isMetWithoutDraft: evaluateGoal(goal, before).isMet }));
     })
     .sort((first, second) => createGoalComparator([])(first.goal, second.goal));

@@ -1,4 +1,4 @@
-import { getWeekRange, WEEKDAY_INDEXES } from './calendar-date';
+import { addDays, DAYS_PER_WEEK, WEEKDAY_INDEXES } from './calendar-date';
 import type { Goal } from './goal';
 import { isTargetExceeded, type DayEvaluation, type DayMeasurement, type GoalResult } from './goal-evaluation';
 import { calculateMean } from './statistics';
@@ -28,13 +28,19 @@ export type GoalStatistics = {
 
 export function getGoalStatus(result: GoalResult, day: DayMeasurement, today: string): GoalStatus {
   if (result.isMet) return 'met';
-  const isOpen = result.goal.type === 'weeklyTotal' ? day.weekStart >= getWeekRange(today).from : day.date >= today;
+  const isOpen = result.goal.type === 'weeklyTotal' ? addDays(day.weekStart, DAYS_PER_WEEK) > today : day.date >= today;
   return isOpen && !isTargetExceeded(result) ? 'pending' : 'missed';
 }
 
 /** An edit of the category or the type starts a new history, since the earlier results measure something else. */
 export function getHistoryKey({ id, categoryId, type }: Goal): string {
   return `${id}/${categoryId}/${type}`;
+}
+
+function appendOutcome(outcomes: GoalOutcome[], outcome: GoalOutcome): void {
+  const isWeekly = outcome.result.goal.type === 'weeklyTotal';
+  if (isWeekly && outcomes.at(-1)?.day.weekStart === outcome.day.weekStart) outcomes.pop();
+  outcomes.push(outcome);
 }
 
 /** One history for each goal that applies on at least one of `days`, which is in date order. */
@@ -45,8 +51,7 @@ export function listGoalHistories(days: readonly DayEvaluation[], today: string)
       const { goal } = result;
       const key = getHistoryKey(goal);
       const outcomes = historyByKey.get(key)?.outcomes ?? [];
-      if (goal.type === 'weeklyTotal' && outcomes.at(-1)?.day.weekStart === day.weekStart) outcomes.pop();
-      outcomes.push({ day, result, status: getGoalStatus(result, day, today) });
+      appendOutcome(outcomes, { day, result, status: getGoalStatus(result, day, today) });
       historyByKey.set(key, { goal, outcomes });
     }
   }
@@ -55,7 +60,17 @@ export function listGoalHistories(days: readonly DayEvaluation[], today: string)
 
 export function listGoalOutcomes(goal: Goal, days: readonly DayEvaluation[], today: string): GoalOutcome[] {
   const key = getHistoryKey(goal);
-  return listGoalHistories(days, today).find((history) => getHistoryKey(history.goal) === key)?.outcomes ?? [];
+  const outcomes: GoalOutcome[] = [];
+  for (const day of days) {
+    const result = day.goalResults.find((other) => other.goal.id === goal.id && getHistoryKey(other.goal) === key);
+    if (result) appendOutcome(outcomes, { day, result, status: getGoalStatus(result, day, today) });
+  }
+  return outcomes;
+}
+
+/** The outcome on one date, also for `weeklyTotal`; undefined when `goal` does not apply on it. */
+export function findDayOutcome(goal: Goal, day: DayEvaluation, today: string): GoalOutcome | undefined {
+  return listGoalOutcomes(goal, [day], today)[0];
 }
 
 export function calculateGoalStatistics(outcomes: readonly GoalOutcome[]): GoalStatistics {

@@ -59,6 +59,11 @@ export function isGoalApplicable(goal: Goal, weekdayIndex: number): boolean {
   return goal.active && includesWeekday(goal.days, weekdayIndex);
 }
 
+/** Whether that day's blocks count toward `goal`. They count toward a weekly total also on days that it does not score. */
+export function isGoalTracked(goal: Goal, weekdayIndex: number): boolean {
+  return goal.type === 'weeklyTotal' ? goal.active : isGoalApplicable(goal, weekdayIndex);
+}
+
 export function getGoalRule({ categoryId, type, valueMin, days }: GoalRule): GoalRule {
   return { categoryId, type, valueMin, days };
 }

@@ -27,6 +27,11 @@ export const MONTHS_PER_YEAR = 12;
 /** The length of a goal's recent history. */
 export const RECENT_DAY_COUNT = 30;
 
+/** The levels that need the `longRangeReports` feature. */
+export function isLongRangeLevel(level: ReportLevel): boolean {
+  return level === 'month' || level === 'year';
+}
+
 export function getReportRange(level: ReportLevel, date: string): DateRange {
   if (level === 'day') return { from: date, to: date };
   return { week: getWeekRange, month: getMonthRange, year: getYearRange }[level](date);

@@ -10,7 +10,13 @@ import {
   type ReportDay,
   type ReportPeriod,
 } from './report-period';
-import { calculateMeanMinutes, listLongerCategories, MIN_SAMPLE_SIZE, type CategoryDifference } from './statistics';
+import {
+  calculateMean,
+  calculateMeanMinutes,
+  listLongerCategories,
+  MIN_SAMPLE_SIZE,
+  type CategoryDifference,
+} from './statistics';
 import type { MinutesByCategory } from './time-totals';
 
 export type GoalSummary = GoalStatistics & { goal: Goal };
@@ -32,8 +38,31 @@ export type MoodSummary = {
   longerCategory: CategoryDifference | undefined;
 };
 
-export function listGoalSummaries(days: readonly ReportDay[], today: string): GoalSummary[] {
-  return listGoalHistories(days, today).map(({ goal, outcomes }) => ({ goal, ...calculateGoalStatistics(outcomes) }));
+/** Over the days that have a block. */
+export type PeriodScore = {
+  averageScore: number;
+  recordedDayCount: number;
+  meanRecordedMinutes: number;
+  /** The mean share of met goals on the days with a goal; null without such a day. */
+  goalSuccessRate: number | null;
+};
+
+export type PeriodSummary = {
+  periodScore: PeriodScore;
+  buckets: ScoreBucket[];
+  goals: GoalSummary[];
+  highlights: Highlight[];
+  moods: MoodSummary[];
+};
+
+function calculatePeriodScore(recordedDays: readonly ReportDay[]): PeriodScore {
+  const goalDays = recordedDays.filter((day) => day.goalResults.length > 0);
+  return {
+    averageScore: calculateAverageScore(recordedDays)!,
+    recordedDayCount: recordedDays.length,
+    meanRecordedMinutes: calculateMean(recordedDays.map((day) => day.recordedMinutes))!,
+    goalSuccessRate: calculateMean(goalDays.map((day) => day.metGoalCount / day.goalResults.length)),
+  };
 }
 
 function listBucketRanges(level: PeriodLevel, range: DateRange): DateRange[] {
@@ -50,7 +79,7 @@ function listBucketRanges(level: PeriodLevel, range: DateRange): DateRange[] {
   }
 }
 
-export function listScoreBuckets(level: PeriodLevel, period: ReportPeriod): ScoreBucket[] {
+function listScoreBuckets(level: PeriodLevel, period: ReportPeriod): ScoreBucket[] {
   return listBucketRanges(level, period.range).map((range) => ({
     range,
     score: calculateAverageScore(period.days.filter((day) => isDateInRange(day.date, range))),
@@ -65,9 +94,8 @@ function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) => numbe
   );
 }
 
-export function listHighlights(days: readonly ReportDay[], summaries: readonly GoalSummary[]): Highlight[] {
+function listHighlights(recordedDays: readonly ReportDay[], summaries: readonly GoalSummary[]): Highlight[] {
   const highlights: Highlight[] = [];
-  const recordedDays = listRecordedDays(days);
 
   const bestDay = findMaxBy(recordedDays, (day) => day.score);
   if (bestDay) highlights.push({ kind: 'bestDay', date: bestDay.date, score: bestDay.score });
@@ -90,8 +118,8 @@ export function listHighlights(days: readonly ReportDay[], summaries: readonly G
 }
 
 /** One summary for each mood that was logged on a recorded day, best mood first. */
-export function listMoodSummaries(days: readonly ReportDay[]): MoodSummary[] {
-  const moodDays = listRecordedDays(days).filter((day) => day.mood !== null);
+function listMoodSummaries(recordedDays: readonly ReportDay[]): MoodSummary[] {
+  const moodDays = recordedDays.filter((day) => day.mood !== null);
   return [...MOOD_LEVELS].reverse().flatMap((level) => {
     const levelDays = moodDays.filter((day) => day.mood === level);
     if (levelDays.length === 0) return [];
@@ -104,4 +132,21 @@ export function listMoodSummaries(days: readonly ReportDay[]): MoodSummary[] {
       longerCategory: listLongerCategories(levelDays, otherDays)[0],
     };
   });
+}
+
+/** Null when no day of `period` has a block. */
+export function summarizePeriod(level: PeriodLevel, period: ReportPeriod, today: string): PeriodSummary | null {
+  const recordedDays = listRecordedDays(period.days);
+  if (recordedDays.length === 0) return null;
+  const goals = listGoalHistories(period.days, today).map(({ goal, outcomes }) => ({
+    goal,
+    ...calculateGoalStatistics(outcomes),
+  }));
+  return {
+    periodScore: calculatePeriodScore(recordedDays),
+    buckets: listScoreBuckets(level, period),
+    goals,
+    highlights: listHighlights(recordedDays, goals),
+    moods: listMoodSummaries(recordedDays),
+  };
 }

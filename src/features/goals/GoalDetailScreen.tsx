@@ -1,11 +1,100 @@
-import type { ReactElement } from 'react';
-import { AppBar } from '@/shared/ui/AppBar';
-import { Screen } from '@/shared/ui/Screen';
+import FlagIcon from '@material-symbols/svg-400/rounded/flag.svg';
+import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { readReportPeriod, REPORT_TABLES } from '@/database/reports';
+import type { Goal } from '@/domain/goal';
+import { listGoalOutcomes } from '@/domain/goal-history';
+import { getRecentRange } from '@/domain/report-period';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import { useGoals } from '@/shared/goals/use-goals';
+import type { RootParamList } from '@/shared/navigation/routes';
+import { SPACING } from '@/shared/theme/tokens';
+import { AppBar, BackButton } from '@/shared/ui/AppBar';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { QueryView } from '@/shared/ui/QueryView';
+import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
+import { TextButton } from '@/shared/ui/TextButton';
+import { useRunAction } from '@/shared/ui/use-run-action';
+import { useToday } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+import { useDatabaseQuery } from '@/stores/use-database-query';
+import { GoalActions, PausedBanner } from './GoalActions';
+import { GoalEditorSheet } from './GoalEditorSheet';
+import { GoalHistoryCard } from './GoalHistoryCard';
+import { GoalObstaclesCard } from './GoalObstaclesCard';
+import { GoalSummaryCard } from './GoalSummaryCard';
 
-export function GoalDetailScreen(): ReactElement {
+function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { getCategoryName } = useCategoryLookup();
+  const today = useToday();
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
+  const query = useDatabaseQuery({
+    key: ['recentGoalResults', today],
+    tables: REPORT_TABLES,
+    read: (database) => readReportPeriod(database, getRecentRange(today), today),
+    enabled: useIsFocused(),
+  });
+
   return (
     <Screen>
-      <AppBar title="GoalDetailScreen" />
+      <AppBar
+        title={getCategoryName(goal.categoryId)}
+        leading={<BackButton />}
+        trailing={<TextButton label={t('common.edit')} onPress={() => setIsEditorOpen(true)} style={styles.edit} />}
+      />
+      <QueryView query={query}>
+        {(period) => {
+          const outcomes = listGoalOutcomes(goal, period.days, today);
+          return (
+            <ScreenScrollView>
+              {!goal.active && <PausedBanner goal={goal} />}
+              <GoalSummaryCard goal={goal} outcomes={outcomes} />
+              <GoalHistoryCard goal={goal} period={period} />
+              <GoalObstaclesCard goal={goal} outcomes={outcomes} />
+              <GoalActions goal={goal} onDelete={onDelete} />
+            </ScreenScrollView>
+          );
+        }}
+      </QueryView>
+      {isEditorOpen && <GoalEditorSheet goal={goal} onClose={() => setIsEditorOpen(false)} />}
     </Screen>
   );
 }
+
+export function GoalDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { goalId } = useRoute<RouteProp<RootParamList, 'GoalDetail'>>().params;
+  const { goalStore, toastStore } = useStores();
+  const runAction = useRunAction();
+  // Keeps the content on screen from the deletion until the screen has closed.
+  const [deletedGoal, setDeletedGoal] = useState<Goal>();
+  const goal = useGoals().find(({ id }) => id === goalId) ?? deletedGoal;
+
+  async function deleteGoal(): Promise<void> {
+    setDeletedGoal(goal);
+    const undo = await goalStore.getState().deleteGoal(goalId);
+    navigation.goBack();
+    toastStore.getState().showToast({ message: t('goals.detail.deleted'), undo });
+  }
+
+  if (goal) return <GoalDetail goal={goal} onDelete={() => runAction(deleteGoal)} />;
+  return (
+    <Screen>
+      <AppBar title={t('goals.title')} leading={<BackButton />} />
+      <EmptyState
+        icon={FlagIcon}
+        title={t('goals.detail.missingTitle')}
+        message={t('goals.detail.missingMessage')}
+        action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  edit: { paddingHorizontal: SPACING.sm },
+});

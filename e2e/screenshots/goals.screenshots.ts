@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { defineScreenshots } from '../support/screenshots';
+
+type Context = { page: Page; t: TFunction };
+
+const tapButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().tap();
+
+const openGoals = ({ page, t }: Context) => tapButton(page, t('goals.title'));
+
+async function openEditor(context: Context) {
+  await openGoals(context);
+  await tapButton(context.page, context.t('goals.add'));
+}
+
+async function openDetail(context: Context, rule = /At least 2h|2時間以上/) {
+  await openGoals(context);
+  await tapButton(context.page, rule);
+}
+
+async function scrollDetailToEnd(context: Context) {
+  await openDetail(context);
+  await context.page.getByText(context.t('goals.detail.footnote')).scrollIntoViewIfNeeded();
+}
+
+defineScreenshots('goals', {
+  empty: { scenario: 'empty', steps: openGoals },
+  list: { steps: openGoals },
+  'list-exceeded': { now: '2027-01-10T21:00', scenario: 'one-week', steps: openGoals },
+  'list-crowded': { scenario: 'crowded', use12h: true, steps: openGoals },
+  editor: { steps: openEditor },
+  'editor-time': {
+    use12h: true,
+    async steps(context) {
+      const { page, t } = context;
+      await openEditor(context);
+      await page.getByRole('radio', { name: t('goals.types.endBy') }).tap();
+      await page.getByRole('checkbox').nth(1).tap();
+    },
+  },
+  'editor-conflict': {
+    async steps(context) {
+      const { page, t } = context;
+      await openEditor(context);
+      await page.getByRole('radio', { name: /^(Study|勉強)$/ }).tap();
+      await page.getByRole('radio', { name: t('goals.types.max') }).tap();
+      await tapButton(page, /^(1h|1時間)$/);
+    },
+  },
+  'editor-crowded': { scenario: 'crowded', steps: openEditor },
+  detail: { steps: openDetail },
+  'detail-obstacles': { plan: 'premium', steps: scrollDetailToEnd },
+  'detail-time': { steps: (context) => openDetail(context, /End by|までに終了/) },
+  'detail-weekly': { steps: (context) => openDetail(context, /a week|週に/) },
+  'detail-paused': {
+    async steps(context) {
+      await openDetail(context);
+      await tapButton(context.page, context.t('goals.detail.pause'));
+      await context.page.getByText(context.t('goals.detail.pausedMessage')).scrollIntoViewIfNeeded();
+    },
+  },
+  'detail-new': {
+    scenario: 'empty',
+    async steps(context) {
+      await openDetail(context, /Study|勉強/);
+      await tapButton(context.page, /^(At least 1h|1時間以上)/);
+    },
+  },
+  'block-editor-effects': {
+    async steps({ page, t }) {
+      await tapButton(page, t('day.addBlock'));
+      await page.getByRole('radio', { name: /^(Exercise|運動)$/ }).tap();
+      await page.getByRole('switch', { name: t('blockEditor.saveAsPreset') }).scrollIntoViewIfNeeded();
+    },
+  },
+});

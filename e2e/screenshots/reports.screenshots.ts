@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { ReportLevel } from '@/domain/report-period';
+import { defineScreenshots } from '../support/screenshots';
+
+type Context = { page: Page; t: TFunction };
+type Options = { isPrevious?: boolean; heading?: (t: TFunction) => string };
+
+/** Returns the steps that open a report, optionally of the previous period and scrolled to a card. */
+function createSteps(level: ReportLevel, { isPrevious, heading }: Options = {}) {
+  return async ({ page, t }: Context) => {
+    await page.getByRole('tab', { name: t('common.tabs.Reports') }).tap();
+    await page.getByRole('radio', { name: t(`reports.levels.${level}`), exact: true }).tap();
+    if (isPrevious) await page.getByRole('button', { name: t('common.previous'), exact: true }).tap();
+    if (level !== 'day' && isPrevious) await page.getByText(t(`reports.chart.${level}`)).waitFor();
+    if (heading) await page.getByRole('heading', { name: heading(t) }).evaluate((element) => element.scrollIntoView());
+  };
+}
+
+const TIME_CARD: Options = { heading: (t) => t('reports.time.title') };
+const HIGHLIGHTS: Options = { isPrevious: true, heading: (t) => t('reports.highlights.title') };
+
+defineScreenshots('reports', {
+  day: { plan: 'premium', steps: createSteps('day') },
+  'day-time': { plan: 'free', steps: createSteps('day', TIME_CARD) },
+  'day-empty': { scenario: 'empty', steps: createSteps('day') },
+  'day-crowded': { scenario: 'crowded', use12h: true, steps: createSteps('day', { isPrevious: true }) },
+  week: { plan: 'free', steps: createSteps('week', { isPrevious: true }) },
+  'week-empty': { scenario: 'empty', steps: createSteps('week') },
+  'week-crowded': { scenario: 'crowded', steps: createSteps('week', TIME_CARD) },
+  month: { plan: 'premium', steps: createSteps('month', { isPrevious: true }) },
+  'month-calendar': { plan: 'premium', steps: createSteps('month', { heading: (t) => t('reports.chart.calendar') }) },
+  'month-highlights': { plan: 'premium', steps: createSteps('month', HIGHLIGHTS) },
+  'month-mood': {
+    plan: 'premium',
+    steps: createSteps('month', { isPrevious: true, heading: (t) => t('reports.mood.title') }),
+  },
+  year: { scenario: 'one-year', plan: 'premium', steps: createSteps('year', { isPrevious: true }) },
+  'year-time': {
+    scenario: 'one-year',
+    plan: 'premium',
+    steps: createSteps('year', { ...TIME_CARD, isPrevious: true }),
+  },
+  'year-lapsed': {
+    plan: 'premium',
+    async steps(context) {
+      await createSteps('year')(context);
+      await context.app.setOffline(true);
+      await context.app.setNow('2029-01-13T14:20');
+    },
+  },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { DAY_MASKS, DAY_PRESETS, findDayPreset, includesWeekday, toggleWeekday, type DayPreset } from '@/domain/goal';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { SPACING } from '@/shared/theme/tokens';
+import { Chip } from '@/shared/ui/Chip';
+import { SegmentedControl } from '@/shared/ui/SegmentedControl';
+import { Text } from '@/shared/ui/Text';
+
+const SEGMENTS = [...DAY_PRESETS, 'custom'] as const;
+
+type GoalDaysFieldProps = { label: string; days: number; onChange: (days: number) => void };
+
+export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+  const [isCustomChosen, setIsCustomChosen] = useState(false);
+
+  function selectSegment(segment: DayPreset | 'custom'): void {
+    setIsCustomChosen(segment === 'custom');
+    if (segment !== 'custom') onChange(DAY_MASKS[segment]);
+  }
+
+  return (
+    <View role="group" aria-label={label}>
+      <Text variant="captionStrong" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <SegmentedControl
+        options={SEGMENTS.map((value) => ({ value, label: t(`goals.days.${value}`) }))}
+        value={isCustomChosen ? 'custom' : (findDayPreset(days) ?? 'custom')}
+        onChange={selectSegment}
+      />
+      <View style={styles.weekdays}>
+        {WEEKDAY_INDEXES.map((index) => (
+          <Chip
+            key={index}
+            role="checkbox"
+            label={formatWeekday(index, 'short')}
+            accessibilityLabel={formatWeekday(index, 'long')}
+            isSelected={includesWeekday(days, index)}
+            isStretched
+            onPress={() => onChange(toggleWeekday(days, index))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: SPACING.xs },
+  weekdays: { flexDirection: 'row', gap: SPACING.xs },
+});

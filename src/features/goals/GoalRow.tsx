@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isGoalTracked, type Goal } from '@/domain/goal';
+import { evaluateGoal, type DayMeasurement } from '@/domain/goal-evaluation';
+import { getGoalStatus } from '@/domain/goal-history';
+import { GoalResultValue } from '@/shared/goals/GoalResultValue';
+import { useGoalFormatters } from '@/shared/goals/use-goal-formatters';
+import { SPACING } from '@/shared/theme/tokens';
+import { ListRow } from '@/shared/ui/ListRow';
+import { GoalGauge } from './GoalGauge';
+
+type GoalRowProps = { goal: Goal; today: DayMeasurement; onPress: () => void };
+
+export function GoalRow({ goal, today, onPress }: GoalRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRule, formatDays } = useGoalFormatters();
+  const result = isGoalTracked(goal, today.weekdayIndex) ? evaluateGoal(goal, today) : undefined;
+
+  return (
+    <ListRow
+      title={formatRule(goal)}
+      subtitle={formatDays(goal.days)}
+      isStrong
+      color={goal.active ? 'text' : 'textSecondary'}
+      leading={<GoalGauge goal={goal} result={result} />}
+      value={result ? undefined : t(goal.active ? 'goals.notToday' : 'goals.paused')}
+      trailing={result ? <GoalResultValue result={result} status={getGoalStatus(result, today, today.date)} /> : null}
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACING.md, paddingVertical: 10 },
+});

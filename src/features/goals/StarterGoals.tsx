@@ -1,0 +1,58 @@
+import AddIcon from '@material-symbols/svg-400/rounded/add_circle.svg';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GoalRule } from '@/domain/goal';
+import { listStarterGoals } from '@/domain/goal-defaults';
+import { useCategoryLookup } from '@/shared/category/use-category-lookup';
+import { useGoalFormatters } from '@/shared/goals/use-goal-formatters';
+import { useGoals } from '@/shared/goals/use-goals';
+import { ColorDot } from '@/shared/ui/ColorDot';
+import { Icon } from '@/shared/ui/Icon';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { useRunAction } from '@/shared/ui/use-run-action';
+import { useCategories, useDayStartHour } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+
+/** The suggestions stay after the first tap, until the user has this many goals. */
+const ESTABLISHED_GOAL_COUNT = 4;
+
+export function StarterGoals(): ReactElement | null {
+  const { t } = useTranslation();
+  const { goalStore, toastStore, services } = useStores();
+  const { getCategoryName, getCategoryColor } = useCategoryLookup();
+  const { formatRule, formatDays, formatSentence } = useGoalFormatters();
+  const runAction = useRunAction();
+  const goals = useGoals();
+  const starters = listStarterGoals(useCategories(), goals, useDayStartHour());
+  const isAdding = useRef(false);
+  if (starters.length === 0 || goals.length >= ESTABLISHED_GOAL_COUNT) return null;
+
+  async function addGoal(rule: GoalRule): Promise<void> {
+    if (isAdding.current) return;
+    isAdding.current = true;
+    const undo = await goalStore
+      .getState()
+      .createGoal(rule)
+      .finally(() => (isAdding.current = false));
+    services.haptics.trigger('success');
+    toastStore.getState().showToast({ message: t('goals.starters.added'), undo });
+  }
+
+  return (
+    <RowGroup title={t('goals.starters.title')}>
+      {starters.map((rule) => (
+        <ListRow
+          key={rule.categoryId}
+          title={getCategoryName(rule.categoryId)}
+          subtitle={`${formatRule(rule)} · ${formatDays(rule.days)}`}
+          aria-label={t('goals.starters.add', { goal: formatSentence(rule) })}
+          isStrong
+          leading={<ColorDot color={getCategoryColor(rule.categoryId)} />}
+          trailing={<Icon source={AddIcon} color="accent" />}
+          onPress={() => runAction(() => addGoal(rule))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

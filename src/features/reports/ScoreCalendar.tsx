@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ReportPeriod } from '@/domain/report-period';
+import { MiniDonut } from '@/shared/donut-chart/MiniDonut';
+import { SPACING, TYPOGRAPHY } from '@/shared/theme/tokens';
+import { DATE_RING_SIZE, DateCell } from '@/shared/ui/DateCell';
+import { MonthCalendar } from '@/shared/ui/MonthCalendar';
+import { Text } from '@/shared/ui/Text';
+import { TitledCard } from '@/shared/ui/TitledCard';
+import { useToday } from '@/stores/hooks';
+
+/** A month of small donuts, each above its score. */
+export function ScoreCalendar({
+  period,
+  onPress,
+}: {
+  period: ReportPeriod;
+  onPress: (date: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+
+  function renderDate(date: string): ReactNode {
+    const day = period.days.find((other) => other.date === date && other.recordedMinutes > 0);
+    return (
+      <View style={styles.cell}>
+        <DateCell
+          date={date}
+          ring={day && <MiniDonut blocks={day.blocks} size={DATE_RING_SIZE} />}
+          description={day ? t('reports.chart.score', { score: day.score }) : t('reports.chart.noScore')}
+          isDisabled={date > today}
+          onPress={onPress}
+        />
+        <Text aria-hidden variant="microRegular" color="textSecondary" align="center" isTabular style={styles.score}>
+          {day?.score}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <TitledCard title={t('reports.chart.calendar')}>
+      <View style={styles.calendar}>
+        <MonthCalendar month={period.range.from} renderDate={renderDate} />
+      </View>
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  cell: { alignSelf: 'stretch', paddingBottom: SPACING.xs },
+  score: { minHeight: TYPOGRAPHY.microRegular.lineHeight, marginTop: -2 },
+});
