@@ -32,7 +32,7 @@ export type Highlight =
 export type MoodSummary = {
   level: MoodLevel;
   dayCount: number;
-  averageScore: number | null;
+  averageScore: number;
   meanMinutes: MinutesByCategory;
   /** The category that most exceeds its mean on the days with another mood. */
   longerCategory: CategoryDifference | undefined;
@@ -127,7 +127,7 @@ function listMoodSummaries(recordedDays: readonly ReportDay[]): MoodSummary[] {
     return {
       level,
       dayCount: levelDays.length,
-      averageScore: calculateAverageScore(levelDays),
+      averageScore: calculateAverageScore(levelDays)!,
       meanMinutes: calculateMeanMinutes(levelDays),
       longerCategory: listLongerCategories(levelDays, otherDays)[0],
     };

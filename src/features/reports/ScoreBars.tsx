@@ -43,7 +43,7 @@ export function ScoreBars({ level, buckets, onPress }: ScoreBarsProps): ReactEle
         return { name: formatDateRange(range), axisLabel: [...dayNumbers].join('–') };
       }
       case 'year': {
-        const values = { initial: formatShortMonth(from)[0], number: Number(from.slice(5, 7)) };
+        const values = { initial: formatShortMonth(from).slice(0, 1), number: Number(from.slice(5, 7)) };
         return { name: formatMonth(from), axisLabel: t('reports.chart.monthAxis', values) };
       }
     }
