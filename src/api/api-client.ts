@@ -18,7 +18,7 @@ type RequestOptions = { signal: AbortSignal; headers: Record<string, string> };
 type RequestResult<Data> = { data?: Data; error?: Partial<ApiSchemas['ErrorBody']>; response: Response };
 
 export const REQUEST_TIMEOUT_MILLISECONDS = 10_000;
-export const TRANSFER_TIMEOUT_MILLISECONDS = 300_000;
+const TRANSFER_TIMEOUT_MILLISECONDS = 300_000;
 
 /** Every method rejects with an `ApiError`. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- inferred from the generated types
@@ -32,16 +32,18 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
   ): Promise<Data> {
     const token = getToken();
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMilliseconds);
-    const { data, error, response } = await send({
-      signal: controller.signal,
-      headers: token === null ? {} : { Authorization: `Bearer ${token}` },
-    })
-      .catch((cause: Error) => {
-        if (controller.signal.aborted) throw new ApiError('timeout');
-        throw new ApiError(cause.name === 'SyntaxError' ? 'malformed_response' : 'network_error');
-      })
-      .finally(() => clearTimeout(timer));
+    const headers: RequestOptions['headers'] = token === null ? {} : { Authorization: `Bearer ${token}` };
+    const { data, error, response } = await new Promise<RequestResult<Data>>((resolve, reject) => {
+      const timer = setTimeout(() => {
+        reject(new ApiError('timeout'));
+        controller.abort();
+      }, timeoutMilliseconds);
+      send({ signal: controller.signal, headers })
+        .then(resolve, (cause: Error) =>
+          reject(new ApiError(cause.name === 'SyntaxError' ? 'malformed_response' : 'network_error')),
+        )
+        .finally(() => clearTimeout(timer));
+    });
 
     if (response.ok) {
       if (data === undefined && response.status !== 204) throw new ApiError('malformed_response');

@@ -1,0 +1,98 @@
+import type { Billing, VerifyReceipt } from '@/platform/billing';
+import { createStores, type Stores } from '@/stores/create-stores';
+import { setUpMockApi } from '../msw/mock-api';
+import { createTestStores } from '../support/test-services';
+
+const mockApi = setUpMockApi();
+const NO_ENTITLEMENT = { premium: false, expiresAt: null };
+
+const isPremium = ({ settingsStore }: Stores) => settingsStore.getState().settings.premium;
+
+async function createSubscriberStores() {
+  const stores = await createTestStores({ plan: 'free' });
+  await stores.subscriptionStore.getState().purchase('yearly');
+  return stores;
+}
+
+/** Relaunches a subscriber's app with a store that lists no purchase. */
+async function relaunchWithoutPurchase() {
+  const { services } = await createSubscriberStores();
+  const createBilling = (verifyReceipt: VerifyReceipt): Billing => ({
+    ...services.createBilling(verifyReceipt),
+    purchase: async () => ({ premium: true, expiresAt: null }),
+    refresh: async () => null,
+    restore: async () => NO_ENTITLEMENT,
+  });
+  return createStores({ ...services, createBilling });
+}
+
+test('a purchase without an account stores the entitlement', async () => {
+  const { settingsStore } = await createSubscriberStores();
+  expect(settingsStore.getState().settings).toMatchObject({
+    premium: true,
+    premiumExpiresAt: mockApi.entitlement.expiresAt,
+  });
+});
+
+test('a refresh stores the expiry of a renewal', async () => {
+  const { subscriptionStore, settingsStore } = await createSubscriberStores();
+  mockApi.entitlement = { premium: true, expiresAt: Date.parse('2029-01-13') };
+  await subscriptionStore.getState().refresh();
+  expect(settingsStore.getState().settings.premiumExpiresAt).toBe(Date.parse('2029-01-13'));
+});
+
+test('a purchase whose verification failed is granted by the next refresh', async () => {
+  const stores = await createTestStores({ plan: 'free' });
+  stores.services.appStore.setPurchaseResult('unverified');
+  await expect(stores.subscriptionStore.getState().purchase('yearly')).rejects.toMatchObject({ code: 'unverified' });
+  stores.services.appStore.setPurchaseResult('success');
+  await stores.subscriptionStore.getState().refresh();
+  expect(isPremium(stores)).toBe(true);
+});
+
+test('a pending purchase is granted when the store completes it', async () => {
+  const stores = await createTestStores({ plan: 'free' });
+  stores.subscriptionStore.getState().observePurchases();
+  stores.services.appStore.setPurchaseResult('pending');
+  await expect(stores.subscriptionStore.getState().purchase('yearly')).rejects.toMatchObject({ code: 'pending' });
+  await stores.services.appStore.completePendingPurchase();
+  await stores.settingsStore.getState().updateSettings({});
+  expect(isPremium(stores)).toBe(true);
+});
+
+test.each(['unavailable', 'unverified'] as const)('a refresh that fails as %s keeps premium', async (result) => {
+  const stores = await createSubscriberStores();
+  stores.services.appStore.setPurchaseResult(result);
+  await stores.subscriptionStore.getState().refresh();
+  expect(isPremium(stores)).toBe(true);
+});
+
+describe.each(['refresh', 'restore'] as const)('%s when the store lists no purchase', (action) => {
+  test('keeps premium while the server confirms the stored receipt', async () => {
+    const stores = await relaunchWithoutPurchase();
+    await stores.subscriptionStore.getState()[action]();
+    expect(isPremium(stores)).toBe(true);
+  });
+
+  test('keeps premium while the server is unreachable', async () => {
+    const stores = await relaunchWithoutPurchase();
+    mockApi.isOffline = true;
+    await stores.subscriptionStore.getState()[action]();
+    expect(isPremium(stores)).toBe(true);
+  });
+
+  test('ends premium when the server reports a refund', async () => {
+    const stores = await relaunchWithoutPurchase();
+    mockApi.entitlement = NO_ENTITLEMENT;
+    await stores.subscriptionStore.getState()[action]();
+    expect(isPremium(stores)).toBe(false);
+  });
+});
+
+test('a late answer about an old receipt does not revoke a new purchase', async () => {
+  const stores = await relaunchWithoutPurchase();
+  Object.assign(mockApi, { entitlement: NO_ENTITLEMENT, delayMilliseconds: 20 });
+  const { refresh, purchase } = stores.subscriptionStore.getState();
+  await Promise.all([refresh(), purchase('yearly')]);
+  expect(isPremium(stores)).toBe(true);
+});
