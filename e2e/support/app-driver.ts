@@ -19,12 +19,23 @@ async function waitForLaunch(page: Page) {
   return Number(await duration.jsonValue());
 }
 
+/** Rejects as soon as the page throws, so that a crash at launch does not wait for the timeout. */
+function rejectOnPageError<Result>(page: Page, task: Promise<Result>) {
+  return new Promise<Result>((resolve, reject) => {
+    page.once('pageerror', reject);
+    task.then(resolve, reject).finally(() => page.off('pageerror', reject));
+  });
+}
+
 function createAppDriver(page: Page, parameters: PreviewParameters) {
   return {
     /** Restarts the app on its stored data. Resolves to the duration of the launch in milliseconds. */
     async relaunch(overrides: Pick<PreviewParameters, 'now' | 'offline' | 'permission' | 'purchaseResult'> = {}) {
-      await page.goto(formatPreviewParameters({ ...parameters, ...overrides }));
-      return waitForLaunch(page);
+      const url = formatPreviewParameters({ ...parameters, ...overrides });
+      return rejectOnPageError(
+        page,
+        page.goto(url).then(() => waitForLaunch(page)),
+      );
     },
     /** Sets the local time and emits `resync`, as a return to the foreground does. */
     setNow: (now: string) => page.evaluate((value) => window.previewControls.clock.setNow(value), now),

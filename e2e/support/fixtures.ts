@@ -25,7 +25,7 @@ export const test = baseTest.extend<FixtureOptions & Fixtures>({
     async ({ page }, provide) => {
       const allowedPatterns = [...EXTERNAL_ERROR_PATTERNS];
       const errors: string[] = [];
-      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => errors.push(error.stack || error.message));
       page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
       await provide((pattern) => allowedPatterns.push(pattern));
       const unexpectedErrors = errors.filter((error) => !allowedPatterns.some((pattern) => pattern.test(error)));

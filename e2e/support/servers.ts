@@ -8,7 +8,6 @@ const API_PORT = '4100';
 const MAIL_SMTP_PORT = '4101';
 const MAIL_WEB_PORT = '4102';
 const PREVIEW_PORT = '4103';
-const VITE_OPTIONS = '--config dev/preview/vite.config.mts';
 
 export const PROJECT_DIRECTORY = resolve(__dirname, '../..');
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
@@ -22,7 +21,7 @@ function getDatabaseUrl() {
 }
 
 export const previewServer: WebServer = {
-  command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+  command: 'npm run preview',
   cwd: PROJECT_DIRECTORY,
   url: PREVIEW_URL,
   env: { PREVIEW_PORT, PREVIEW_API_URL: `http://127.0.0.1:${API_PORT}` },
