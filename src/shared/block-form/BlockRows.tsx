@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
-import { getDuration, type MinuteRange } from '@/domain/minute-range';
+import type { MinuteRange } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
@@ -21,7 +21,7 @@ export function BlockRow<Content extends BlockContent>({
   note,
   onPress,
 }: BlockRowProps<Content>): ReactElement {
-  const { formatTimeRange, formatDuration } = useFormatters();
+  const { formatTimeRange } = useFormatters();
   const { getCategoryColor, getCategoryName } = useCategoryLookup();
   const details = [formatTimeRange(block), getCategoryName(block.categoryId), note].filter(Boolean).join(' · ');
 
@@ -40,9 +40,6 @@ export function BlockRow<Content extends BlockContent>({
           {details}
         </Text>
       </View>
-      <Text variant="caption" color="textSecondary" isCompact>
-        {formatDuration(getDuration(block))}
-      </Text>
     </Touchable>
   );
 }

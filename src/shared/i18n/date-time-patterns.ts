@@ -18,6 +18,7 @@ type DateTimePatterns = {
   formatYearMonthDay(parts: DateParts): string;
   formatMonth(parts: DateParts): string;
   formatShortMonth(parts: DateParts): string;
+  formatNarrowMonth(parts: DateParts): string;
   formatYear(parts: DateParts): string;
   addWeekday(dateText: string, weekday: string): string;
 };
@@ -53,6 +54,7 @@ export const DATE_TIME_PATTERNS: Record<Language, DateTimePatterns> = {
     formatYearMonthDay: (parts) => `${getShortEnglishMonth(parts)} ${parts.day}, ${parts.year}`,
     formatMonth: ({ year, month }) => `${ENGLISH_MONTHS[month - 1]} ${year}`,
     formatShortMonth: getShortEnglishMonth,
+    formatNarrowMonth: (parts) => getShortEnglishMonth(parts).slice(0, 1),
     formatYear: ({ year }) => String(year),
     addWeekday: (dateText, weekday) => `${weekday}, ${dateText}`,
   },
@@ -74,6 +76,7 @@ export const DATE_TIME_PATTERNS: Record<Language, DateTimePatterns> = {
     formatYearMonthDay: ({ year, month, day }) => `${year}年${month}月${day}日`,
     formatMonth: ({ year, month }) => `${year}年${month}月`,
     formatShortMonth: ({ month }) => `${month}月`,
+    formatNarrowMonth: ({ month }) => String(month),
     formatYear: ({ year }) => `${year}年`,
     addWeekday: (dateText, weekday) => `${dateText}(${weekday})`,
   },

@@ -36,6 +36,8 @@ export type Formatters = {
   formatMonth(date: string): string;
   /** "Jan", "1月". */
   formatShortMonth(date: string): string;
+  /** "J", "1". */
+  formatNarrowMonth(date: string): string;
   /** "2027", "2027年". */
   formatYear(date: string): string;
   /** Monday is 0: "M", "Mon", "Monday". */
@@ -111,6 +113,7 @@ export function createFormatters({ language, use12h, dayStartHour }: FormatOptio
     },
     formatMonth: (date) => patterns.formatMonth(getDateParts(date)),
     formatShortMonth: (date) => patterns.formatShortMonth(getDateParts(date)),
+    formatNarrowMonth: (date) => patterns.formatNarrowMonth(getDateParts(date)),
     formatYear: (date) => patterns.formatYear(getDateParts(date)),
     formatWeekday: (weekdayIndex, width) => patterns.weekdays[width][weekdayIndex]!,
   };

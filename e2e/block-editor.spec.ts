@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import { addBlock, draftBlock, pressStepper, saveBlock, tapRing } from './support/day';
+import { expect, test } from './support/fixtures';
+
+const SELECT_BLOCKS = 'SELECT date, startMin, endMin FROM blocks ORDER BY date, startMin';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function draftOverlappingBlock(page: Page) {
+  await addBlock(page, { hour: 9, duration: '3h', category: 'Work' });
+  await draftBlock(page, { hour: 12, duration: '2h' });
+  await pressStepper(page, 'Decrease Start', 12);
+}
+
+async function addOvernightBlock(page: Page) {
+  await draftBlock(page, { hour: 23, duration: '8h', category: 'Sleep' });
+  await getButton(page, 'End next day').tap();
+  await saveBlock(page);
+}
+
+test('acceptance 3: 11:00–13:00 is refused next to 09:00–12:00', async ({ openApp, page }) => {
+  await openApp();
+  await draftOverlappingBlock(page);
+  await expect(page.getByRole('group', { name: 'Start' })).toContainText('11:00');
+  await expect(page.getByRole('alert')).toHaveText('Overlaps with Work');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+});
+
+test('an overlap offers the nearest free range', async ({ openApp, page }) => {
+  await openApp();
+  await draftOverlappingBlock(page);
+  await getButton(page, 'Use 12:00 – 14:00').tap();
+  await saveBlock(page);
+  await expect(page.getByTestId('block-list')).toContainText('12:00 – 14:00 · Work');
+});
+
+test('a preset block takes three taps', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await tapRing(page, '17:30');
+  await getButton(page, 'Gym · 1h').tap();
+  await saveBlock(page);
+  await expect(page.getByTestId('block-list')).toContainText('Gym17:00 – 18:00 · Exercise');
+});
+
+test('a block saved as a preset is offered next time', async ({ openApp, page }) => {
+  await openApp();
+  await draftBlock(page, { hour: 9, duration: '2h', title: 'Piano' });
+  await page.getByRole('switch', { name: 'Save as preset' }).tap();
+  await saveBlock(page);
+  await tapRing(page, '15:30');
+  await expect(getButton(page, 'Piano · 2h')).toBeAttached();
+});
+
+test('a duration past midnight is stored as a pair once accepted', async ({ openApp, page }) => {
+  const app = await openApp();
+  await addOvernightBlock(page);
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([
+    { date: '2027-01-13', startMin: 1380, endMin: 1440 },
+    { date: '2027-01-14', startMin: 0, endMin: 420 },
+  ]);
+});
+
+test('with a 05:00 day start, 23:00 plus 2h is one block', async ({ openApp, page }) => {
+  const app = await openApp({ dayStartHour: 5 });
+  await addBlock(page, { hour: 23, duration: '2h', dayStartHour: 5 });
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([{ date: '2027-01-13', startMin: 1080, endMin: 1200 }]);
+});
+
+test('deleting the second part of a pair deletes both', async ({ openApp, page }) => {
+  const app = await openApp();
+  await addOvernightBlock(page);
+  await page.getByRole('radio', { name: 'Thu, Jan 14' }).tap();
+  await tapRing(page, '03:00');
+  await getButton(page, 'Delete').tap();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([]);
+});
+
+test('Undo brings a deleted block back', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await page.getByRole('button', { name: /^Dinner/ }).tap();
+  await getButton(page, 'Delete').tap();
+  await getButton(page, 'Undo').tap();
+  await expect(page.getByTestId('block-list')).toContainText('Dinner18:00 – 19:00');
+});
+
+test('closing a changed form asks first and keeps the text', async ({ openApp, page }) => {
+  await openApp();
+  await draftBlock(page, { hour: 9, title: 'Thesis' });
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Keep editing').tap();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Thesis');
+});
+
+test('a failed save keeps the form for another try', async ({ openApp, page }) => {
+  const app = await openApp();
+  await draftBlock(page, { hour: 9, title: 'Thesis' });
+  await app.failWrites();
+  await getButton(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toContainText('Couldn’t save');
+  await app.allowWrites();
+  await saveBlock(page);
+  await expect(page.getByTestId('block-list')).toContainText('Thesis');
+});
+
+test('an over-long title is refused, not cut', async ({ openApp, page }) => {
+  const app = await openApp();
+  const editor = await draftBlock(page, { hour: 9, title: 'a'.repeat(41) });
+  await getButton(page, 'Save').tap();
+  await expect(editor).toContainText('41/40');
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([]);
+});
+
+test('an open editor keeps its date past midnight', async ({ openApp, page }) => {
+  const app = await openApp({ now: '2027-01-13T23:59' });
+  await draftBlock(page, { hour: 9 });
+  await app.advanceMinutes(1);
+  await saveBlock(page);
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toMatchObject([{ date: '2027-01-13' }]);
+});
+
+test('saving gives haptic feedback', async ({ openApp, page }) => {
+  const app = await openApp();
+  await addBlock(page, { hour: 9 });
+  expect(await app.getHaptics()).toEqual(['success']);
+});

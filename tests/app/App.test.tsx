@@ -1,0 +1,35 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { Text } from '@/shared/ui/Text';
+import { renderWithProviders } from '../support/render-with-providers';
+import { createTestServices } from '../support/test-services';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a failed start can be retried with the data intact', async () => {
+  const services = await createTestServices({ scenario: 'demo' });
+  jest.spyOn(services.sqliteDriver, 'execute').mockRejectedValueOnce(new Error('disk I/O error'));
+  render(<App services={services} />);
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  expect(await screen.findByRole('button', { name: /Team sprint/ }, { timeout: 10_000 })).toBeVisible();
+});
+
+test('a database from a newer release asks for an update', async () => {
+  const services = await createTestServices();
+  await services.sqliteDriver.execute('PRAGMA user_version = 99', []);
+  render(<App services={services} />);
+  expect(await screen.findByText(/Update the app/)).toBeVisible();
+});
+
+test('a render error offers a way back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let shouldThrow = true;
+  function FailingScreen() {
+    if (shouldThrow) throw new Error('render failed');
+    return <Text>Recovered</Text>;
+  }
+  await renderWithProviders(<FailingScreen />);
+  shouldThrow = false;
+  await userEvent.press(screen.getByRole('button', { name: 'Back to my day' }));
+  expect(screen.getByText('Recovered')).toBeVisible();
+});

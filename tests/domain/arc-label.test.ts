@@ -1,0 +1,43 @@
+import { layoutArcLabel } from '@/domain/arc-label';
+import { getMinuteAtPoint } from '@/domain/donut-geometry';
+import { ellipsizeText } from '@/domain/text-width';
+import { toMinutes, toRange } from '../support/block-factory';
+
+const RING = { innerRadius: 84, outerRadius: 150 };
+
+function layoutLabel(range: string, title = 'Work', handMinute: number | null = null) {
+  return layoutArcLabel({ ...toRange(range), title, durationText: '4h' }, RING, handMinute);
+}
+
+test('a long block has a level title and duration', () => {
+  expect(layoutLabel('13:00-17:00')).toMatchObject({ rotation: 0, title: 'Work', durationText: '4h' });
+});
+
+test('a 24-hour block has a level label', () => {
+  expect(layoutLabel('00:00-24:00')).toMatchObject({ rotation: 0, title: 'Work' });
+});
+
+test.each([
+  ['02:30-03:30', -45],
+  ['08:30-09:30', 45],
+  ['14:30-15:30', -45],
+  ['20:30-21:30', 45],
+])('the radial title of %s is upright at %i degrees', (range, rotation) => {
+  expect(layoutLabel(range)).toMatchObject({ rotation, durationText: null });
+});
+
+test('the shortest blocks have no label', () => {
+  expect(layoutLabel('09:00-09:15')).toBeNull();
+});
+
+test('a long title is ellipsised', () => {
+  expect(layoutLabel('09:00-10:00', 'Quarterly planning review')?.title).toMatch(/^Quarter.{0,4}…$/);
+});
+
+test('a label moves to the larger side of the hand', () => {
+  expect(getMinuteAtPoint(layoutLabel('13:00-17:00', 'Work', toMinutes('14:50'))!)).toBeCloseTo(toMinutes('15:57'));
+});
+
+test('an ellipsis never splits a joined emoji', () => {
+  expect(ellipsizeText('👩‍💻👩‍💻👩‍💻', 10, 25)).toBe('👩‍💻…');
+});
