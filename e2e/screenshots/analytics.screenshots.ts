@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { AppDriver } from '../support/app-driver';
+import { defineScreenshots } from '../support/screenshots';
+
+type Context = { page: Page; app: AppDriver; t: TFunction };
+type Step = (context: Context) => Promise<unknown>;
+
+/** Opens the Analytics tab, then runs `steps` in order. */
+function openAnalytics(...steps: Step[]): Step {
+  return async (context) => {
+    await context.page.getByRole('tab', { name: context.t('common.tabs.Analytics') }).tap();
+    for (const step of steps) await step(context);
+  };
+}
+
+function selectChart(kind: 'timeSlots' | 'allocation'): Step {
+  return ({ page, t }) => page.getByRole('tab', { name: t(`analytics.charts.${kind}`) }).tap();
+}
+
+function selectPeriod(kind: 'month' | 'year' | 'custom'): Step {
+  return ({ page, t }) => page.getByRole('radio', { name: t(`analytics.periods.${kind}`), exact: true }).tap();
+}
+
+const selectAllTime: Step = async ({ page, t }) => {
+  await page.getByRole('button', { name: t('analytics.customRange.allTime') }).tap();
+};
+const applyRange: Step = ({ page }) => page.getByRole('dialog').getByRole('button').last().tap();
+const touchTrend: Step = ({ page }) => page.getByRole('slider').tap();
+const touchCell: Step = ({ page }) => page.getByRole('img', { name: /2027/ }).nth(4).tap();
+const scrollDown: Step = async ({ page }) => {
+  await page.mouse.move(10, 300);
+  await page.mouse.wheel(0, 420);
+};
+
+function toggleSeries(count: number): Step {
+  return async ({ page }) => {
+    const rows = page.getByRole('checkbox', { name: /\d/ });
+    for (let index = 0; index < count; index += 1) await rows.nth(index).tap();
+  };
+}
+
+const keepSunday: Step = async ({ page, t }) => {
+  const chips = page.getByRole('group', { name: t('analytics.weekdays') }).getByRole('checkbox');
+  for (let index = 0; index < 6; index += 1) await chips.nth(index).tap();
+};
+
+/** Stores one 24-hour block on each of the last seven days, in a category that is then archived. */
+const fillWeek: Step = async ({ app }) => {
+  await app.queryDatabase(`
+    WITH RECURSIVE days (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM days WHERE n < 6)
+    INSERT INTO blocks SELECT n, date('2027-01-13', -n || ' days'), 0, 1440, 'work', 'Work', NULL, 0 FROM days`);
+  await app.queryDatabase(`UPDATE categories SET archived = 1 WHERE id = 'work'`);
+  await app.relaunch();
+};
+
+const plan = 'premium';
+const [timeSlots, allocation] = [selectChart('timeSlots'), selectChart('allocation')];
+const tenYears = [selectPeriod('custom'), selectAllTime, applyRange];
+
+defineScreenshots('analytics', {
+  'trend-free': { plan: 'free', steps: openAnalytics() },
+  'trend-touched': { plan, steps: openAnalytics(selectPeriod('month'), touchTrend) },
+  'trend-year': { plan, scenario: 'one-year', steps: openAnalytics(selectPeriod('year')) },
+  'trend-ten-years': { plan, scenario: 'ten-years', steps: openAnalytics(...tenYears) },
+  'trend-one-day': { plan, steps: openAnalytics(keepSunday) },
+  'trend-no-series': { plan, steps: openAnalytics(toggleSeries(3)) },
+  'trend-crowded': { plan, scenario: 'crowded', steps: openAnalytics(toggleSeries(12), touchTrend) },
+  'time-slots-week': { plan, steps: openAnalytics(timeSlots, touchCell) },
+  'time-slots-month': { plan, steps: openAnalytics(selectPeriod('month'), timeSlots) },
+  'time-slots-year': {
+    plan,
+    use12h: true,
+    dayStartHour: 5,
+    steps: openAnalytics(selectPeriod('year'), timeSlots, scrollDown),
+  },
+  allocation: { plan, steps: openAnalytics(allocation) },
+  'allocation-year': {
+    plan,
+    scenario: 'ten-years',
+    steps: openAnalytics(selectPeriod('year'), keepSunday, allocation, scrollDown),
+  },
+  'allocation-crowded': { plan, scenario: 'crowded', steps: openAnalytics(allocation, scrollDown) },
+  'allocation-full': {
+    plan,
+    scenario: 'empty',
+    steps: (context) => fillWeek(context).then(() => openAnalytics(allocation)(context)),
+  },
+  'custom-range': { plan, steps: openAnalytics(selectPeriod('custom')) },
+  'premium-lapsed': { plan, steps: openAnalytics(selectPeriod('month'), ({ app }) => app.setNow('2028-02-01T09:00')) },
+  empty: { scenario: 'empty', steps: openAnalytics() },
+  'empty-weekdays': { scenario: 'empty', steps: openAnalytics(keepSunday) },
+});

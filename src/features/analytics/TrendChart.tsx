@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from '@/domain/math';
+import { getDailyAverage, type DateGrouping, type TrendPoint } from '@/domain/trend';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Text } from '@/shared/ui/Text';
+import { useToday } from '@/stores/hooks';
+import { ScrubArea } from './ScrubArea';
+import { getPointX, getTrendLayout, PLOT_HEIGHT } from './trend-layout';
+import { TrendDateAxis } from './TrendDateAxis';
+import { TrendLines } from './TrendLines';
+import { TrendTooltip } from './TrendTooltip';
+import { useContentWidth } from './use-content-width';
+import { useRangeFormatter } from './use-range-formatter';
+import type { Series } from './use-series-lookup';
+
+type TrendChartProps = { points: readonly TrendPoint[]; grouping: DateGrouping; seriesList: readonly Series[] };
+
+export function TrendChart({ points, grouping, seriesList }: TrendChartProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateNear, formatMonth, formatDuration } = useFormatters();
+  const formatRange = useRangeFormatter();
+  const today = useToday();
+  const width = useContentWidth();
+  const layout = getTrendLayout(width, points.length);
+  const [touchedPoint, setTouchedPoint] = useState<TrendPoint | null>(null);
+  // New data has new point objects, which clears the selection.
+  const selectedIndex = touchedPoint ? points.indexOf(touchedPoint) : -1;
+  const selectedPoint = points[selectedIndex];
+  const groupingLabel = t(`analytics.trend.grouping.${grouping}`);
+
+  function findNearestPoint(x: number): TrendPoint {
+    return points[clamp(Math.round((x - getPointX(layout, 0)) / layout.spacing), 0, points.length - 1)]!;
+  }
+
+  function formatPointTitle({ range }: TrendPoint): string {
+    if (grouping === 'day') return formatDateNear(range.from, today);
+    return grouping === 'week' ? formatRange(range) : formatMonth(range.from);
+  }
+
+  function describePoint(point: TrendPoint): string {
+    const values = seriesList.map(({ id, name }) => `${name} ${formatDuration(getDailyAverage(point.totals, id))}`);
+    return [formatPointTitle(point), ...values].join(', ');
+  }
+
+  return (
+    <View style={styles.container}>
+      <Text variant="caption" color="textSecondary">
+        {groupingLabel}
+      </Text>
+      {seriesList.length === 0 ? (
+        <View style={[styles.plot, styles.hint]}>
+          <Text color="textSecondary" align="center">
+            {t('analytics.trend.noSeries')}
+          </Text>
+        </View>
+      ) : (
+        <ScrubArea
+          accessible
+          role="slider"
+          aria-label={t('analytics.trend.description', { grouping: groupingLabel })}
+          aria-valuemin={0}
+          aria-valuemax={points.length - 1}
+          aria-valuenow={Math.max(0, selectedIndex)}
+          aria-valuetext={describePoint(selectedPoint ?? points[0]!)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            const nextIndex = Math.max(0, selectedIndex) + (nativeEvent.actionName === 'increment' ? 1 : -1);
+            setTouchedPoint(points[clamp(nextIndex, 0, points.length - 1)]!);
+          }}
+          onTap={({ x }) => setTouchedPoint(findNearestPoint(x) === selectedPoint ? null : findNearestPoint(x))}
+          onScrub={({ x }) => setTouchedPoint(findNearestPoint(x))}
+          style={styles.plot}
+        >
+          <TrendLines points={points} seriesList={seriesList} width={width} />
+          {selectedPoint && (
+            <TrendTooltip
+              title={formatPointTitle(selectedPoint)}
+              totals={selectedPoint.totals}
+              seriesList={seriesList}
+              x={getPointX(layout, selectedIndex)}
+              chartWidth={width}
+            />
+          )}
+        </ScrubArea>
+      )}
+      <TrendDateAxis points={points} grouping={grouping} layout={layout} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  plot: { height: PLOT_HEIGHT + SPACING.xl, marginTop: SPACING.xs },
+  hint: { justifyContent: 'center' },
+});

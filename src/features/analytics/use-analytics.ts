@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { readAnalyticsData, type AnalyticsData, type RangeData } from '@/database/analytics';
+import { listDatesOnWeekdays } from '@/domain/analytics-period';
+import type { DateRange } from '@/domain/calendar-date';
+import { sumPeriodTotals, type PeriodTotals } from '@/domain/time-totals';
+import { useDatabaseQuery } from '@/stores/use-database-query';
+
+/** `dates` and `totals` cover only the weekdays that pass the filter. */
+export type FilteredPeriod = RangeData & { dates: readonly string[]; totals: PeriodTotals };
+
+export type Comparison = { current: FilteredPeriod; previous: FilteredPeriod };
+
+type Analytics = { query: UseQueryResult<AnalyticsData>; comparison: Comparison | undefined };
+
+function filterPeriod(data: RangeData, weekdayIndexes: readonly number[]): FilteredPeriod {
+  const dates = listDatesOnWeekdays(data.range, weekdayIndexes);
+  return { ...data, dates, totals: sumPeriodTotals(data.dailyTotals, dates) };
+}
+
+/** While a new `range` loads, `comparison` still describes the one before it. */
+export function useAnalytics(range: DateRange, weekdayIndexes: readonly number[]): Analytics {
+  const query = useDatabaseQuery({
+    key: ['analytics', range.from, range.to],
+    tables: ['blocks'],
+    read: (database) => readAnalyticsData(database, range),
+    enabled: useIsFocused(),
+  });
+  const { data } = query;
+  const comparison = useMemo(
+    () =>
+      data && {
+        current: filterPeriod(data.current, weekdayIndexes),
+        previous: filterPeriod(data.previous, weekdayIndexes),
+      },
+    [data, weekdayIndexes],
+  );
+  return { query, comparison };
+}
