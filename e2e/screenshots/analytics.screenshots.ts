@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { createHourlyBlocksSql } from '../../tests/support/hourly-blocks-sql';
 import type { AppDriver } from '../support/app-driver';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -45,11 +46,9 @@ const keepSunday: Step = async ({ page, t }) => {
   for (let index = 0; index < 6; index += 1) await chips.nth(index).tap();
 };
 
-/** Stores one 24-hour block on each of the last seven days, in a category that is then archived. */
+/** Fills the last seven days with one category that is then archived. */
 const fillWeek: Step = async ({ app }) => {
-  await app.queryDatabase(`
-    WITH RECURSIVE days (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM days WHERE n < 6)
-    INSERT INTO blocks SELECT n, date('2027-01-13', -n || ' days'), 0, 1440, 'work', 'Work', NULL, 0 FROM days`);
+  await app.queryDatabase(createHourlyBlocksSql(7, 24));
   await app.queryDatabase(`UPDATE categories SET archived = 1 WHERE id = 'work'`);
   await app.relaunch();
 };
