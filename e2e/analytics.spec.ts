@@ -72,7 +72,7 @@ test('a block that is added on Day replaces the empty state', async ({ openApp, 
   await selectTab(page, 'Analytics');
   await page.getByRole('button', { name: 'Plan today' }).tap();
 
-  await addBlock(page, { startHour: 9, duration: '3h' });
+  await addBlock(page, { hour: 9, duration: '3h' });
   await selectTab(page, 'Analytics');
 
   await expect(page.getByRole('checkbox', { name: 'Work, 3h in total, 26m a day' })).toBeChecked();

@@ -5,8 +5,8 @@ import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Text } from '@/shared/ui/Text';
 import { DATE_COLUMN_WIDTH } from './heatmap-layout';
 
-const LABELED_HOUR_INDEXES = [0, 6, 12, 18, 24];
-const LABEL_WIDTH = 40;
+const LABELED_HOUR_INDEXES = [0, 6, 12, 18];
+const LABEL_WIDTH = 52;
 
 /** Each label is centered on the boundary where its hour begins. */
 export function HourAxis({ columnWidth }: { columnWidth: number }): ReactElement {

@@ -61,9 +61,9 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
           accessible
           role="slider"
           aria-label={t('analytics.trend.description', { grouping: groupingLabel })}
-          aria-valuemin={0}
-          aria-valuemax={points.length - 1}
-          aria-valuenow={Math.max(0, selectedIndex)}
+          aria-valuemin={1}
+          aria-valuemax={points.length}
+          aria-valuenow={Math.max(0, selectedIndex) + 1}
           aria-valuetext={describePoint(selectedPoint ?? points[0]!)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) => {
