@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addBlock, getRingPoint } from './support/day';
+import { addBlock, getRingPoint, startRingDrag } from './support/day';
 import { expect, test } from './support/fixtures';
 import { dragBy, startTouch } from './support/touch';
 
@@ -111,22 +111,15 @@ test.describe('changing the date', () => {
 });
 
 test.describe('dragging on the ring', () => {
-  async function startDrag(page: Page, from: string, to: string) {
-    const [start, end] = [await getRingPoint(page, from), await getRingPoint(page, to)];
-    const touch = await startTouch(page, start, { longPress: true });
-    await touch.moveTo(end);
-    return touch;
-  }
-
   test('a move stops at the next block', async ({ openApp, page }) => {
     await openApp({ scenario: 'demo' });
-    await (await startDrag(page, '15:00', '18:00')).release();
+    await (await startRingDrag(page, '15:00', '18:00')).release();
     await expect(getBlockList(page)).toContainText('Team sprintNow14:00 – 18:00');
   });
 
   test('a long press near the end resizes the block', async ({ openApp, page }) => {
     await openApp({ scenario: 'demo' });
-    await (await startDrag(page, '16:50', '17:20')).release();
+    await (await startRingDrag(page, '16:50', '17:20')).release();
     await expect(getBlockList(page)).toContainText('Team sprintNow13:00 – 17:30');
   });
 
@@ -135,7 +128,7 @@ test.describe('dragging on the ring', () => {
     const readChangeCount = async () =>
       (await app.queryDatabase('SELECT changeCount FROM plannerState'))[0].changeCount;
     const initialCount = Number(await readChangeCount());
-    const touch = await startDrag(page, '15:00', '15:45');
+    const touch = await startRingDrag(page, '15:00', '15:45');
     await expect(getDonut(page)).toContainText('13:45 – 17:45');
     await touch.release();
     await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
@@ -144,7 +137,7 @@ test.describe('dragging on the ring', () => {
 
   test('the handles that a long press leaves resize the block at once', async ({ openApp, page }) => {
     await openApp({ scenario: 'demo' });
-    await (await startDrag(page, '18:30', '18:30')).release();
+    await (await startRingDrag(page, '18:30', '18:30')).release();
     const outerEdge = { radiusPerSize: 0.43 };
     const destination = await getRingPoint(page, '17:30', outerEdge);
     const touch = await startTouch(page, await getRingPoint(page, '18:00', outerEdge));
@@ -155,7 +148,7 @@ test.describe('dragging on the ring', () => {
 
   test('Undo moves the block back', async ({ openApp, page }) => {
     await openApp({ scenario: 'demo' });
-    await (await startDrag(page, '15:00', '15:45')).release();
+    await (await startRingDrag(page, '15:00', '15:45')).release();
     await page.getByRole('button', { name: 'Undo' }).tap();
     await expect(getBlockList(page)).toContainText('Team sprintNow13:00 – 17:00');
   });
@@ -163,7 +156,7 @@ test.describe('dragging on the ring', () => {
   test('a failed write puts the block back and says so', async ({ openApp, page }) => {
     const app = await openApp({ scenario: 'demo' });
     await app.failWrites();
-    await (await startDrag(page, '15:00', '15:45')).release();
+    await (await startRingDrag(page, '15:00', '15:45')).release();
     await expect(page.getByRole('status')).toContainText('Couldn’t save');
     await expect(getDonut(page)).toContainText('13:00 – 17:00');
   });

@@ -1,6 +1,5 @@
-import { getRingPoint, tapRing } from '../support/day';
+import { startRingDrag, tapRing } from '../support/day';
 import { defineScreenshots } from '../support/screenshots';
-import { startTouch } from '../support/touch';
 
 defineScreenshots('day', {
   planned: {},
@@ -11,8 +10,7 @@ defineScreenshots('day', {
   list: { steps: ({ page, t }) => page.getByText(t('day.dragHint')).scrollIntoViewIfNeeded() },
   resizing: {
     async steps({ page }) {
-      const touch = await startTouch(page, await getRingPoint(page, '16:50'), { longPress: true });
-      await touch.moveTo(await getRingPoint(page, '17:20'));
+      await startRingDrag(page, '16:50', '17:20');
     },
   },
   'month-picker': { steps: ({ page, t }) => page.getByRole('button', { name: t('day.pickDate') }).tap() },

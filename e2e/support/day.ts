@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { getPoint } from '@/domain/donut-geometry';
 import { toLogicalMinute } from '@/domain/logical-day';
+import { toMinutes } from '../../tests/support/block-factory';
+import { startTouch } from './touch';
 
 const RING_RADIUS_PER_SIZE = 0.33;
-
-function parseClockTime(time: string) {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
 
 /** The viewport point on Day's ring at `time`, written `HH:mm`. `radiusPerSize` 0.435 is the ring's outer edge. */
 export async function getRingPoint(
@@ -18,13 +16,21 @@ export async function getRingPoint(
   // A trial tap waits until the donut is still and no closing sheet covers it.
   await donut.tap({ trial: true });
   const box = (await donut.boundingBox())!;
-  const { x, y } = getPoint(toLogicalMinute(parseClockTime(time), dayStartHour), box.width * radiusPerSize);
+  const { x, y } = getPoint(toLogicalMinute(toMinutes(time), dayStartHour), box.width * radiusPerSize);
   return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };
 }
 
 export async function tapRing(page: Page, time: string, dayStartHour = 0) {
   const { x, y } = await getRingPoint(page, time, { dayStartHour });
   await page.touchscreen.tap(x, y);
+}
+
+/** Long-presses the ring at `from` and moves to `to`, without releasing. */
+export async function startRingDrag(page: Page, from: string, to: string) {
+  const [start, end] = [await getRingPoint(page, from), await getRingPoint(page, to)];
+  const touch = await startTouch(page, start, { longPress: true });
+  await touch.moveTo(end);
+  return touch;
 }
 
 type NewBlock = { hour: number; duration?: string; category?: string; title?: string; dayStartHour?: number };

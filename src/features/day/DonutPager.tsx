@@ -11,7 +11,7 @@ import { DayDonut } from './DayDonut';
 import type { DatePages } from './use-date-swipe';
 
 const PAGE_OFFSETS = [-1, 0, 1];
-const MIN_RING_DIAMETER = 240;
+const MIN_RING_DIAMETER = 218;
 const RING_SHARE_OF_SCREEN_HEIGHT = 0.36;
 
 /** The selected date's donut, with its two neighbours off screen. */

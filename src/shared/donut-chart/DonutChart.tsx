@@ -44,7 +44,7 @@ export function DonutChart({ size, margin, holeRatio, center, children }: DonutC
           {children}
         </Svg>
         {center && (
-          <View style={[styles.center, { paddingHorizontal: size / 2 - ring.innerRadius * 0.9 }]}>{center}</View>
+          <View style={[styles.center, { paddingHorizontal: size / 2 - ring.innerRadius * 0.86 }]}>{center}</View>
         )}
       </RingContext>
     </View>

@@ -12,7 +12,7 @@ import { useRing } from './DonutChart';
 const FONT_SIZE = 11;
 const HOURS_PER_LABEL = 3;
 const DOT_OFFSET = 13;
-const LABEL_GAP = 7;
+const LABEL_GAP = 8;
 const HOUR_MINUTES = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour * MINUTES_PER_HOUR);
 
 /** The `DonutChart` margin that the marks need above and below the ring. */

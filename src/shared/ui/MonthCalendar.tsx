@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { addMonths, getMonthRange } from '@/domain/calendar-date';
 import { useFormatters } from '@/shared/i18n/use-formatters';
-import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 import { PeriodStepper } from './PeriodStepper';
 import { WeekdayHeader } from './WeekdayHeader';
 
@@ -40,7 +40,7 @@ export function MonthCalendar({ month, onMonthChange, renderDate }: MonthCalenda
   const firstDate = getMonthRange(month).from;
 
   return (
-    <View>
+    <View style={styles.container}>
       {onMonthChange && (
         <PeriodStepper
           label={formatMonth(firstDate)}
@@ -67,6 +67,8 @@ export function MonthCalendar({ month, onMonthChange, renderDate }: MonthCalenda
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the parent's padding, so that seven dates keep their touch size on a 320-point screen.
+  container: { marginHorizontal: -SPACING.md },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   // A constant height keeps the arrows under the thumb while stepping through months.
   fixedHeight: { minHeight: MAX_WEEK_COUNT * MIN_TOUCH_SIZE },
