@@ -8,7 +8,7 @@ export const privacyPage: PageTranslations = {
     sections: [
       [
         'In short',
-        `Hinowa is provided by ${name}. Your schedule, goals, moods, ToDos and memos are stored on your device. They reach us only through cloud backup and AI comments, as described here.`,
+        `${name} (“we”) provides Hinowa. Your schedule, goals, moods, ToDos and memos are stored on your device. They reach us only through cloud backup and AI comments, as described here.`,
         'We do not sell your data, track you across apps or use advertising identifiers.',
       ],
       [
@@ -24,7 +24,7 @@ export const privacyPage: PageTranslations = {
       [
         'AI comments',
         'With your permission, the app sends the period, your category names, the time spent on each, your goals and their results, and your mood totals. It never sends block titles, ToDos or memos for this purpose.',
-        `We pass these figures, without your email address or account ID, to a language model run by ${aiProviderName ?? name}. Our server stores neither the figures nor the comment.`,
+        `We pass these figures, without your email address or account ID, to a language model that ${aiProviderName ?? name} runs. Our server stores neither the figures nor the comment.`,
         `If you report a comment, we keep its text, its type and your reason with your account for ${REPORT_RETENTION_DAYS} days so that we can review it.`,
       ],
       [

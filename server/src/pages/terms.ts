@@ -4,7 +4,7 @@ export const termsPage: PageTranslations = {
   en: ({ name, contactEmail }) => ({
     title: 'Terms of use',
     sections: [
-      ['About these terms', `Hinowa is provided by ${name}. By using it, you agree to these terms.`],
+      ['About these terms', `${name} (“we”) provides Hinowa. By using it, you agree to these terms.`],
       [
         'Your data',
         'What you enter in Hinowa is yours. We process it only as the privacy policy describes. Without a cloud backup, deleting the app or losing your device can mean losing your data.',

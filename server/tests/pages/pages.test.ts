@@ -28,5 +28,5 @@ test.for([
 test('the privacy page names the AI provider, escaped', async ({ startInstance }) => {
   const { client } = await startInstance({ environment: { AI_PROVIDER_NAME: 'Models & <Co>' } });
 
-  expect((await client.get('/privacy')).text).toContain('run by Models &amp; &lt;Co&gt;.');
+  expect((await client.get('/privacy')).text).toContain('that Models &amp; &lt;Co&gt; runs');
 });
