@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
+import { RuleError } from '@/domain/rule-error';
 import { MAX_NAME_LENGTH, MAX_TODO_LENGTH, parseLine } from '@/domain/text';
-import type { Todo, TodoGroup } from '@/domain/todo';
+import { insertIdAfter, type Todo, type TodoCollection, type TodoGroup, type TodoPosition } from '@/domain/todo';
 import { insertRows } from './insert-rows';
 import type { Database, Row, TableName } from './schema';
 
@@ -19,8 +21,121 @@ function toRow(todo: Todo): Row<Todo> {
   return { ...todo, done: Number(todo.done) };
 }
 
+function toTodo(row: Row<Todo>): Todo {
+  return { ...row, done: row.done === 1 };
+}
+
 export function listTodoGroups(database: Database): Promise<TodoGroup[]> {
-  return database.selectFrom('todoGroups').selectAll().orderBy('sortOrder').execute();
+  return database.selectFrom('todoGroups').selectAll().orderBy('sortOrder').orderBy('id').execute();
+}
+
+export async function readTodoCollection(database: Database): Promise<TodoCollection> {
+  // Requested together, so that no write runs between the two reads.
+  const [groups, rows] = await Promise.all([
+    listTodoGroups(database),
+    database.selectFrom('todos').selectAll().orderBy('sortOrder').orderBy('id').execute(),
+  ]);
+  return { groups, todos: rows.map(toTodo) };
+}
+
+/** In display order. */
+export async function listTodosOnDate(database: Database, date: string): Promise<Todo[]> {
+  const rows = await database
+    .selectFrom('todos')
+    .innerJoin('todoGroups', 'todoGroups.id', 'todos.groupId')
+    .selectAll('todos')
+    .where('date', '=', date)
+    .orderBy('todoGroups.sortOrder')
+    .orderBy('todos.sortOrder')
+    .execute();
+  return rows.map(toTodo);
+}
+
+/** Throws a `RuleError` when no ToDo has `id`. */
+export async function readTodo(database: Database, id: string): Promise<Todo> {
+  const row = await database.selectFrom('todos').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw new RuleError({ code: 'notFound' });
+  return toTodo(row);
+}
+
+/** Throws a `RuleError` when no group has `id`. */
+export async function readTodoGroup(database: Database, id: string): Promise<TodoGroup> {
+  const group = await database.selectFrom('todoGroups').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!group) throw new RuleError({ code: 'notFound' });
+  return group;
+}
+
+/** The `sortOrder` that puts a ToDo above all others of the group. */
+export async function getTopSortOrder(database: Database, groupId: string): Promise<number> {
+  await readTodoGroup(database, groupId);
+  const { firstSortOrder } = await database
+    .selectFrom('todos')
+    .select(({ fn }) => fn.min<number | null>('sortOrder').as('firstSortOrder'))
+    .where('groupId', '=', groupId)
+    .executeTakeFirstOrThrow();
+  return (firstSortOrder ?? 1) - 1;
+}
+
+export async function writeTodo(database: Database, todo: Todo): Promise<void> {
+  await database.replaceInto('todos').values(toRow(todo)).execute();
+}
+
+export function insertTodos(database: Database, todos: readonly Todo[]): Promise<void> {
+  return insertRows(database, 'todos', todos.map(toRow));
+}
+
+/** Resolves to the deleted ToDos. */
+export async function deleteTodos(
+  database: Database,
+  filter: Partial<Pick<Row<Todo>, 'id' | 'groupId' | 'done'>>,
+): Promise<Todo[]> {
+  const rows = await database
+    .deleteFrom('todos')
+    .where(({ and }) => and(filter))
+    .returningAll()
+    .execute();
+  return rows.map(toTodo);
+}
+
+export async function writeTodoGroup(database: Database, group: TodoGroup): Promise<void> {
+  // REPLACE would delete the stored row first, and its ToDos with it.
+  await database
+    .insertInto('todoGroups')
+    .values(group)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(group))
+    .execute();
+}
+
+export async function deleteTodoGroup(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('todoGroups').where('id', '=', id).execute();
+}
+
+/** Sets each row's `sortOrder` to the index of its id in `ids`, in one statement. */
+export async function writeSortOrder(
+  database: Database,
+  table: 'todos' | 'todoGroups',
+  ids: readonly string[],
+): Promise<void> {
+  await sql`UPDATE ${sql.table(table)} AS target SET sortOrder = ordered.key
+    FROM json_each(${JSON.stringify(ids)}) AS ordered WHERE target.id = ordered.value`.execute(database);
+}
+
+export async function writeTodoPosition(
+  transaction: Database,
+  id: string,
+  { groupId, previousId }: TodoPosition,
+): Promise<void> {
+  await readTodoGroup(transaction, groupId);
+  await writeTodo(transaction, { ...(await readTodo(transaction, id)), groupId });
+  const siblings = await transaction
+    .selectFrom('todos')
+    .select('id')
+    .where('groupId', '=', groupId)
+    .orderBy('sortOrder')
+    .orderBy('id')
+    .execute();
+  const siblingIds = siblings.map((sibling) => sibling.id);
+  await writeSortOrder(transaction, 'todos', insertIdAfter(siblingIds, id, previousId));
 }
 
 /**
@@ -48,7 +163,7 @@ export async function addTemplateTodos(
   const groups = await listTodoGroups(transaction);
   const storedGroup = groups.find((group) => group.name === name);
   const group = storedGroup ?? { id: createId(), name, sortOrder: (groups.at(-1)?.sortOrder ?? -1) + 1 };
-  if (!storedGroup) await transaction.insertInto('todoGroups').values(group).execute();
+  if (!storedGroup) await writeTodoGroup(transaction, group);
 
   const { lastSortOrder } = await transaction
     .selectFrom('todos')
@@ -62,7 +177,7 @@ export async function addTemplateTodos(
     done: false,
     sortOrder: (lastSortOrder ?? -1) + 1 + index,
   }));
-  await insertRows(transaction, 'todos', todos.map(toRow));
+  await insertTodos(transaction, todos);
   return { groupId: storedGroup ? null : group.id, todoIds: todos.map(({ id }) => id) };
 }
 

@@ -1,0 +1,56 @@
+import LockIcon from '@material-symbols/svg-400/rounded/lock.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { getRemainingTrialDays, isPremiumActive } from '@/domain/premium';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Banner } from '@/shared/ui/Banner';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { useStores } from '@/stores/stores-context';
+
+/** The days left during the trial, the read-only banner after it, and nothing with Premium. */
+export function PlanNotice({ feature }: { feature: 'todo' | 'memo' }): ReactElement | null {
+  const { t } = useTranslation();
+  const { settingsStore, clockStore, sheetStore } = useStores();
+  const plan = useStore(settingsStore, (state) => state.settings);
+  const trialDayCount = useStore(clockStore, ({ now }) =>
+    isPremiumActive(plan, now) ? null : getRemainingTrialDays(plan, now),
+  );
+  const openPaywall = (): void => sheetStore.getState().openPaywall({ feature });
+
+  if (trialDayCount === null) return null;
+  if (trialDayCount === 0) {
+    return (
+      <Banner
+        icon={LockIcon}
+        message={t(`${feature}.locked`)}
+        action={{ label: t('todo.trial.seePlans'), onPress: openPaywall }}
+        style={styles.banner}
+      />
+    );
+  }
+  return (
+    <Touchable onPress={openPaywall} style={styles.trialLine}>
+      <Text variant="caption" color="textSecondary" style={styles.trialText}>
+        {t('todo.trial.daysLeft', { count: trialDayCount })}
+      </Text>
+      <Text variant="captionStrong" color="accent" isCompact>
+        {t('todo.trial.seePlans')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  trialLine: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  trialText: { flex: 1 },
+});
