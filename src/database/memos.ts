@@ -50,7 +50,8 @@ export async function findLatestMemo(database: Database, key: MemoKey): Promise<
  */
 export async function listMemos(database: Database, filter: MemoFilter, limit: number): Promise<MemoListItem[]> {
   const order = filter.kind === 'journal' ? sql`date DESC` : sql`updatedAt DESC`;
-  const body = filter.kind === 'search' ? sql`body` : sql`substr(ltrim(body, char(9, 10, 13, 32)), 1, ${PREVIEW_LENGTH})`;
+  const body =
+    filter.kind === 'search' ? sql`body` : sql`substr(ltrim(body, char(9, 10, 13, 32)), 1, ${PREVIEW_LENGTH})`;
   const { rows } = await sql<Row<MemoListItem>>`
     SELECT id, date, ${body} AS body, updatedAt, isDraft, (SELECT level FROM moods WHERE moods.date = page.date) AS mood
     FROM (SELECT * FROM ${LATEST_MEMOS} WHERE ${matchFilter(filter)} ORDER BY ${order} LIMIT ${limit}) AS page

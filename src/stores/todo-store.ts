@@ -65,8 +65,10 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
 
   async function refreshCollection(): Promise<void> {
     const { collection } = store.getState();
-    if (collection && committingTodo) {
-      store.setState({ collection: { ...collection, todos: upsertTodo(collection.todos, committingTodo) } });
+    const savedTodo = committingTodo;
+    committingTodo = null;
+    if (collection && savedTodo) {
+      store.setState({ collection: { ...collection, todos: upsertTodo(collection.todos, savedTodo) } });
     } else if (isCollectionRequested) {
       await loadCollection();
     }
@@ -78,15 +80,15 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
   }
 
   async function saveTodo(createTodo: (transaction: Database) => Promise<Todo>): Promise<void> {
-    let todo: Todo | undefined;
     try {
       await writeWithAccess(async (transaction) => {
-        todo = await createTodo(transaction);
+        const todo = await createTodo(transaction);
         await writeTodo(transaction, todo);
         committingTodo = todo;
       });
-    } finally {
-      if (committingTodo === todo) committingTodo = null;
+    } catch (error) {
+      committingTodo = null;
+      throw error;
     }
   }
 
@@ -123,7 +125,8 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
 
     moveTodo: (id, position) => writeWithAccess((transaction) => writeTodoPosition(transaction, id, position)),
 
-    deleteTodo: async (id) => createRestoreUndo(await writeWithAccess((transaction) => deleteTodos(transaction, { id }))),
+    deleteTodo: async (id) =>
+      createRestoreUndo(await writeWithAccess((transaction) => deleteTodos(transaction, { id }))),
 
     deleteCompletedTodos: async (groupId) =>
       createRestoreUndo(await writeWithAccess((transaction) => deleteTodos(transaction, { groupId, done: 1 }))),
@@ -131,7 +134,11 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
     addGroup: (name) =>
       writeWithAccess(async (transaction) => {
         const groups = await listTodoGroups(transaction);
-        const group = { id: createId(), name: parseGroupName(name, groups), sortOrder: (groups[0]?.sortOrder ?? 1) - 1 };
+        const group = {
+          id: createId(),
+          name: parseGroupName(name, groups),
+          sortOrder: (groups[0]?.sortOrder ?? 1) - 1,
+        };
         await writeTodoGroup(transaction, group);
         return group.id;
       }),

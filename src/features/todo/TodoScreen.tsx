@@ -1,11 +1,69 @@
-import type { ReactElement } from 'react';
+import AddGroupIcon from '@material-symbols/svg-400/rounded/playlist_add.svg';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+import { useStore } from 'zustand';
+import type { TabParamList } from '@/shared/navigation/routes';
+import { PlanNotice } from '@/shared/notes/PlanNotice';
+import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { AppBar } from '@/shared/ui/AppBar';
+import { IconButton } from '@/shared/ui/IconButton';
+import { QueryView } from '@/shared/ui/QueryView';
 import { Screen } from '@/shared/ui/Screen';
+import { useStores } from '@/stores/stores-context';
+import { useDatabaseQuery } from '@/stores/use-database-query';
+import { DateFilter } from './DateFilter';
+import type { TodoListRow } from './todo-rows';
+import { TodoList } from './TodoList';
+import { TodoSheets, type TodoSheet } from './TodoSheets';
+import { useTodoView } from './use-todo-view';
 
-export function TodoScreen(): ReactElement {
+export function TodoScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Todo'>): ReactElement {
+  const { t } = useTranslation();
+  const { todoStore } = useStores();
+  const { requireAccess } = useFeatureAccess('todo');
+  const date = route.params?.date ?? null;
+  const view = useTodoView();
+  const listRef = useRef<FlatList<TodoListRow>>(null);
+  const [sheet, setSheet] = useState<TodoSheet | null>(null);
+  const collection = useStore(todoStore, (state) => state.collection);
+  // The query gives the first load its states. The store keeps the collection current after that.
+  const firstLoad = useDatabaseQuery({ key: ['todos'], tables: [], read: todoStore.getState().loadCollection });
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [date]);
+
+  function startGroup(groupId: string): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    view.openComposer(groupId);
+  }
+
   return (
     <Screen>
-      <AppBar title="TodoScreen" />
+      <AppBar
+        title={t('todo.title')}
+        trailing={
+          <IconButton
+            icon={AddGroupIcon}
+            label={t('todo.group.add')}
+            onPress={() => requireAccess(() => setSheet({ kind: 'newGroup' }))}
+          />
+        }
+      />
+      <DateFilter date={date} onChange={(nextDate) => navigation.setParams({ date: nextDate ?? undefined })} />
+      <PlanNotice feature="todo" />
+      <QueryView query={firstLoad}>
+        {() =>
+          collection && (
+            <TodoList collection={collection} date={date} view={view} listRef={listRef} onOpenSheet={setSheet} />
+          )
+        }
+      </QueryView>
+      {sheet && collection && (
+        <TodoSheets sheet={sheet} collection={collection} date={date} onChange={setSheet} onGroupAdded={startGroup} />
+      )}
     </Screen>
   );
 }

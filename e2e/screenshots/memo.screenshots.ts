@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { defineScreenshots } from '../support/screenshots';
+
+type Context = { page: Page; t: TFunction };
+
+function openTab({ page, t }: Context) {
+  return page.getByRole('tab', { name: t('common.tabs.Memo') }).tap();
+}
+
+async function openFreeMemos(context: Context) {
+  await openTab(context);
+  await context.page.getByRole('radio', { name: context.t('memo.freeMemos') }).tap();
+}
+
+async function searchMemos(context: Context, query: string) {
+  await openTab(context);
+  await context.page.getByRole('button', { name: context.t('memo.search.label') }).tap();
+  await context.page.getByRole('searchbox').fill(query);
+}
+
+async function openTodayEntry(context: Context) {
+  await openTab(context);
+  await context.page.getByRole('button', { name: context.t('memo.writeToday') }).tap();
+}
+
+async function openNewestEntry(context: Context) {
+  await openTab(context);
+  await context.page.getByRole('img', { name: /2027/ }).first().tap();
+}
+
+defineScreenshots('memo', {
+  journal: { steps: openTab },
+  'journal-crowded': { scenario: 'crowded', plan: 'premium', steps: openTab },
+  'journal-empty': { scenario: 'empty', steps: openTab },
+  locked: { plan: 'free', steps: openTab },
+  memos: { plan: 'premium', steps: openFreeMemos },
+  'memos-crowded': { scenario: 'crowded', steps: openFreeMemos },
+  'memos-empty': { scenario: 'empty', steps: openFreeMemos },
+  search: { steps: (context) => searchMemos(context, context.language === 'ja' ? 'た' : 'the') },
+  'search-empty': { steps: (context) => searchMemos(context, 'zzz') },
+  editor: { steps: openNewestEntry },
+  'editor-new': { steps: openTodayEntry },
+  'editor-locked': { plan: 'free', steps: openNewestEntry },
+  'editor-too-long': {
+    async steps(context) {
+      await openTodayEntry(context);
+      await context.page.getByRole('textbox').fill('Lorem ipsum dolor sit amet. '.repeat(360));
+      await context.page.getByText(context.t('memo.editor.savedAsDraft')).waitFor();
+    },
+  },
+  'editor-save-failed': {
+    async steps(context) {
+      await openTodayEntry(context);
+      await context.app.failWrites();
+      await context.page.getByRole('textbox').fill(context.language === 'ja' ? '静かな一日だった。' : 'A quiet day.');
+      await context.page.getByRole('alert').waitFor();
+    },
+  },
+});

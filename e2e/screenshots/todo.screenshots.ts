@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { defineScreenshots } from '../support/screenshots';
+import { startTouch } from '../support/touch';
+
+type Context = { page: Page; t: TFunction };
+
+function openTab({ page, t }: Context) {
+  return page.getByRole('tab', { name: t('common.tabs.Todo') }).tap();
+}
+
+async function tapButton(context: Context, name: string | RegExp) {
+  await openTab(context);
+  await context.page.getByRole('button', { name }).first().tap();
+}
+
+/** Matches the label of that button in any group. */
+function matchGroupLabel({ t }: Context, key: 'todo.addToGroup' | 'todo.group.menu') {
+  return new RegExp(t(key, { name: '.+' }));
+}
+
+async function composeTodo(context: Context, text: string) {
+  await tapButton(context, matchGroupLabel(context, 'todo.addToGroup'));
+  await context.page.getByRole('textbox').fill(text);
+}
+
+async function openDateView(context: Context) {
+  await openTab(context);
+  await context.page.getByRole('radio', { name: context.t('todo.byDate') }).tap();
+}
+
+async function openEditor(context: Context) {
+  await openTab(context);
+  await context.page.getByRole('group').getByRole('button').first().tap();
+}
+
+defineScreenshots('todo', {
+  list: { plan: 'premium', steps: openTab },
+  trial: { steps: openTab },
+  locked: { plan: 'free', steps: openTab },
+  crowded: { scenario: 'crowded', steps: openTab },
+  empty: { scenario: 'empty', steps: openTab },
+  date: { steps: openDateView },
+  'date-empty': { scenario: 'empty', steps: openDateView },
+  completed: { plan: 'premium', steps: (context) => tapButton(context, context.t('todo.completed', { count: 1 })) },
+  composer: {
+    steps: (context) => composeTodo(context, context.language === 'ja' ? '資料を印刷する' : 'Print the slides'),
+  },
+  'composer-too-long': { steps: (context) => composeTodo(context, 'a'.repeat(201)) },
+  dragging: {
+    plan: 'premium',
+    async steps(context) {
+      await openTab(context);
+      const touch = await startTouch(context.page, context.page.getByTestId('drag-handle').first());
+      await touch.moveBy({ y: 44 });
+    },
+  },
+  editor: { steps: openEditor },
+  'editor-crowded': { scenario: 'crowded', steps: openEditor },
+  'group-menu': { steps: (context) => tapButton(context, matchGroupLabel(context, 'todo.group.menu')) },
+  'new-group': { steps: (context) => tapButton(context, context.t('todo.group.add')) },
+});

@@ -1,0 +1,105 @@
+import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
+import JournalIcon from '@material-symbols/svg-400/rounded/book_2.svg';
+import MemoIcon from '@material-symbols/svg-400/rounded/edit_note.svg';
+import NoMatchIcon from '@material-symbols/svg-400/rounded/search_off.svg';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import type { MemoListItem } from '@/database/memos';
+import { useFeatureAccess } from '@/shared/premium/use-feature-access';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
+import { MenuSheet } from '@/shared/ui/MenuSheet';
+import { QueryView } from '@/shared/ui/QueryView';
+import { useRunAction } from '@/shared/ui/use-run-action';
+import { useToday } from '@/stores/hooks';
+import { MemoRow } from './MemoRow';
+import { useDeleteMemo } from './use-delete-memo';
+import { useMemoPage, type MemoSection } from './use-memo-page';
+
+type MemoListProps = { section: MemoSection; query: string; isSearchOpen: boolean };
+
+export function MemoList({ section, query, isSearchOpen }: MemoListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const runAction = useRunAction();
+  const deleteMemo = useDeleteMemo();
+  const { requireAccess } = useFeatureAccess('memo');
+  const { result, loadMore } = useMemoPage(section, query);
+  const listRef = useRef<FlatList<MemoListItem>>(null);
+  const [menuMemo, setMenuMemo] = useState<MemoListItem | null>(null);
+  const isJournal = section === 'journal';
+  const addAction = {
+    label: t(isJournal ? 'memo.writeToday' : 'memo.addMemo'),
+    onPress: () => requireAccess(() => navigation.navigate('MemoEditor', isJournal ? { date: today } : {})),
+  };
+  const openMemo = useCallback(
+    ({ id, date }: MemoListItem) => navigation.navigate('MemoEditor', date === null ? { memoId: id } : { date }),
+    [navigation],
+  );
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const noMatchState = (
+    <EmptyState icon={NoMatchIcon} title={t('memo.search.emptyTitle')} message={t('memo.search.emptyMessage')} />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={isJournal ? JournalIcon : MemoIcon}
+      title={t(`memo.empty.${section}Title`)}
+      message={t(`memo.empty.${section}Message`)}
+      action={addAction}
+    />
+  );
+
+  return (
+    <QueryView query={result}>
+      {({ filter, items }) => (
+        <>
+          <FlatList
+            ref={listRef}
+            data={items}
+            renderItem={({ item, index }) => (
+              <MemoRow
+                memo={item}
+                filter={filter}
+                startsMonth={item.date?.slice(0, 7) !== items[index - 1]?.date?.slice(0, 7)}
+                onPress={openMemo}
+                onLongPress={setMenuMemo}
+              />
+            )}
+            windowSize={7}
+            onEndReached={loadMore}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={items.length > 0 ? styles.content : styles.emptyContent}
+            ListEmptyComponent={filter.kind === 'search' ? noMatchState : emptyState}
+          />
+          {items.length > 0 && !isSearchOpen && <FloatingAddButton {...addAction} />}
+          {menuMemo && (
+            <MenuSheet
+              title={t(menuMemo.date === null ? 'memo.title' : 'memo.journal')}
+              items={[
+                {
+                  icon: DeleteIcon,
+                  label: t(menuMemo.date === null ? 'memo.deleteMemo' : 'memo.deleteEntry'),
+                  isDestructive: true,
+                  onPress: () => requireAccess(() => runAction(() => deleteMemo(menuMemo))),
+                },
+              ]}
+              onClose={() => setMenuMemo(null)}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyContent: { flexGrow: 1 },
+});

@@ -1,0 +1,134 @@
+import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
+import type { Todo, TodoGroup } from '@/domain/todo';
+import { useUndoableAction } from './use-undoable-action';
+import { useFeatureAccess } from '@/shared/premium/use-feature-access';
+import { SPACING } from '@/shared/theme/tokens';
+import { Button } from '@/shared/ui/Button';
+import { Chip } from '@/shared/ui/Chip';
+import { DatePickerSheet } from '@/shared/ui/DatePickerSheet';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Text } from '@/shared/ui/Text';
+import { TextField } from '@/shared/ui/TextField';
+import { useSubmit } from '@/shared/ui/use-submit';
+import { useStores } from '@/stores/stores-context';
+import { DateChips } from './DateChips';
+
+type TodoEditorSheetProps = {
+  /** Without it the sheet creates a ToDo. */
+  todo?: Todo;
+  groups: readonly TodoGroup[];
+  defaultDate: string | null;
+  onClose: () => void;
+};
+
+export function TodoEditorSheet({ todo, groups, defaultDate, onClose }: TodoEditorSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { requireAccess } = useFeatureAccess('todo');
+  const runUndoableAction = useUndoableAction();
+  const { addTodo, updateTodo, deleteTodo, addGroup } = useStores().todoStore.getState();
+  const initial = todo ?? { text: '', date: defaultDate, groupId: groups[0]?.id };
+  const [text, setText] = useState(initial.text);
+  const [date, setDate] = useState(initial.date);
+  const [chosenGroupId, setChosenGroupId] = useState<string | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const groupId = chosenGroupId ?? initial.groupId;
+
+  const { submit, errorMessage, clearError } = useSubmit(async () => {
+    // The text is checked first, so that a refused ToDo does not create the default group.
+    const line = parseLine(text, MAX_TODO_LENGTH);
+    const content = { text: line, date, groupId: groupId ?? (await addGroup(t('todo.group.defaultName'))) };
+    await (todo ? updateTodo(todo.id, content) : addTodo(content));
+    onClose();
+  });
+  const save = (): void => requireAccess(submit);
+
+  function remove({ id }: Todo): void {
+    onClose();
+    runUndoableAction(t('todo.deleted'), () => deleteTodo(id));
+  }
+
+  return (
+    <>
+      <Sheet
+        title={t(todo ? 'todo.editTitle' : 'todo.newTitle')}
+        onClose={onClose}
+        hasUnsavedChanges={text !== initial.text || date !== initial.date || groupId !== initial.groupId}
+        headerTrailing={
+          todo && (
+            <IconButton
+              icon={DeleteIcon}
+              color="danger"
+              label={t('common.delete')}
+              onPress={() => requireAccess(() => remove(todo))}
+            />
+          )
+        }
+        footer={<Button label={t('common.save')} onPress={save} />}
+      >
+        <TextField
+          label={t('todo.title')}
+          isLabelHidden
+          placeholder={t('todo.placeholder')}
+          defaultValue={initial.text}
+          lengthLimit={MAX_TODO_LENGTH}
+          error={errorMessage}
+          autoFocus={!todo}
+          multiline
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          onChangeText={(nextText) => {
+            setText(nextText);
+            clearError();
+          }}
+          onSubmitEditing={save}
+        />
+        <ChipField label={t('todo.date')}>
+          <DateChips date={date} onChange={setDate} onOpenCalendar={() => setIsCalendarOpen(true)} />
+        </ChipField>
+        {groups.length > 1 && (
+          <ChipField label={t('todo.group.title')}>
+            {groups.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                isSelected={id === groupId}
+                onPress={() => setChosenGroupId(id)}
+              />
+            ))}
+          </ChipField>
+        )}
+      </Sheet>
+      {isCalendarOpen && (
+        <DatePickerSheet
+          title={t('todo.chooseDate')}
+          value={date}
+          onSelect={setDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ChipField({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View>
+      <Text variant="captionStrong" color="textSecondary">
+        {label}
+      </Text>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});
