@@ -32,7 +32,7 @@ export function JournalSummary({ entry, date }: { entry: MemoListItem; date: str
       </Text>
       {entry.isDraft && <Badge label={t('memo.draft')} />}
       {entry.mood !== null && (
-        <View role="img" aria-label={`${t('common.mood.title')}: ${t(`common.mood.${entry.mood}`)}`}>
+        <View role="img" aria-label={`${t('common.mood.title')}: ${t(`common.mood.level${entry.mood}`)}`}>
           <MoodIcon level={entry.mood} size={22} color="textSecondary" />
         </View>
       )}
