@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
+import type { Block } from '@/domain/block';
 import { rebaseBlocks, rebaseGoalValue, rebaseTemplateBlocks, type DayStartChange } from '@/domain/day-start';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toLogicalMinute } from '@/domain/logical-day';
 import { listGoalRevisions } from './goals';
 import { insertRows } from './insert-rows';
 import { readPlannerState, updatePlannerState } from './planner-state';
@@ -6,10 +9,40 @@ import type { Database, TableName } from './schema';
 
 export const DAY_START_TABLES: readonly TableName[] = ['plannerState', 'blocks', 'templateBlocks', 'goalRevisions'];
 
-async function rewriteBlocks(transaction: Database, change: DayStartChange, createId: () => string): Promise<void> {
-  const blocks = await transaction.selectFrom('blocks').selectAll().execute();
+/** Deletes and returns the blocks that may be joined at the old day boundary or split at the new one. */
+function takeBoundaryBlocks(transaction: Database, { fromHour, toHour }: DayStartChange): Promise<Block[]> {
+  const newBoundary = toLogicalMinute(toHour * MINUTES_PER_HOUR, fromHour);
+  return transaction
+    .deleteFrom('blocks')
+    .where(
+      sql<boolean>`startMin = 0 OR endMin = ${MINUTES_PER_DAY} OR (startMin < ${newBoundary} AND ${newBoundary} < endMin)`,
+    )
+    .returningAll()
+    .execute();
+}
+
+/** Goes through a scratch table, because an UPDATE would collide on the primary key with rows it has yet to move. */
+async function shiftBlocks(transaction: Database, { fromHour, toHour }: DayStartChange): Promise<void> {
+  const offset = sql.lit((fromHour - toHour) * MINUTES_PER_HOUR);
+  const dayLength = sql.lit(MINUTES_PER_DAY);
+  const dayOffset = sql`((startMin + ${offset} + ${dayLength}) / ${dayLength} - 1)`;
+  const shift = sql`(${offset} - ${dayOffset} * ${dayLength})`;
+
+  await sql`CREATE TABLE shiftedBlocks AS SELECT * FROM blocks`.execute(transaction);
+  await sql`
+    UPDATE shiftedBlocks
+    SET date = date(date, ${dayOffset} || ' days'), startMin = startMin + ${shift}, endMin = endMin + ${shift}
+  `.execute(transaction);
   await transaction.deleteFrom('blocks').execute();
-  await insertRows(transaction, 'blocks', rebaseBlocks(blocks, { ...change, createId }));
+  await sql`INSERT INTO blocks SELECT * FROM shiftedBlocks`.execute(transaction);
+  await sql`DROP TABLE shiftedBlocks`.execute(transaction);
+}
+
+/** Equivalent to `rebaseBlocks` on every block. Most blocks only shift, which SQLite does off the JavaScript thread. */
+async function rewriteBlocks(transaction: Database, change: DayStartChange, createId: () => string): Promise<void> {
+  const boundaryBlocks = await takeBoundaryBlocks(transaction, change);
+  await shiftBlocks(transaction, change);
+  await insertRows(transaction, 'blocks', rebaseBlocks(boundaryBlocks, { ...change, createId }));
 }
 
 async function rewriteTemplateBlocks(transaction: Database, change: DayStartChange): Promise<void> {

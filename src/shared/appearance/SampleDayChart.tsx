@@ -53,7 +53,10 @@ export function SampleDayChart({ size, dayStartHour: previewHour }: SampleDayCha
     <View aria-hidden style={styles.chart}>
       <DonutChart size={size} margin={MARGIN} center={center}>
         <ArcLayer arcs={arcs} />
-        {hasLabels && blocks.map((block) => <BlockLabel key={block.startMin} block={block} handMinute={minute} />)}
+        {hasLabels &&
+          blocks.map((block) => (
+            <BlockLabel key={block.startMin} block={block} color={block.color} handMinute={minute} />
+          ))}
         <FormattersContext value={formatters}>
           <HourMarkLayer />
         </FormattersContext>

@@ -1,0 +1,101 @@
+import { defineScreenshots, type StepContext } from '../support/screenshots';
+import { openSettings } from '../support/settings';
+
+/** Opens Settings, then taps the button with each of `names` in turn. */
+async function tapFromSettings({ page, t }: StepContext, ...names: string[]) {
+  await openSettings(page, { menu: t('day.menu'), settings: t('day.settings') });
+  for (const name of names) await page.getByRole('button', { name }).first().tap();
+}
+
+async function openPaywall(context: StepContext, ...names: string[]) {
+  await tapFromSettings(context, context.t('settings.dayStart.title'), ...names);
+}
+
+async function openCustomPalette(context: StepContext) {
+  await tapFromSettings(context, context.t('settings.palette.title'));
+  await context.page.getByRole('radio', { name: context.t('settings.palette.names.custom') }).tap();
+  await context.page.getByText(context.t('settings.palette.footnote')).scrollIntoViewIfNeeded();
+}
+
+async function openCustomBackground(context: StepContext, hexText: string) {
+  const { page, t } = context;
+  await tapFromSettings(context, t('settings.background.title'), t('settings.background.customColor'));
+  await page.getByRole('textbox').fill(hexText);
+  await page.getByRole('button', { name: t('common.save') }).tap();
+}
+
+async function openCategory(context: StepContext, ...names: string[]) {
+  const name = context.language === 'en' ? 'Study' : '勉強';
+  await tapFromSettings(context, context.t('categories.title'), name, ...names);
+}
+
+const purchaseSteps = (context: StepContext) => openPaywall(context, context.t('paywall.continue'));
+const subscriptionSteps = (context: StepContext) => tapFromSettings(context, context.t('paywall.title'));
+const categoriesSteps = (context: StepContext) => tapFromSettings(context, context.t('categories.title'));
+const dayStartSteps = (context: StepContext) => tapFromSettings(context, context.t('settings.dayStart.title'));
+
+defineScreenshots('settings', {
+  main: { steps: (context) => tapFromSettings(context) },
+  language: { steps: (context) => tapFromSettings(context, context.t('settings.language.title')) },
+  background: { steps: (context) => tapFromSettings(context, context.t('settings.background.title')) },
+  'background-custom': { steps: (context) => openCustomBackground(context, '#27496d') },
+  'color-invalid': { steps: (context) => openCustomBackground(context, '#12') },
+  palette: { steps: (context) => tapFromSettings(context, context.t('settings.palette.title')) },
+  'palette-custom': { steps: openCustomPalette },
+  'color-editor': {
+    async steps(context) {
+      await openCustomPalette(context);
+      await context.page.getByRole('button', { name: '#2FC276' }).tap();
+    },
+  },
+  'day-start': { plan: 'premium', dayStartHour: 5, steps: dayStartSteps },
+  'day-start-lapsed': { plan: 'free', dayStartHour: 5, use12h: true, steps: dayStartSteps },
+  about: { steps: (context) => tapFromSettings(context, context.t('settings.about.title')) },
+  licenses: {
+    steps: (context) =>
+      tapFromSettings(context, context.t('settings.about.title'), context.t('settings.about.licenses')),
+  },
+  'license-text': {
+    steps: (context) =>
+      tapFromSettings(context, context.t('settings.about.title'), context.t('settings.about.licenses'), 'Pretendard'),
+  },
+});
+
+defineScreenshots('categories', {
+  list: { steps: categoriesSteps },
+  crowded: { scenario: 'crowded', steps: categoriesSteps },
+  new: { steps: (context) => tapFromSettings(context, context.t('categories.title'), context.t('categories.add')) },
+  edit: { steps: (context) => openCategory(context) },
+  'confirm-archive': { steps: (context) => openCategory(context, context.t('categories.delete')) },
+  archived: {
+    steps: (context) => openCategory(context, context.t('categories.delete'), context.t('categories.archive.confirm')),
+  },
+});
+
+defineScreenshots('subscription', {
+  trial: { steps: subscriptionSteps },
+  free: { plan: 'free', steps: subscriptionSteps },
+  premium: { plan: 'premium', steps: subscriptionSteps },
+  paywall: { steps: (context) => openPaywall(context) },
+  'paywall-unavailable': { purchaseResult: 'unavailable', steps: (context) => openPaywall(context) },
+  'paywall-purchasing': {
+    async steps(context) {
+      await context.page.route('**/billing/verify', () => {});
+      await purchaseSteps(context);
+    },
+  },
+  'paywall-pending': { purchaseResult: 'pending', steps: purchaseSteps },
+  'paywall-cancelled': { purchaseResult: 'cancelled', steps: purchaseSteps },
+  'paywall-failed': { purchaseResult: 'failed', steps: purchaseSteps },
+  'paywall-unverified': { purchaseResult: 'unverified', steps: purchaseSteps },
+  'paywall-success': { offline: true, steps: purchaseSteps },
+  'paywall-nothing-to-restore': {
+    async steps(context) {
+      await openPaywall(context);
+      await context.page
+        .getByRole('dialog')
+        .getByRole('button', { name: context.t('paywall.restore') })
+        .tap();
+    },
+  },
+});
