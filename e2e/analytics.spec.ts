@@ -92,6 +92,15 @@ test.describe('with 2 hours of Work on each of the last 10 days', () => {
     await expect(page.getByRole('checkbox', { name: 'Work, 6h in total' })).toBeVisible();
   });
 
+  test('the line is redrawn for a period with the same value axis', async ({ page }) => {
+    const line = page.getByRole('slider').locator('path').first();
+    const initialPath = await line.getAttribute('d');
+
+    await page.getByRole('button', { name: 'Previous period' }).tap();
+
+    await expect(line).not.toHaveAttribute('d', initialPath!);
+  });
+
   test('dragging across the trend shows the values of the visible series', async ({ page }) => {
     await page.getByRole('checkbox', { name: 'Unrecorded' }).tap();
 

@@ -40,7 +40,15 @@ function useShortcuts(): { label: string; range: DateRange }[] {
     { label: t('analytics.customRange.thisYear'), range: { from: getYearRange(today).from, to: today } },
   ];
   if (!firstDate || firstDate > today) return shortcuts;
-  return [...shortcuts, { label: t('analytics.customRange.allTime'), range: { from: firstDate, to: today } }];
+  const earliestStart = getEarliestCustomStart(today);
+  const longestShortcut =
+    firstDate < earliestStart
+      ? {
+          label: t('analytics.customRange.lastYears', { yearCount: MAX_CUSTOM_YEAR_COUNT }),
+          range: { from: earliestStart, to: today },
+        }
+      : { label: t('analytics.customRange.allTime'), range: { from: firstDate, to: today } };
+  return [...shortcuts, longestShortcut];
 }
 
 export function CustomRangeSheet({ initialRange, onSelect, onClose }: CustomRangeSheetProps): ReactElement {

@@ -12,6 +12,8 @@ import { CELL_GAP, createCellOutline, DATE_COLUMN_WIDTH } from './heatmap-layout
 
 const MIN_HEIGHT_TO_LABEL_EACH_ROW = 20;
 const MIN_HEIGHT_TO_SHOW_WEEKDAY = 40;
+/** The largest scale at which the widest date fits its column. */
+const MAX_DATE_FONT_SCALE = 1.1;
 
 type HeatmapGridProps = {
   dates: readonly string[];
@@ -78,7 +80,7 @@ export const HeatmapGrid = memo(function HeatmapGrid({
                   {formatWeekday(getWeekdayIndex(date), 'short')}
                 </Text>
               )}
-              <Text variant="microRegular" color="textSecondary" isCompact>
+              <Text variant="microRegular" color="textSecondary" isCompact maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
                 {formatMonthDay(date)}
               </Text>
             </View>

@@ -8,7 +8,7 @@ import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
 import { ScrubArea } from './ScrubArea';
-import { getPointX, getTrendLayout, PLOT_HEIGHT } from './trend-layout';
+import { getPointX, getTrendLayout, CHART_HEIGHT } from './trend-layout';
 import { TrendDateAxis } from './TrendDateAxis';
 import { TrendLines } from './TrendLines';
 import { TrendTooltip } from './TrendTooltip';
@@ -84,15 +84,15 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
               chartWidth={width}
             />
           )}
+          <TrendDateAxis points={points} grouping={grouping} layout={layout} />
         </ScrubArea>
       )}
-      <TrendDateAxis points={points} grouping={grouping} layout={layout} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  plot: { height: PLOT_HEIGHT + SPACING.xl, marginTop: SPACING.xs },
+  plot: { height: CHART_HEIGHT, marginTop: SPACING.xs },
   hint: { justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { countDaysBetween, DAYS_PER_WEEK, getWeekdayIndex } from '@/domain/calen
 import type { DateGrouping, TrendPoint } from '@/domain/trend';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Text } from '@/shared/ui/Text';
-import { getPointX, type TrendLayout } from './trend-layout';
+import { DATE_AXIS_HEIGHT, getPointX, type TrendLayout } from './trend-layout';
 
 const LABEL_WIDTH = 72;
 const MIN_SHORT_LABEL_SPACING = 32;
@@ -56,6 +56,6 @@ export function TrendDateAxis({ points, grouping, layout }: TrendDateAxisProps):
 }
 
 const styles = StyleSheet.create({
-  axis: { height: 20 },
+  axis: { position: 'absolute', bottom: 0, height: DATE_AXIS_HEIGHT },
   label: { position: 'absolute', width: LABEL_WIDTH },
 });

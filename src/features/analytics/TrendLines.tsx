@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { MINUTES_PER_HOUR } from '@/domain/logical-day';
 import { chooseValueAxis, getDailyAverage, type TrendPoint } from '@/domain/trend';
@@ -19,6 +19,7 @@ type TrendLinesProps = { points: readonly TrendPoint[]; seriesList: readonly Ser
 export const TrendLines = memo(function TrendLines({ points, seriesList, width }: TrendLinesProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatDuration } = useFormatters();
   const { plotWidth, firstOffset, spacing } = getTrendLayout(width, points.length);
   const hasMarkers = points.length <= MAX_MARKED_POINT_COUNT;
@@ -38,9 +39,15 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
   const formatAxisValue = (minutes: number): string =>
     stepMinutes < MINUTES_PER_HOUR ? t('analytics.minutes', { minutes }) : formatDuration(minutes);
 
+  // LineChart has no limit on text scaling, and clips a label that outgrows the axis.
+  const { fontFamily, fontSize } = TYPOGRAPHY.microRegular;
+  const axisLabelStyle = { fontFamily, fontSize: fontSize / Math.max(1, fontScale), color: colors.textSecondary };
+
   return (
     <View aria-hidden style={styles.chart}>
       <LineChart
+        // LineChart does not recompute its paths when only `dataSet` changes, so new values must remount it.
+        key={JSON.stringify(dataSet)}
         dataSet={dataSet}
         width={plotWidth}
         height={PLOT_HEIGHT}
@@ -54,7 +61,7 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
           step === 0 ? '0' : formatAxisValue(step * stepMinutes),
         )}
         yAxisLabelWidth={VALUE_AXIS_WIDTH}
-        yAxisTextStyle={[styles.axisLabel, { color: colors.textSecondary }]}
+        yAxisTextStyle={axisLabelStyle}
         yAxisThickness={0}
         xAxisColor={colors.divider}
         xAxisLabelsHeight={0}
@@ -67,5 +74,4 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
 
 const styles = StyleSheet.create({
   chart: { pointerEvents: 'none' },
-  axisLabel: TYPOGRAPHY.microRegular,
 });

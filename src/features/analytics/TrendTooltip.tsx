@@ -8,6 +8,7 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { ColorDot } from '@/shared/ui/ColorDot';
 import { Text } from '@/shared/ui/Text';
+import { PLOT_HEIGHT } from './trend-layout';
 import type { Series } from './use-series-lookup';
 
 const MAX_SERIES_COUNT = 7;
@@ -61,7 +62,7 @@ export function TrendTooltip({ title, totals, seriesList, x, chartWidth }: Trend
 }
 
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', top: SPACING.sm, bottom: SPACING.sm, width: 1, pointerEvents: 'none' },
+  cursor: { position: 'absolute', top: SPACING.sm, height: PLOT_HEIGHT + SPACING.xs, width: 1, pointerEvents: 'none' },
   tooltip: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,8 @@
 export const PLOT_HEIGHT = 180;
-export const VALUE_AXIS_WIDTH = 40;
+export const DATE_AXIS_HEIGHT = 20;
+/** Includes the 10 points that LineChart adds above the plot, and as many below it. */
+export const CHART_HEIGHT = PLOT_HEIGHT + 20 + DATE_AXIS_HEIGHT;
+export const VALUE_AXIS_WIDTH = 44;
 
 /** Keeps the first and last point, and their labels, inside the chart. */
 const EDGE_INSET = 18;

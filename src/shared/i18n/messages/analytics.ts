@@ -24,6 +24,7 @@ export const en = {
     start: 'Start',
     end: 'End',
     lastDays: 'Last {{dayCount}} days',
+    lastYears: 'Last {{yearCount}} years',
     thisYear: 'This year',
     allTime: 'All time',
     previousYear: 'Previous year',
@@ -57,7 +58,7 @@ export const en = {
 } as const;
 
 export const ja: Translation<typeof en> = {
-  periods: { week: '週', month: '月', year: '年', custom: '指定' },
+  periods: { week: '週', month: '月', year: '年', custom: 'カスタム' },
   previousPeriod: '前の期間',
   nextPeriod: '次の期間',
   weekdays: '曜日',
@@ -79,6 +80,7 @@ export const ja: Translation<typeof en> = {
     start: '開始日',
     end: '終了日',
     lastDays: '直近{{dayCount}}日',
+    lastYears: '直近{{yearCount}}年',
     thisYear: '今年',
     allTime: '全期間',
     previousYear: '前の年',
