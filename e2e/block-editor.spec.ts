@@ -37,9 +37,9 @@ test('an overlap offers the nearest free range', async ({ openApp, page }) => {
 test('a preset block takes three taps', async ({ openApp, page }) => {
   await openApp({ scenario: 'demo' });
   await tapRing(page, '17:30');
-  await getButton(page, 'Gym · 1h').tap();
+  await getButton(page, 'Run · 45m').tap();
   await saveBlock(page);
-  await expect(page.getByTestId('block-list')).toContainText('Gym17:00 – 18:00 · Exercise');
+  await expect(page.getByTestId('block-list')).toContainText('Run17:00 – 17:45 · Exercise');
 });
 
 test('a block saved as a preset is offered next time', async ({ openApp, page }) => {

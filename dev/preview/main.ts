@@ -1,4 +1,5 @@
 import './preview.css';
+import { suppressGhostClicks } from './ghost-clicks';
 import { parsePreviewOptions } from './preview-options';
 
 /** Room for the phone and the panel. The phone's own frame is narrower, so it always starts the app. */
@@ -11,5 +12,6 @@ if (document.documentElement.clientWidth >= MIN_PANEL_WINDOW_WIDTH) {
   startPanel(rootElement);
 } else {
   const { startApp } = await import('./start-app');
+  suppressGhostClicks();
   await startApp(rootElement, parsePreviewOptions(location.search));
 }

@@ -13,8 +13,8 @@ export async function getRingPoint(
   { dayStartHour = 0, radiusPerSize = RING_RADIUS_PER_SIZE } = {},
 ) {
   const donut = page.getByTestId('day-donut');
-  // A trial tap waits until the donut is still and no closing sheet covers it.
-  await donut.tap({ trial: true });
+  // A trial hover waits until the donut is still and no closing sheet covers it.
+  await donut.hover({ trial: true });
   const box = (await donut.boundingBox())!;
   const { x, y } = getPoint(toLogicalMinute(toMinutes(time), dayStartHour), box.width * radiusPerSize);
   return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };

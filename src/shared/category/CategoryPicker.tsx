@@ -9,12 +9,20 @@ import { useCategoryLookup } from './use-category-lookup';
 
 type CategoryPickerProps = { value: string; onChange: (categoryId: string) => void };
 
+/** Longer lists are collapsed, so that the rest of the form stays in view. */
+const MAX_COLLAPSED_COUNT = 9;
+
 /** Offers the active categories, and an archived one only when the edited item already has it. */
 export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation();
   const { getCategoryColor } = useCategoryLookup();
   const [initialValue] = useState(value);
   const categories = useCategories().filter(({ id, archived }) => !archived || id === initialValue);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCategories = categories.filter(
+    ({ id }, index) => isExpanded || index < MAX_COLLAPSED_COUNT || id === value,
+  );
+  const hiddenCount = categories.length - visibleCategories.length;
 
   return (
     <View>
@@ -22,7 +30,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactE
         {t('common.category')}
       </Text>
       <View role="radiogroup" aria-label={t('common.category')} style={styles.chips}>
-        {categories.map(({ id, name }) => (
+        {visibleCategories.map(({ id, name }) => (
           <Chip
             key={id}
             role="radio"
@@ -32,6 +40,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactE
             onPress={() => onChange(id)}
           />
         ))}
+        {hiddenCount > 0 && <Chip label={t('common.showMore', { hiddenCount })} onPress={() => setIsExpanded(true)} />}
       </View>
     </View>
   );

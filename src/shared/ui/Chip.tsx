@@ -2,7 +2,7 @@ import CheckIcon from '@material-symbols/svg-400/rounded/check.svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getLabelColor } from '@/domain/color';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { ColorDot } from './ColorDot';
 import { Icon } from './Icon';
@@ -56,7 +56,7 @@ export function Chip({
       >
         {color && (
           <View style={styles.marker}>
-            {isSelected ? <Icon source={CheckIcon} size={16} fill={selectedTextColor} /> : <ColorDot color={color} />}
+            {isSelected ? <Icon source={CheckIcon} size={15} fill={selectedTextColor} /> : <ColorDot color={color} />}
           </View>
         )}
         <Text variant="captionStrong" isCompact style={[styles.label, isSelected && { color: selectedTextColor }]}>
@@ -75,13 +75,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.md,
+    gap: 5,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: 'transparent',
   },
   stretchedPill: { paddingHorizontal: 0 },
-  marker: { width: 12, alignItems: 'center' },
+  marker: { width: 10, alignItems: 'center' },
   label: { flexShrink: 1 },
 });
