@@ -39,11 +39,12 @@ export function GoalCalendar({ range, color, getStatus, selectedDate, onSelect }
             aria-checked={date === selectedDate}
             aria-label={`${formatDate(date)}, ${t(`goals.status.${getStatus(date)}`)}`}
             onPress={() => onSelect(date)}
-            style={styles.cell}
+            style={[
+              styles.cell,
+              date === selectedDate && { backgroundColor: colors.field, borderColor: colors.divider },
+            ]}
           >
-            <View style={[styles.selection, date === selectedDate && { borderColor: colors.text }]}>
-              <StatusDisc status={getStatus(date)} color={color} size={32} label={Number(date.slice(8))} />
-            </View>
+            <StatusDisc status={getStatus(date)} color={color} size={33} label={Number(date.slice(8))} />
           </Touchable>
         ))}
       </View>
@@ -64,8 +65,15 @@ export function GoalCalendar({ range, color, getStatus, selectedDate, onSelect }
 const styles = StyleSheet.create({
   calendar: { gap: SPACING.xs, marginHorizontal: -SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: `${CELL_WIDTH_PERCENT}%`, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  selection: { padding: 2, borderRadius: RADIUS.pill, borderWidth: 1.5, borderColor: 'transparent' },
+  cell: {
+    width: `${CELL_WIDTH_PERCENT}%`,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

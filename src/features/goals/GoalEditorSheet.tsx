@@ -8,6 +8,7 @@ import { getHistoryKey } from '@/domain/goal-history';
 import { CategoryPicker } from '@/shared/category/CategoryPicker';
 import { useGoals } from '@/shared/goals/use-goals';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { DatePickerSheet } from '@/shared/ui/DatePickerSheet';
@@ -127,5 +128,5 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  dateRow: { minHeight: 44, marginTop: -8, paddingHorizontal: 0 },
+  dateRow: { minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.sm, paddingHorizontal: 0 },
 });

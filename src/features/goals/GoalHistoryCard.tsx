@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Goal } from '@/domain/goal';
-import { findDayOutcome } from '@/domain/goal-history';
+import { isGoalTracked, type Goal } from '@/domain/goal';
+import { evaluateGoal } from '@/domain/goal-evaluation';
+import { findDayOutcome, getGoalStatus, type GoalOutcome } from '@/domain/goal-history';
 import { RECENT_DAY_COUNT, type ReportPeriod } from '@/domain/report-period';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { GoalResultValue } from '@/shared/goals/GoalResultValue';
@@ -16,6 +17,14 @@ import { TitledCard } from '@/shared/ui/TitledCard';
 import { GoalCalendar } from './GoalCalendar';
 import { GoalGauge } from './GoalGauge';
 
+/** The week so far, for a today on which a weekly total does not count in the score. */
+function findWeeklyProgress(goal: Goal, { days, range }: ReportPeriod, date: string): GoalOutcome | undefined {
+  const day = days.at(-1);
+  if (!day || date !== range.to || !isGoalTracked(goal, day.weekdayIndex)) return undefined;
+  const result = evaluateGoal(goal, day);
+  return { day, result, status: getGoalStatus(result, day, date) };
+}
+
 /** The days of `period`, which ends today, above the result of the selected one. That row opens its day. */
 export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPeriod }): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +37,8 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
   const selectedDate = chosenDate ?? today;
   const outcomeByDate = new Map(period.days.map((day) => [day.date, findDayOutcome(goal, day, today)]));
   const selected = outcomeByDate.get(selectedDate);
+  const shown = selected ?? findWeeklyProgress(goal, period, selectedDate);
+  const fallbackSubtitle = t(period.days.length === 0 ? 'goals.detail.nothingRecorded' : 'goals.status.notApplicable');
 
   return (
     <TitledCard title={t('goals.detail.recentDays', { count: RECENT_DAY_COUNT })}>
@@ -41,10 +52,10 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
       <Divider />
       <ListRow
         title={selectedDate === today ? t('common.today') : formatDate(selectedDate)}
-        subtitle={selected ? formatRule(selected.result.goal) : t('goals.status.notApplicable')}
+        subtitle={selected ? formatRule(selected.result.goal) : fallbackSubtitle}
         isStrong
-        leading={<GoalGauge goal={selected?.result.goal ?? goal} result={selected?.result} />}
-        trailing={selected && <GoalResultValue {...selected} />}
+        leading={<GoalGauge goal={shown?.result.goal ?? goal} result={shown?.result} />}
+        trailing={shown && <GoalResultValue {...shown} />}
         onPress={() => openDay(selectedDate)}
         style={styles.row}
       />

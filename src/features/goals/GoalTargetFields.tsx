@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GOAL_TYPES, GOAL_VALUE_BOUNDS, isTimeOfDayType, type GoalRule, type GoalType } from '@/domain/goal';
+import { GOAL_VALUE_BOUNDS, isTimeOfDayType, type GoalRule, type GoalType } from '@/domain/goal';
 import { listSuggestedGoalValues } from '@/domain/goal-defaults';
 import { STEP_MINUTES } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -13,6 +13,8 @@ import { Text } from '@/shared/ui/Text';
 import { useDayStartHour } from '@/stores/hooks';
 
 const WEEKLY_STEP_MINUTES = 30;
+/** The durations fill the first row of chips, and the times of day the second. */
+const TYPES_IN_ROW_ORDER: readonly GoalType[] = ['min', 'max', 'weeklyTotal', 'startBy', 'endBy'];
 
 type GoalTargetFieldsProps = {
   rule: GoalRule;
@@ -34,13 +36,14 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
         {t('goals.editor.type')}
       </Text>
       <View role="radiogroup" aria-label={t('goals.editor.type')} style={styles.types}>
-        {GOAL_TYPES.map((type) => (
+        {TYPES_IN_ROW_ORDER.map((type) => (
           <Chip
             key={type}
             role="radio"
             label={t(`goals.types.${type}`)}
             isSelected={type === rule.type}
             onPress={() => onTypeChange(type)}
+            style={styles.type}
           />
         ))}
       </View>
@@ -74,5 +77,6 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
   types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  type: { flexGrow: 1, flexBasis: '30%' },
   values: { flexDirection: 'row', gap: SPACING.xs },
 });

@@ -4,7 +4,7 @@ import { calculateAverageScore, listRecordedDays, type ReportDay } from '@/domai
 import { MIN_SAMPLE_SIZE } from '@/domain/statistics';
 import { AiReviewCard } from '@/shared/ai/AiReviewCard';
 import { MiniDonut } from '@/shared/donut-chart/MiniDonut';
-import { MoodIcon } from '@/shared/ui/MoodIcon';
+import { MoodPicker } from '@/shared/mood/MoodPicker';
 import { useOpenDay } from '@/shared/navigation/use-open-day';
 import { Banner } from '@/shared/ui/Banner';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -47,7 +47,7 @@ export function DayReport({ day, previousDays }: { day: ReportDay; previousDays:
             title={t('common.mood.title')}
             subtitle={mood ? t(`common.mood.level${mood}`) : t('reports.day.moodMissing')}
             isStrong
-            trailing={mood && <MoodIcon level={mood} size={28} color="accent" />}
+            trailing={<MoodPicker date={date} level={mood} />}
           />
         )}
         <ListRow

@@ -12,7 +12,7 @@ const ICONS = { met: MetIcon, missed: MissedIcon, pending: PendingIcon };
 export function GoalStatusIcon({ status }: { status: GoalStatus }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t(`goals.status.${status}`)}>
+    <View accessible role="img" aria-label={t(`goals.status.${status}`)}>
       <Icon source={ICONS[status]} size={22} color={status === 'met' ? 'success' : 'textSecondary'} />
     </View>
   );

@@ -24,7 +24,7 @@ type ScoreBarsProps = { level: PeriodLevel; buckets: readonly ScoreBucket[]; onP
 export function ScoreBars({ level, buckets, onPress }: ScoreBarsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate, formatDateRange, formatMonth, formatShortMonth, formatWeekday } = useFormatters();
+  const { formatDate, formatDateRange, formatMonth, formatNarrowMonth, formatWeekday } = useFormatters();
   const today = useToday();
   const bestScore = Math.max(...buckets.map(({ score }) => score ?? 0));
 
@@ -42,10 +42,8 @@ export function ScoreBars({ level, buckets, onPress }: ScoreBarsProps): ReactEle
         const dayNumbers = new Set([from, to].map((date) => Number(date.slice(8))));
         return { name: formatDateRange(range), axisLabel: [...dayNumbers].join('–') };
       }
-      case 'year': {
-        const values = { initial: formatShortMonth(from).slice(0, 1), number: Number(from.slice(5, 7)) };
-        return { name: formatMonth(from), axisLabel: t('reports.chart.monthAxis', values) };
-      }
+      case 'year':
+        return { name: formatMonth(from), axisLabel: formatNarrowMonth(from) };
     }
   }
 
@@ -55,28 +53,32 @@ export function ScoreBars({ level, buckets, onPress }: ScoreBarsProps): ReactEle
         {buckets.map(({ range, score }) => {
           const { name, axisLabel } = formatLabels(range);
           const isCurrent = isDateInRange(today, range);
+          const scoreText = score === null ? t('reports.chart.noScore') : t('reports.chart.score', { score });
           const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * (score ?? 0)) / MAX_SCORE);
           return (
-            <Touchable
-              key={range.from}
-              aria-label={`${name}, ${score === null ? t('reports.chart.noScore') : t('reports.chart.score', { score })}`}
-              disabled={range.from > today}
-              onPress={() => onPress(range)}
-              style={styles.column}
-            >
-              <Text variant="micro" allowFontScaling={false} isTabular>
-                {score}
-              </Text>
-              <View style={[styles.bar, { height, backgroundColor: getBarColor(score) }]} />
+            <View key={range.from} style={styles.column}>
+              <Touchable
+                aria-label={`${name}, ${scoreText}`}
+                disabled={range.from > today}
+                onPress={() => onPress(range)}
+                style={styles.target}
+              >
+                <Text variant="micro" allowFontScaling={false} isTabular>
+                  {score}
+                </Text>
+                <View style={[styles.bar, { height, backgroundColor: getBarColor(score) }]} />
+              </Touchable>
               <Text
+                aria-hidden
                 variant={isCurrent ? 'micro' : 'microRegular'}
                 color={isCurrent ? 'accent' : 'textSecondary'}
+                align="center"
                 isCompact
                 style={isCurrent && styles.currentLabel}
               >
                 {axisLabel}
               </Text>
-            </Touchable>
+            </View>
           );
         })}
       </View>
@@ -85,12 +87,14 @@ export function ScoreBars({ level, buckets, onPress }: ScoreBarsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  chart: {
-    minHeight: MAX_BAR_HEIGHT + 2 * (TYPOGRAPHY.micro.lineHeight + SPACING.xs),
-    flexDirection: 'row',
-    marginHorizontal: -SPACING.xs,
+  chart: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  column: { flex: 1, gap: SPACING.xs },
+  target: {
+    height: MAX_BAR_HEIGHT + TYPOGRAPHY.micro.lineHeight + SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
   },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
   bar: { width: '62%', maxWidth: 32, borderRadius: 5 },
   currentLabel: { textDecorationLine: 'underline' },
 });

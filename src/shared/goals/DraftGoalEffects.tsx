@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isLowerBoundType } from '@/domain/goal';
 import { listDraftEffects, selectMainEffects, type BlockDraft, type GoalEffect } from '@/domain/goal-effects';
 import { getTargetDistance, isTargetExceeded } from '@/domain/goal-evaluation';
 import { useFormatters } from '@/shared/i18n/use-formatters';
-import { SPACING } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useStores } from '@/stores/stores-context';
@@ -34,7 +32,9 @@ function EffectLine({ effect }: { effect: GoalEffect }): ReactElement {
     const distance = getTargetDistance(effect);
     if (distance === null) return t('goals.effects.notCounted', { target });
     if (!effect.isMet) return t(`goals.effects.${type}.unmet`, { target, distance: formatDuration(distance) });
-    if (isLowerBoundType(type) && !effect.isMetWithoutDraft) return t(`goals.effects.${type}.reached`, { target });
+    // A limit stays met only if the draft keeps to it. The other types can be met by earlier blocks alone.
+    const isLimit = type === 'max' || type === 'endBy';
+    if (!isLimit && effect.isMetWithoutDraft) return t(`goals.effects.${type}.alreadyMet`, { target });
     return t(`goals.effects.${type}.met`, { target });
   }
 
@@ -66,7 +66,7 @@ export function DraftGoalEffects(draft: BlockDraft): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1 },
+  lines: { alignSelf: 'stretch', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  text: { flexShrink: 1 },
 });
