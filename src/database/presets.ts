@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Preset } from '@/domain/preset';
+import { insertRows } from './insert-rows';
 import type { Database } from './schema';
 
 /** In creation order. */
@@ -21,4 +22,10 @@ export async function upsertPreset(database: Database, preset: Preset): Promise<
     .returning('id')
     .execute();
   if (updated.length === 0) await database.insertInto('presets').values(preset).execute();
+}
+
+/** Replaces all presets. `listPresets` then returns them in the order of `presets`. */
+export async function writePresets(transaction: Database, presets: readonly Preset[]): Promise<void> {
+  await transaction.deleteFrom('presets').execute();
+  await insertRows(transaction, 'presets', presets);
 }

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BlockContent } from '@/domain/block';
+import { MINUTES_PER_DAY } from '@/domain/logical-day';
+import { shiftRange, type MinuteRange } from '@/domain/minute-range';
+import { removeTemplateBlock, type Template } from '@/domain/template';
+import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
+import { useCategories } from '@/stores/hooks';
+import { useStores } from '@/stores/stores-context';
+
+type TemplateBlockSheetProps = {
+  template: Template;
+  /** A block to edit, joined if it wraps, or the range of a new one. */
+  item: BlockContent | MinuteRange;
+  onClose: () => void;
+};
+
+/** The other blocks twice over, because a template's next day is the template itself. */
+function listOccupied({ blocks }: Template, replaced: BlockContent | undefined): BlockContent[] {
+  const otherBlocks = replaced ? removeTemplateBlock(blocks, replaced) : blocks;
+  return [...otherBlocks, ...otherBlocks.map((block) => shiftRange(block, MINUTES_PER_DAY))];
+}
+
+export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { templateStore, toastStore } = useStores();
+  const firstCategory = useCategories().find(({ archived }) => !archived)!;
+  const replaced = 'categoryId' in item ? item : undefined;
+  // Read once, so that the saved block does not overlap its own draft while the sheet closes.
+  const [occupied] = useState(() => listOccupied(template, replaced));
+
+  async function deleteBlock(block: BlockContent): Promise<void> {
+    const undo = await templateStore.getState().deleteBlock(template.id, block);
+    toastStore.getState().showToast({ message: t('blockEditor.deleted', { title: block.title }), undo });
+  }
+
+  return (
+    <BlockFormSheet
+      initialContent={replaced ?? { ...item, categoryId: firstCategory.id, title: '', notifyOffset: null }}
+      occupied={occupied}
+      contextLabel={template.name}
+      onSave={(content, savesPreset) =>
+        templateStore.getState().saveBlock(template.id, { content, replaced, savesPreset })
+      }
+      onDelete={replaced && (() => deleteBlock(replaced))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import ApplyIcon from '@material-symbols/svg-400/rounded/calendar_add_on.svg';
+import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
+import RenameIcon from '@material-symbols/svg-400/rounded/edit.svg';
+import MoreIcon from '@material-symbols/svg-400/rounded/more_vert.svg';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isTemplateEmpty, type Template } from '@/domain/template';
+import { useCopyActions } from '@/shared/templates/use-copy-actions';
+import { SPACING } from '@/shared/theme/tokens';
+import { AppBar, BackButton } from '@/shared/ui/AppBar';
+import { Button } from '@/shared/ui/Button';
+import { Divider } from '@/shared/ui/Divider';
+import { IconButton } from '@/shared/ui/IconButton';
+import { MenuSheet } from '@/shared/ui/MenuSheet';
+import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
+import { useStores } from '@/stores/stores-context';
+import { DefaultTodoList } from './DefaultTodoList';
+import { TargetDatesSheet } from './TargetDatesSheet';
+import { TemplateNameSheet } from './TemplateNameSheet';
+import { TemplateSchedule } from './TemplateSchedule';
+import { UsageCalendar } from './UsageCalendar';
+
+export function TemplateDetail({ template, onDelete }: { template: Template; onDelete: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { templateStore } = useStores();
+  const { applyTemplate } = useCopyActions();
+  const [sheet, setSheet] = useState<'menu' | 'rename' | 'apply' | null>(null);
+
+  const closeSheet = (): void => setSheet(null);
+  const menuItems = [
+    { icon: RenameIcon, label: t('common.rename'), onPress: () => setSheet('rename') },
+    { icon: DeleteIcon, label: t('templates.delete'), onPress: onDelete, isDestructive: true },
+  ];
+
+  return (
+    <Screen>
+      <AppBar
+        title={template.name}
+        leading={<BackButton />}
+        trailing={<IconButton icon={MoreIcon} label={t('common.more')} onPress={() => setSheet('menu')} />}
+      />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <TemplateSchedule template={template} />
+        <DefaultTodoList template={template} />
+        <UsageCalendar templateId={template.id} />
+      </ScreenScrollView>
+      <Divider />
+      <Button
+        icon={ApplyIcon}
+        label={t('templates.apply.action')}
+        isDisabled={isTemplateEmpty(template)}
+        onPress={() => setSheet('apply')}
+        style={styles.applyButton}
+      />
+      {sheet === 'menu' && <MenuSheet title={template.name} items={menuItems} onClose={closeSheet} />}
+      {sheet === 'rename' && (
+        <TemplateNameSheet
+          title={t('common.rename')}
+          defaultValue={template.name}
+          onSave={(name) => templateStore.getState().renameTemplate(template.id, name)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'apply' && (
+        <TargetDatesSheet
+          title={template.name}
+          contents={template.blocks}
+          getSubmitLabel={(count) => t('templates.apply.submit', { count })}
+          writeCopy={(target) => applyTemplate(template, target)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl },
+  applyButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { listTemplateUses } from '@/database/templates';
+import { useOpenDay } from '@/shared/navigation/use-open-day';
+import { SPACING } from '@/shared/theme/tokens';
+import { DateCell } from '@/shared/ui/DateCell';
+import { MonthCalendar } from '@/shared/ui/MonthCalendar';
+import { QueryView } from '@/shared/ui/QueryView';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { useToday } from '@/stores/hooks';
+import { useDatabaseQuery } from '@/stores/use-database-query';
+
+/** Marks the dates that the template was applied to. Tapping a date opens it on Day. */
+export function UsageCalendar({ templateId }: { templateId: string }): ReactElement {
+  const { t } = useTranslation();
+  const openDay = useOpenDay();
+  const [month, setMonth] = useState(useToday());
+  const query = useDatabaseQuery({
+    key: ['templateUseDates', templateId],
+    tables: ['templateUses'],
+    read: async (database) => new Set((await listTemplateUses(database, templateId)).map(({ date }) => date)),
+    enabled: useIsFocused(),
+  });
+
+  return (
+    <QueryView query={query}>
+      {(usedDates) => (
+        <RowGroup
+          title={t('templates.usage.title')}
+          footnote={
+            usedDates.size > 0 ? t('templates.usage.count', { count: usedDates.size }) : t('templates.usage.none')
+          }
+        >
+          <View testID="usage-calendar" style={styles.calendar}>
+            <MonthCalendar
+              month={month}
+              onMonthChange={setMonth}
+              renderDate={(date) => (
+                <DateCell
+                  date={date}
+                  isHighlighted={usedDates.has(date)}
+                  description={usedDates.has(date) ? t('templates.usage.marked') : undefined}
+                  onPress={openDay}
+                />
+              )}
+            />
+          </View>
+        </RowGroup>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { SPACING } from '@/shared/theme/tokens';
+import { Chip } from '@/shared/ui/Chip';
+import { Text } from '@/shared/ui/Text';
+
+export type WeeklyPattern = { weekdayIndexes: readonly number[]; weekCount: number };
+
+/** Every day of the longest choice stays within `MAX_TARGET_DATE_COUNT`. */
+const WEEK_COUNTS = [1, 2, 4, 8, 12];
+
+type WeeklyFieldsProps = { value: WeeklyPattern; onChange: (pattern: WeeklyPattern) => void };
+
+export function WeeklyFields({ value, onChange }: WeeklyFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+
+  function toggleWeekday(index: number): void {
+    const weekdayIndexes = value.weekdayIndexes.includes(index)
+      ? value.weekdayIndexes.filter((other) => other !== index)
+      : [...value.weekdayIndexes, index];
+    onChange({ ...value, weekdayIndexes });
+  }
+
+  return (
+    <>
+      <View role="group" aria-label={t('templates.dates.weekdays')} style={styles.field}>
+        <Text variant="captionStrong" color="textSecondary">
+          {t('templates.dates.weekdays')}
+        </Text>
+        <View style={styles.chips}>
+          {WEEKDAY_INDEXES.map((index) => (
+            <Chip
+              key={index}
+              role="checkbox"
+              label={formatWeekday(index, 'short')}
+              accessibilityLabel={formatWeekday(index, 'long')}
+              isSelected={value.weekdayIndexes.includes(index)}
+              isStretched
+              onPress={() => toggleWeekday(index)}
+            />
+          ))}
+        </View>
+      </View>
+      <View role="radiogroup" aria-label={t('templates.dates.weeks')} style={styles.field}>
+        <Text variant="captionStrong" color="textSecondary">
+          {t('templates.dates.weeks')}
+        </Text>
+        <View style={styles.chips}>
+          {WEEK_COUNTS.map((weekCount) => (
+            <Chip
+              key={weekCount}
+              role="radio"
+              label={String(weekCount)}
+              accessibilityLabel={t('templates.dates.weekCount', { count: weekCount })}
+              isSelected={weekCount === value.weekCount}
+              isStretched
+              onPress={() => onChange({ ...value, weekCount })}
+            />
+          ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  chips: { flexDirection: 'row', gap: SPACING.xs },
+});
