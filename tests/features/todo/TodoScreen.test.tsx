@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TodoScreen } from '@/features/todo/TodoScreen';
+import type { TabParamList } from '@/shared/navigation/routes';
+import { renderWithProviders } from '../../support/render-with-providers';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+async function renderTodoScreen() {
+  const stores = await renderWithProviders(
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Todo" component={TodoScreen} />
+    </Tab.Navigator>,
+    { scenario: 'demo' },
+  );
+  await screen.findByText('Send the sprint summary');
+  return stores;
+}
+
+test('a screen reader moves a ToDo with its Move down action', async () => {
+  await renderTodoScreen();
+  fireEvent(screen.getByRole('button', { name: /Send the sprint summary/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+  await waitFor(() => expect(screen.getAllByRole('checkbox')[1]).toHaveAccessibleName('Send the sprint summary'));
+});
+
+test('checking a ToDo renders no other row again', async () => {
+  const { todoStore } = await renderTodoScreen();
+  const getOtherRowProps = () => screen.getByRole('checkbox', { name: 'Review the pricing proposal' }).props;
+  const previousProps = getOtherRowProps();
+  await act(() => todoStore.getState().updateTodo('todo-work-3', { done: true }));
+  expect(getOtherRowProps()).toBe(previousProps);
+});
+
+test('the inline input never receives its text back or a native length limit', async () => {
+  await renderTodoScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Add a ToDo to Work' }));
+  fireEvent.changeText(screen.getByLabelText('New ToDo'), 'べんきょう');
+  const { value, defaultValue, maxLength } = screen.getByLabelText('New ToDo').props;
+  expect({ value, defaultValue, maxLength }).toEqual({ defaultValue: '' });
+});

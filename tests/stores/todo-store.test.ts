@@ -1,0 +1,161 @@
+import { addTemplateTodos, readTodoCollection, TODO_TABLES } from '@/database/todos';
+import { createId } from '@/stores/create-id';
+import { createStores } from '@/stores/create-stores';
+import { createTestServices, createTestStores, type TestOptions } from '../support/test-services';
+
+/** The demo has the groups `work` (four ToDos, the third done), `study` (three) and `home` (two). */
+async function openTodos(options: TestOptions = {}) {
+  const stores = await createTestStores({ scenario: 'demo', ...options });
+  const actions = stores.todoStore.getState();
+  await actions.loadCollection();
+  const getCollection = () => stores.todoStore.getState().collection!;
+  const listTodos = (groupId: string) => getCollection().todos.filter((todo) => todo.groupId === groupId);
+  const listIds = (groupId: string) => listTodos(groupId).map(({ id }) => id);
+  return { ...stores, actions, getCollection, listTodos, listIds };
+}
+
+describe('ToDos', () => {
+  test('a new ToDo goes to the top of its group', async () => {
+    const { actions, listTodos } = await openTodos();
+    await actions.addTodo({ groupId: 'home', text: 'Water plants', date: '2027-01-14' });
+    expect(listTodos('home')[0]).toMatchObject({ text: 'Water plants', date: '2027-01-14', done: false });
+  });
+
+  test.each([
+    ['outer spaces and line breaks', '\u3000 Call\nMom ', 'Call Mom'],
+    ['200 code points', `${'a'.repeat(199)}😀`, `${'a'.repeat(199)}😀`],
+    ['quotes and SQL', `'); DROP TABLE todos; -- 勉強`, `'); DROP TABLE todos; -- 勉強`],
+  ])('accepts text with %s', async (_, text, expected) => {
+    const { actions } = await openTodos();
+    await actions.addTodo({ groupId: 'home', text, date: null });
+    expect((await actions.loadCollection()).todos.map((todo) => todo.text)).toContain(expected);
+  });
+
+  test.each([
+    ['blank text', ' \u3000', { code: 'textRequired' }],
+    ['201 code points', 'あ'.repeat(201), { code: 'textTooLong', maxLength: 200 }],
+  ])('refuses %s', async (_, text, violation) => {
+    const { actions } = await openTodos();
+    await expect(actions.addTodo({ groupId: 'home', text, date: null })).rejects.toMatchObject({ violation });
+  });
+
+  test('a ToDo that changes group goes to the top of the new one', async () => {
+    const { actions, listIds } = await openTodos();
+    await actions.updateTodo('todo-work-3', { groupId: 'home' });
+    expect(listIds('home')).toEqual(['todo-work-3', 'todo-home-0', 'todo-home-1']);
+  });
+
+  test.each([
+    ['todo-study-2', null, ['todo-study-2', 'todo-study-0', 'todo-study-1']],
+    ['todo-study-0', 'todo-study-1', ['todo-study-1', 'todo-study-0', 'todo-study-2']],
+    ['todo-home-0', 'todo-study-0', ['todo-study-0', 'todo-home-0', 'todo-study-1', 'todo-study-2']],
+  ])('moves %s after %s', async (id, previousId, expected) => {
+    const { actions, listIds } = await openTodos();
+    await actions.moveTodo(id, { groupId: 'study', previousId });
+    expect(listIds('study')).toEqual(expected);
+  });
+
+  test('deleting completed ToDos keeps the open ones and the other groups', async () => {
+    const { actions, getCollection } = await openTodos();
+    const expected = getCollection().todos.filter(({ id }) => id !== 'todo-work-2');
+    await actions.deleteCompletedTodos('work');
+    expect(getCollection().todos).toEqual(expected);
+  });
+
+  test.each([
+    ['deleteTodo', 'todo-work-1'],
+    ['deleteCompletedTodos', 'work'],
+    ['deleteGroup', 'study'],
+  ] as const)('Undo reverts %s exactly', async (action, id) => {
+    const { actions, getCollection } = await openTodos();
+    const expected = getCollection();
+    const undo = await actions[action](id);
+    expect(getCollection()).not.toEqual(expected);
+    await undo();
+    expect(getCollection()).toEqual(expected);
+  });
+});
+
+describe('groups', () => {
+  test('a new group goes to the top', async () => {
+    const { actions, getCollection } = await openTodos();
+    await actions.addGroup(' Trip ');
+    expect(getCollection().groups.map(({ name }) => name)).toEqual(['Trip', 'Work', 'Study', 'Home']);
+  });
+
+  test('renaming keeps the ToDos', async () => {
+    const { actions, getCollection, listIds } = await openTodos();
+    await actions.renameGroup('home', 'House');
+    expect(getCollection().groups[2]).toMatchObject({ name: 'House' });
+    expect(listIds('home')).toHaveLength(2);
+  });
+
+  test('refuses the name of another group', async () => {
+    const { actions } = await openTodos();
+    await expect(actions.renameGroup('home', 'Work')).rejects.toMatchObject({ violation: { code: 'duplicateName' } });
+  });
+
+  test('moves a group after another', async () => {
+    const { actions, getCollection } = await openTodos();
+    await actions.moveGroup('work', 'study');
+    expect(getCollection().groups.map(({ id }) => id)).toEqual(['study', 'work', 'home']);
+  });
+});
+
+describe('the cached collection', () => {
+  test('launch reads no ToDos or memos', async () => {
+    const services = await createTestServices({ scenario: 'demo' });
+    const execute = jest.spyOn(services.sqliteDriver, 'execute');
+    await createStores(services);
+    expect(execute.mock.calls.filter(([sql]) => /\b(todo|memo)/i.test(sql))).toEqual([]);
+  });
+
+  test('checking one ToDo keeps the identity of the others', async () => {
+    const { actions, getCollection } = await openTodos();
+    const previousTodos = getCollection().todos;
+    await actions.updateTodo('todo-work-0', { done: true });
+    expect(getCollection().todos.filter((todo) => !previousTodos.includes(todo))).toMatchObject([
+      { id: 'todo-work-0', done: true },
+    ]);
+  });
+
+  test("equals the database after concurrent writes, including another store's", async () => {
+    const { actions, databaseStore, listTodos } = await openTodos();
+    const { database, write } = databaseStore.getState();
+    const input = { groupName: 'Home', texts: ['Stretch'], dates: ['2027-01-13'], createId };
+    await Promise.all([
+      actions.updateTodo('todo-home-0', { done: true }),
+      write(TODO_TABLES, (transaction) => addTemplateTodos(transaction, input)),
+      actions.addTodo({ groupId: 'home', text: 'Sweep', date: null }),
+    ]);
+    const { todos } = await readTodoCollection(database);
+    expect(listTodos('home')).toEqual(todos.filter(({ groupId }) => groupId === 'home'));
+  });
+
+  test('a failed write changes nothing', async () => {
+    const { actions, services, getCollection } = await openTodos();
+    const expected = getCollection();
+    services.sqliteDriver.failWrites();
+    await expect(actions.updateTodo('todo-work-0', { done: true })).rejects.toThrow('disk is full');
+    expect(getCollection()).toBe(expected);
+  });
+});
+
+describe('after the trial', () => {
+  test.each([
+    ['addTodo', [{ groupId: 'home', text: 'Sweep', date: null }]],
+    ['updateTodo', ['todo-home-0', { done: true }]],
+    ['moveTodo', ['todo-home-0', { groupId: 'work', previousId: null }]],
+    ['deleteTodo', ['todo-home-0']],
+    ['deleteCompletedTodos', ['work']],
+    ['addGroup', ['Trip']],
+    ['renameGroup', ['home', 'House']],
+    ['moveGroup', ['home', null]],
+    ['deleteGroup', ['home']],
+  ] as const)('%s is refused', async (action, parameters) => {
+    const { actions } = await openTodos({ plan: 'free' });
+    await expect(Reflect.apply(actions[action], undefined, parameters)).rejects.toMatchObject({
+      violation: { code: 'premiumRequired' },
+    });
+  });
+});
