@@ -30,6 +30,9 @@ async function openNewestEntry(context: Context) {
 }
 
 defineScreenshots('memo', {
+  'day-rows': {
+    steps: ({ page, t }) => page.getByRole('button', { name: t('memo.day.none') }).scrollIntoViewIfNeeded(),
+  },
   journal: { steps: openTab },
   'journal-crowded': { scenario: 'crowded', plan: 'premium', steps: openTab },
   'journal-empty': { scenario: 'empty', steps: openTab },

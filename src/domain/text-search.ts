@@ -13,8 +13,9 @@ export type SearchExcerpt = { before: string; match: string; after: string };
 const FIRST_WIDTH_FORM = 0xff01;
 const LAST_WIDTH_FORM = 0xff9f;
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-const EXCERPT_LEAD_LENGTH = 16;
-const EXCERPT_TAIL_LENGTH = 160;
+const EXCERPT_LEAD_LENGTH = 25;
+/** More than the two lines that a search result shows. */
+const EXCERPT_TAIL_LENGTH = 240;
 
 function createWidthFormMap(): Map<string, string> {
   const widthForms = new Map<string, string>();
@@ -64,18 +65,21 @@ function toRegExpSource(spelling: Spelling): string {
   return spelling.map((characters) => `[${characters.map(escapeCharacter).join('')}]`).join('');
 }
 
+/** The end of the last line of `text`, without cutting a Latin word or a surrogate pair. */
+function getExcerptLead(text: string): string {
+  const line = text.slice(text.lastIndexOf('\n') + 1);
+  if (line.length <= EXCERPT_LEAD_LENGTH) return line.trimStart();
+  return `…${line.slice(-EXCERPT_LEAD_LENGTH).replace(/^([\uDC00-\uDFFF]|\w*\s+)/, '')}`;
+}
+
 /** The earliest match of any of `terms` in `text`, with a little context. Null when there is none. */
 export function findExcerpt(text: string, terms: readonly SearchTerm[]): SearchExcerpt | null {
   const result = new RegExp(terms.flat().map(toRegExpSource).join('|'), 'u').exec(text);
   if (!result?.[0]) return null;
   const matchEnd = result.index + result[0].length;
-  // Slicing code points keeps a surrogate pair whole.
-  const lead = [...text.slice(Math.max(0, result.index - 2 * EXCERPT_LEAD_LENGTH - 1), result.index)];
-  const tail = [...text.slice(matchEnd, matchEnd + 2 * EXCERPT_TAIL_LENGTH)];
-  const before = (lead.length > EXCERPT_LEAD_LENGTH ? '…' : '') + lead.slice(-EXCERPT_LEAD_LENGTH).join('');
   return {
-    before: before.replace(/\s+/g, ' ').trimStart(),
+    before: getExcerptLead(text.slice(0, result.index)),
     match: result[0],
-    after: tail.slice(0, EXCERPT_TAIL_LENGTH).join('').replace(/\s+/g, ' '),
+    after: text.slice(matchEnd, matchEnd + EXCERPT_TAIL_LENGTH).replace(/\s+/g, ' '),
   };
 }

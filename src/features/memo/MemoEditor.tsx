@@ -16,6 +16,7 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { useRunAction } from '@/shared/ui/use-run-action';
 import { createMemoEditorStore } from '@/stores/memo-editor-store';
 import { useStores } from '@/stores/stores-context';
+import { JournalDayStrip } from './JournalDayStrip';
 import { SaveStatus } from './SaveStatus';
 import { useAutosave } from './use-autosave';
 import { useDeleteMemo } from './use-delete-memo';
@@ -57,6 +58,7 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
           )
         }
       />
+      {memo.date !== null && <JournalDayStrip date={memo.date} />}
       {hasAccess ? (
         <PlainTextInput
           label={t(isJournal ? 'memo.editor.journalLabel' : 'memo.editor.memoLabel')}
@@ -69,19 +71,17 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
           style={[styles.page, styles.text]}
         />
       ) : (
-        <>
+        <ScrollView contentContainerStyle={styles.readOnlyContent}>
           <PlanNotice feature="memo" />
-          <ScrollView contentContainerStyle={styles.readOnlyContent}>
-            <Touchable
-              onPress={() => stores.sheetStore.getState().openPaywall({ feature: 'memo' })}
-              style={[styles.readOnlyContent, styles.page]}
-            >
-              <Text selectable color={isBlank ? 'textSecondary' : 'text'} style={styles.text}>
-                {isBlank ? t('memo.editor.noText') : body}
-              </Text>
-            </Touchable>
-          </ScrollView>
-        </>
+          <Touchable
+            onPress={() => stores.sheetStore.getState().openPaywall({ feature: 'memo' })}
+            style={[styles.readOnlyContent, styles.page]}
+          >
+            <Text selectable color={isBlank ? 'textSecondary' : 'text'} style={styles.text}>
+              {isBlank ? t('memo.editor.noText') : body}
+            </Text>
+          </Touchable>
+        </ScrollView>
       )}
       <SaveStatus editorStore={editorStore} />
     </>
@@ -89,7 +89,7 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  page: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
   text: { fontSize: 16, lineHeight: 26 },
   readOnlyContent: { flexGrow: 1 },
 });

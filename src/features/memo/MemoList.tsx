@@ -7,6 +7,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { MemoListItem } from '@/database/memos';
+import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
@@ -76,6 +77,7 @@ export function MemoList({ section, query, isSearchOpen }: MemoListProps): React
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={items.length > 0 ? styles.content : styles.emptyContent}
+            ListHeaderComponent={isSearchOpen ? null : <PlanNotice feature="memo" />}
             ListEmptyComponent={filter.kind === 'search' ? noMatchState : emptyState}
           />
           {items.length > 0 && !isSearchOpen && <FloatingAddButton {...addAction} />}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countCodePoints } from '@/domain/text';
 import { MAX_SEARCH_LENGTH } from '@/domain/text-search';
-import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { SPACING } from '@/shared/theme/tokens';
 import { AppBar } from '@/shared/ui/AppBar';
 import { Banner } from '@/shared/ui/Banner';
@@ -51,7 +50,6 @@ export function MemoScreen(): ReactElement {
               onChange={setSection}
             />
           </View>
-          <PlanNotice feature="memo" />
         </>
       ) : (
         <View style={styles.searchBar}>

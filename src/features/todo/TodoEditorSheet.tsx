@@ -79,6 +79,8 @@ export function TodoEditorSheet({ todo, groups, defaultDate, onClose }: TodoEdit
           error={errorMessage}
           autoFocus={!todo}
           multiline
+          textAlignVertical="top"
+          style={styles.input}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={(nextText) => {
@@ -130,5 +132,6 @@ function ChipField({ label, children }: PropsWithChildren<{ label: string }>): R
 }
 
 const styles = StyleSheet.create({
+  input: { minHeight: 84 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

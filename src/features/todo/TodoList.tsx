@@ -6,6 +6,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'r
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
 import type { TodoCollection } from '@/domain/todo';
+import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
@@ -106,6 +107,7 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
         }
         contentContainerStyle={rows.length > 0 ? styles.content : styles.emptyContent}
+        ListHeaderComponent={<PlanNotice feature="todo" />}
         ListEmptyComponent={
           <EmptyState
             icon={TodoIcon}

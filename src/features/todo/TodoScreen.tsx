@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import type { TabParamList } from '@/shared/navigation/routes';
-import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { AppBar } from '@/shared/ui/AppBar';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -53,7 +52,6 @@ export function TodoScreen({ route, navigation }: BottomTabScreenProps<TabParamL
         }
       />
       <DateFilter date={date} onChange={(nextDate) => navigation.setParams({ date: nextDate ?? undefined })} />
-      <PlanNotice feature="todo" />
       <QueryView query={firstLoad}>
         {() =>
           collection && (

@@ -28,7 +28,7 @@ async function readDaySummary(database: Database, date: string): Promise<DaySumm
   };
 }
 
-/** Two rows that lead to the ToDos and the journal entry of `date`. Each has a divider below it. */
+/** Two rows that lead to the ToDos and the journal entry of `date`. */
 export function DayNotes({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,6 +41,7 @@ export function DayNotes({ date }: { date: string }): ReactElement {
 
   return (
     <View>
+      <Divider />
       <NoteRow
         icon={TodoIcon}
         title={t('todo.title')}

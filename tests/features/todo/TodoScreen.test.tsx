@@ -17,6 +17,9 @@ async function renderTodoScreen() {
   return stores;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('a screen reader moves a ToDo with its Move down action', async () => {
   await renderTodoScreen();
   fireEvent(screen.getByRole('button', { name: /Send the sprint summary/ }), 'accessibilityAction', {
