@@ -1,10 +1,12 @@
-import { groupBlocksByDate } from '@/domain/block';
+import { sql } from 'kysely';
+import type { BlockContent } from '@/domain/block';
 import type { DateRange } from '@/domain/calendar-date';
 import type { Goal } from '@/domain/goal';
-import { evaluateDays, getEvaluationRange } from '@/domain/goal-evaluation';
+import { evaluateDays, getEvaluationRange, type EvaluationInput } from '@/domain/goal-evaluation';
 import { calculateGoalStatistics, listGoalOutcomes, type GoalStatistics } from '@/domain/goal-history';
+import { sortByStart } from '@/domain/minute-range';
 import { getCountedRange, type ReportDay, type ReportPeriod } from '@/domain/report-period';
-import { findFirstBlockDate, listBlocks } from './blocks';
+import { findFirstBlockDate } from './blocks';
 import { listGoalRevisions } from './goals';
 import { listMoods } from './moods';
 import type { Database, TableName } from './schema';
@@ -12,15 +14,35 @@ import type { Database, TableName } from './schema';
 /** The tables that the functions of this module read. */
 export const REPORT_TABLES: readonly TableName[] = ['blocks', 'moods', 'goalRevisions'];
 
+/** The blocks that evaluating `range` requires, optionally of one category. */
+async function readEvaluationBlocks(
+  database: Database,
+  range: DateRange,
+  categoryId: string | null = null,
+): Promise<EvaluationInput['blocksByDate']> {
+  const { from, to } = getEvaluationRange(range);
+  // One JSON value crosses the native bridge much faster than one row per block.
+  const { rows } = await sql<{ json: string }>`
+    SELECT json_group_object(date, json(contents)) AS json FROM (
+      SELECT date, json_group_array(json_object(
+        'startMin', startMin, 'endMin', endMin, 'categoryId', categoryId, 'title', title, 'notifyOffset', notifyOffset
+      )) AS contents
+      FROM blocks WHERE date BETWEEN ${from} AND ${to} AND categoryId = coalesce(${categoryId}, categoryId)
+      GROUP BY date
+    )`.execute(database);
+  const unsorted = JSON.parse(rows[0]!.json) as Record<string, BlockContent[]>;
+  return Object.fromEntries(Object.entries(unsorted).map(([date, blocks]) => [date, sortByStart(blocks)]));
+}
+
 /** Evaluates every date of `range`. */
 export async function readReportDays(database: Database, range: DateRange): Promise<ReportDay[]> {
-  const [blocks, moods, revisions] = await Promise.all([
-    listBlocks(database, getEvaluationRange(range)),
+  const [blocksByDate, moods, revisions] = await Promise.all([
+    readEvaluationBlocks(database, range),
     listMoods(database, range),
     listGoalRevisions(database),
   ]);
   const moodByDate = new Map(moods.map(({ date, level }) => [date, level]));
-  return evaluateDays(range, { blocksByDate: groupBlocksByDate(blocks), revisions }).map((day) => ({
+  return evaluateDays(range, { blocksByDate, revisions }).map((day) => ({
     ...day,
     mood: moodByDate.get(day.date) ?? null,
   }));
@@ -38,16 +60,7 @@ export async function readGoalStatistics(database: Database, goal: Goal, today: 
   const range = getCountedRange(lifetime, await findFirstBlockDate(database), today);
   if (!range) return calculateGoalStatistics([]);
 
-  const { from, to } = getEvaluationRange(range);
-  const blocks = await database
-    .selectFrom('blocks')
-    .selectAll()
-    .where('categoryId', '=', goal.categoryId)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('date')
-    .orderBy('startMin')
-    .execute();
-  const days = evaluateDays(range, { blocksByDate: groupBlocksByDate(blocks), revisions });
+  const blocksByDate = await readEvaluationBlocks(database, range, goal.categoryId);
+  const days = evaluateDays(range, { blocksByDate, revisions });
   return calculateGoalStatistics(listGoalOutcomes(goal, days, today));
 }

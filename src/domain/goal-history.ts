@@ -37,22 +37,25 @@ export function getHistoryKey({ id, categoryId, type }: Goal): string {
   return `${id}/${categoryId}/${type}`;
 }
 
-function appendOutcome(outcomes: GoalOutcome[], outcome: GoalOutcome): void {
-  const isWeekly = outcome.result.goal.type === 'weeklyTotal';
-  if (isWeekly && outcomes.at(-1)?.day.weekStart === outcome.day.weekStart) outcomes.pop();
-  outcomes.push(outcome);
-}
-
 /** One history for each goal that applies on at least one of `days`, which is in date order. */
 export function listGoalHistories(days: readonly DayEvaluation[], today: string): GoalHistory[] {
   const historyByKey = new Map<string, GoalHistory>();
+  // The days of one revision share its object, so this avoids building a key for each result.
+  const historyByGoal = new Map<Goal, GoalHistory>();
+
+  function addRevision(goal: Goal): GoalHistory {
+    const key = getHistoryKey(goal);
+    const history = { goal, outcomes: historyByKey.get(key)?.outcomes ?? [] };
+    historyByKey.set(key, history);
+    historyByGoal.set(goal, history);
+    return history;
+  }
+
   for (const day of days) {
     for (const result of day.goalResults) {
-      const { goal } = result;
-      const key = getHistoryKey(goal);
-      const outcomes = historyByKey.get(key)?.outcomes ?? [];
-      appendOutcome(outcomes, { day, result, status: getGoalStatus(result, day, today) });
-      historyByKey.set(key, { goal, outcomes });
+      const { outcomes } = historyByGoal.get(result.goal) ?? addRevision(result.goal);
+      if (result.goal.type === 'weeklyTotal' && outcomes.at(-1)?.day.weekStart === day.weekStart) outcomes.pop();
+      outcomes.push({ day, result, status: getGoalStatus(result, day, today) });
     }
   }
   return [...historyByKey.values()];
@@ -60,12 +63,7 @@ export function listGoalHistories(days: readonly DayEvaluation[], today: string)
 
 export function listGoalOutcomes(goal: Goal, days: readonly DayEvaluation[], today: string): GoalOutcome[] {
   const key = getHistoryKey(goal);
-  const outcomes: GoalOutcome[] = [];
-  for (const day of days) {
-    const result = day.goalResults.find((other) => other.goal.id === goal.id && getHistoryKey(other.goal) === key);
-    if (result) appendOutcome(outcomes, { day, result, status: getGoalStatus(result, day, today) });
-  }
-  return outcomes;
+  return listGoalHistories(days, today).find((history) => getHistoryKey(history.goal) === key)?.outcomes ?? [];
 }
 
 /** The outcome on one date, also for `weeklyTotal`; undefined when `goal` does not apply on it. */

@@ -1,6 +1,11 @@
 import { addDays } from '@/domain/calendar-date';
 import { DAY_MASKS } from '@/domain/goal';
-import { calculateGoalStatistics, calculateMeanActual, listGoalOutcomes } from '@/domain/goal-history';
+import {
+  calculateGoalStatistics,
+  calculateMeanActual,
+  listGoalHistories,
+  listGoalOutcomes,
+} from '@/domain/goal-history';
 import { createRevision, evaluateMinutes, MONDAY } from './goal-fixtures';
 
 /** The last of `studyMinutes` is today. */
@@ -59,4 +64,9 @@ test('an edit of the type starts a new history', () => {
 
 test('the mean actual value includes days with 0 minutes', () => {
   expect(calculateMeanActual(listOutcomes([120, 0, 60]))).toBe(60);
+});
+
+test('a history carries the goal’s last definition', () => {
+  const revisions = [createRevision(), createRevision({ valueMin: 60, effectiveFrom: addDays(MONDAY, 1) })];
+  expect(listGoalHistories(evaluateMinutes([{}, {}], revisions), MONDAY)).toMatchObject([{ goal: { valueMin: 60 } }]);
 });

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReportDay } from '@/domain/report-period';
 import { sumDayTotals } from '@/domain/statistics';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import type { ColorName } from '@/shared/theme/theme';
 import { SPACING } from '@/shared/theme/tokens';
-import { useTheme } from '@/shared/theme/use-theme';
+import { Divider } from '@/shared/ui/Divider';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
 import { TextButton } from '@/shared/ui/TextButton';
@@ -14,43 +15,48 @@ import { TitledCard } from '@/shared/ui/TitledCard';
 
 const COLLAPSED_CATEGORY_COUNT = 8;
 
-/** The categories of `days` from the largest total down, then the unrecorded time. */
+type TimeRowProps = PropsWithChildren<{ name: string; minutes: number; dayCount: number; color?: ColorName }>;
+
+function TimeRow({ name, minutes, dayCount, color, children }: TimeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.texts}>
+        <Text color={color} numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="bodyStrong" color={color} isTabular>
+          {formatDuration(minutes)}
+        </Text>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.bar}>{children}</View>
+        {dayCount > 1 && (
+          <Text variant="microRegular" color="textSecondary" align="right" isTabular isCompact style={styles.mean}>
+            {t('reports.time.perDay', { duration: formatDuration(minutes / dayCount) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The categories of `days` from the largest total down. Unrecorded time has no bar, since it would dwarf theirs. */
 export function CategoryTimeCard({ days }: { days: readonly ReportDay[] }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatDuration } = useFormatters();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
   const [isExpanded, setIsExpanded] = useState(false);
   const { minutesByCategory, unrecordedMinutes, dayCount } = sumDayTotals(days);
-
-  const categoryRows = [...minutesByCategory]
-    .map(([id, minutes]) => ({ key: id, name: getCategoryName(id), color: getCategoryColor(id), minutes }))
-    .sort((first, second) => second.minutes - first.minutes);
-  const rows = [
-    ...(isExpanded ? categoryRows : categoryRows.slice(0, COLLAPSED_CATEGORY_COUNT)),
-    { key: '', name: t('common.unrecorded'), color: colors.textDisabled, minutes: unrecordedMinutes },
-  ].filter(({ minutes }) => minutes > 0);
-  const maxMinutes = Math.max(...rows.map(({ minutes }) => minutes));
+  const categoryRows = [...minutesByCategory].sort(([, first], [, second]) => second - first);
+  const maxMinutes = Math.max(...minutesByCategory.values());
 
   return (
     <TitledCard title={t('reports.time.title')}>
-      {rows.map(({ key, name, color, minutes }) => (
-        <View key={key} accessible style={styles.row}>
-          <View style={styles.texts}>
-            <Text numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            {dayCount > 1 && (
-              <Text variant="caption" color="textSecondary" isTabular isCompact>
-                {t('reports.time.perDay', { duration: formatDuration(minutes / dayCount) })}
-              </Text>
-            )}
-            <Text variant="bodyStrong" align="right" isTabular isCompact style={styles.total}>
-              {formatDuration(minutes)}
-            </Text>
-          </View>
-          <ProgressBar segments={[{ share: minutes / maxMinutes, color }]} />
-        </View>
+      {categoryRows.slice(0, isExpanded ? undefined : COLLAPSED_CATEGORY_COUNT).map(([categoryId, minutes]) => (
+        <TimeRow key={categoryId} name={getCategoryName(categoryId)} minutes={minutes} dayCount={dayCount}>
+          <ProgressBar segments={[{ share: minutes / maxMinutes, color: getCategoryColor(categoryId) }]} />
+        </TimeRow>
       ))}
       {categoryRows.length > COLLAPSED_CATEGORY_COUNT && (
         <TextButton
@@ -60,14 +66,18 @@ export function CategoryTimeCard({ days }: { days: readonly ReportDay[] }): Reac
           style={styles.toggle}
         />
       )}
+      <Divider />
+      <TimeRow name={t('common.unrecorded')} minutes={unrecordedMinutes} dayCount={dayCount} color="textSecondary" />
     </TitledCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs },
+  row: { gap: 2 },
   texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  name: { flexShrink: 1 },
-  total: { flexGrow: 1, flexShrink: 0 },
+  name: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  bar: { flex: 1 },
+  mean: { minWidth: 84 },
   toggle: { marginVertical: -SPACING.sm },
 });

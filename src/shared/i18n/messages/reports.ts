@@ -13,7 +13,7 @@ export const en = {
     goalCount: '{{metCount}} of {{applicableCount}}',
     noGoals: 'None',
     recorded: 'Recorded',
-    recordedPerDay: 'Per day',
+    recordedPerDay: 'Recorded/day',
     basis_one: 'From {{count}} recorded day',
     basis_other: 'From {{count}} recorded days',
     formula: 'Goals count for {{goalPoints}} points, and recorded time for {{recordingPoints}}.',
