@@ -63,6 +63,11 @@ defineScreenshots('analytics', {
   'trend-year': { plan, scenario: 'one-year', steps: openAnalytics(selectPeriod('year')) },
   'trend-ten-years': { plan, scenario: 'ten-years', steps: openAnalytics(...tenYears) },
   'trend-one-day': { plan, steps: openAnalytics(keepSunday) },
+  'trend-one-category': {
+    plan,
+    scenario: 'empty',
+    steps: (context) => fillWeek(context).then(() => openAnalytics()(context)),
+  },
   'trend-no-series': { plan, steps: openAnalytics(toggleSeries(3)) },
   'trend-crowded': { plan, scenario: 'crowded', steps: openAnalytics(toggleSeries(12), touchTrend) },
   'time-slots-week': { plan, steps: openAnalytics(timeSlots, touchCell) },
@@ -87,6 +92,12 @@ defineScreenshots('analytics', {
   },
   'custom-range': { plan, steps: openAnalytics(selectPeriod('custom')) },
   'premium-lapsed': { plan, steps: openAnalytics(selectPeriod('month'), ({ app }) => app.setNow('2028-02-01T09:00')) },
+  error: {
+    steps: async (context) => {
+      await context.app.queryDatabase('ALTER TABLE blocks RENAME TO unreadableBlocks');
+      await openAnalytics()(context);
+    },
+  },
   empty: { scenario: 'empty', steps: openAnalytics() },
   'empty-weekdays': { scenario: 'empty', steps: openAnalytics(keepSunday) },
 });

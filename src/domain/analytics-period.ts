@@ -8,6 +8,7 @@ import {
   type DateRange,
 } from './calendar-date';
 import { clamp } from './math';
+import { MONTHS_PER_YEAR } from './report-period';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'custom'] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
@@ -22,7 +23,6 @@ export const FREE_PERIOD: AnalyticsPeriod = { kind: 'week', offset: 0 };
 export const MAX_CUSTOM_YEAR_COUNT = 10;
 
 const ROLLING_DAY_COUNTS: Record<RollingKind, number> = { week: 7, month: 30, year: 365 };
-const MONTHS_PER_YEAR = 12;
 const MIN_CUSTOM_DATE = '1970-01-01';
 
 export function isFreePeriod(period: AnalyticsPeriod): boolean {

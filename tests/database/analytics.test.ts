@@ -1,7 +1,11 @@
+import fc from 'fast-check';
 import { readAnalyticsData } from '@/database/analytics';
+import { insertRows } from '@/database/insert-rows';
+import { readReportDays } from '@/database/reports';
 import { getRangeEndingOn } from '@/domain/analytics-period';
 import { listDates } from '@/domain/calendar-date';
 import { sumPeriodTotals } from '@/domain/time-totals';
+import { CATEGORY_IDS, createBlocksArbitrary, listMinuteCategories } from '../support/block-arbitraries';
 import { createHourlyBlocksSql } from '../support/hourly-blocks-sql';
 import { createTestStores } from '../support/test-services';
 
@@ -22,6 +26,37 @@ test('1,825 days of twelve one-hour blocks are half recorded', async () => {
     recordedMinutes: 1_314_000,
     unrecordedMinutes: 1_314_000,
   });
+});
+
+test('Analytics and Reports both agree with a minute-by-minute count', async () => {
+  const { database } = (await createTestStores()).databaseStore.getState();
+  const range = getRangeEndingOn(TODAY, 7);
+  const dates = listDates(range);
+
+  await fc.assert(
+    fc.asyncProperty(createBlocksArbitrary(dates), async (blocks) => {
+      const rows = blocks.map((block, index) => ({
+        ...block,
+        id: `${index}`,
+        title: 'Block',
+        notifyOffset: null,
+        updatedAt: 0,
+      }));
+      await database.deleteFrom('blocks').execute();
+      await insertRows(database, 'blocks', rows);
+      const minutes = dates.flatMap((date) => listMinuteCategories(blocks, date));
+
+      const analyticsTotals = sumPeriodTotals((await readAnalyticsData(database, range)).current.dailyTotals, dates);
+      const reportDays = await readReportDays(database, range);
+
+      for (const categoryId of CATEGORY_IDS) {
+        const expected = minutes.filter((id) => id === categoryId).length;
+        expect(analyticsTotals.minutesByCategory.get(categoryId) ?? 0).toBe(expected);
+        expect(reportDays.reduce((sum, day) => sum + (day.minutesByCategory.get(categoryId) ?? 0), 0)).toBe(expected);
+      }
+    }),
+    { seed: 20270113, numRuns: 20 },
+  );
 });
 
 test('each period has only its own dates', async () => {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addMonths, getMonthRange, isDateInRange, type DateRange } from '@/domain/calendar-date';
+import { MONTHS_PER_YEAR } from '@/domain/report-period';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { DateCell } from '@/shared/ui/DateCell';
@@ -11,8 +12,6 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { MonthCalendar } from '@/shared/ui/MonthCalendar';
 import { PeriodStepper } from '@/shared/ui/PeriodStepper';
 import { useToday } from '@/stores/hooks';
-
-const MONTHS_PER_YEAR = 12;
 
 type RangeCalendarProps = {
   range: DateRange;

@@ -56,6 +56,6 @@ export function TrendDateAxis({ points, grouping, layout }: TrendDateAxisProps):
 }
 
 const styles = StyleSheet.create({
-  axis: { position: 'absolute', bottom: 0, height: DATE_AXIS_HEIGHT },
+  axis: { position: 'absolute', left: 0, right: 0, bottom: 0, height: DATE_AXIS_HEIGHT },
   label: { position: 'absolute', width: LABEL_WIDTH },
 });

@@ -11,6 +11,7 @@ import { getTrendLayout, PLOT_HEIGHT, VALUE_AXIS_WIDTH } from './trend-layout';
 import type { Series } from './use-series-lookup';
 
 const MAX_MARKED_POINT_COUNT = 14;
+const MARKER_RADIUS = 3.5;
 const UNRECORDED_DASH_PATTERN = [5, 4];
 
 type TrendLinesProps = { points: readonly TrendPoint[]; seriesList: readonly Series[]; width: number };
@@ -29,7 +30,7 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
     color,
     thickness: 2,
     dataPointsColor: color,
-    dataPointsRadius: 3.5,
+    dataPointsRadius: MARKER_RADIUS,
     hideDataPoints: !hasMarkers,
     strokeDashArray: id === null ? UNRECORDED_DASH_PATTERN : undefined,
   }));
@@ -54,6 +55,7 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
         initialSpacing={firstOffset}
         spacing={spacing}
         endSpacing={0}
+        overflowBottom={MARKER_RADIUS}
         disableScroll
         maxValue={stepMinutes * stepCount}
         noOfSections={stepCount}
