@@ -9,7 +9,7 @@ type NewGoal = { category: string; type: string; value: string };
 
 /** Starts on the Goals screen. */
 async function draftGoal(page: Page, { category, type, value }: NewGoal) {
-  await getButton(page, /^(Add a goal|Create your own)$/).tap();
+  await getButton(page, 'Add a goal').tap();
   const editor = page.getByRole('dialog', { name: 'New goal' });
   await editor.getByRole('radio', { name: category, exact: true }).tap();
   await editor.getByRole('radio', { name: type, exact: true }).tap();

@@ -7,7 +7,6 @@ import type { Goal } from '@/domain/goal';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { SPACING } from '@/shared/theme/tokens';
 import { ColorDot } from '@/shared/ui/ColorDot';
-import { FLOATING_BUTTON_CLEARANCE } from '@/shared/ui/FloatingAddButton';
 import { QueryView } from '@/shared/ui/QueryView';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { ScreenScrollView } from '@/shared/ui/Screen';
@@ -70,7 +69,7 @@ export function GoalList({ goals }: { goals: readonly Goal[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { gap: SPACING.lg },
   group: { gap: SPACING.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   name: { flex: 1 },

@@ -14,13 +14,13 @@ type GoalRowProps = { goal: Goal; today: DayMeasurement; onPress: () => void };
 
 export function GoalRow({ goal, today, onPress }: GoalRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRule, formatDays } = useGoalFormatters();
+  const { formatRule, formatSchedule } = useGoalFormatters();
   const result = isGoalTracked(goal, today.weekdayIndex) ? evaluateGoal(goal, today) : undefined;
 
   return (
     <ListRow
       title={formatRule(goal)}
-      subtitle={formatDays(goal.days)}
+      subtitle={formatSchedule(goal)}
       isStrong
       color={goal.active ? 'text' : 'textSecondary'}
       leading={<GoalGauge goal={goal} result={result} />}

@@ -33,7 +33,7 @@ function Statistic({ label, value }: { label: string; value: string | undefined 
 /** The ring covers the recent `outcomes`. The figures below it cover the whole history, and load after the screen. */
 export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: readonly GoalOutcome[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatRule, formatDays, formatValue, formatMetCount, formatOutcomeCount } = useGoalFormatters();
+  const { formatRule, formatSchedule, formatValue, formatMetCount, formatOutcomeCount } = useGoalFormatters();
   const color = useCategoryLookup().getCategoryColor(goal.categoryId);
   const today = useToday();
   const { data: allTime } = useDatabaseQuery({
@@ -63,7 +63,7 @@ export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: read
         <View style={styles.description}>
           <Text variant="title">{formatRule(goal)}</Text>
           <Text variant="caption" color="textSecondary">
-            {formatDays(goal.days)}
+            {formatSchedule(goal)}
             {meanActual !== null &&
               ` · ${t('goals.detail.average', { value: formatValue(goal.type, Math.round(meanActual)) })}`}
           </Text>

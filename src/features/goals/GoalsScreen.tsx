@@ -1,3 +1,4 @@
+import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
 import FlagIcon from '@material-symbols/svg-400/rounded/flag.svg';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useGoals } from '@/shared/goals/use-goals';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { FloatingAddButton } from '@/shared/ui/FloatingAddButton';
+import { IconButton } from '@/shared/ui/IconButton';
 import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
 import { GoalEditorSheet } from './GoalEditorSheet';
 import { GoalList } from './GoalList';
@@ -20,12 +21,13 @@ export function GoalsScreen(): ReactElement {
 
   return (
     <Screen>
-      <AppBar title={t('goals.title')} leading={<BackButton />} />
+      <AppBar
+        title={t('goals.title')}
+        leading={<BackButton />}
+        trailing={<IconButton icon={AddIcon} label={t('goals.add')} color="accent" size={28} onPress={openEditor} />}
+      />
       {goals.length > 0 ? (
-        <>
-          <GoalList goals={goals} />
-          <FloatingAddButton label={t('goals.add')} onPress={openEditor} />
-        </>
+        <GoalList goals={goals} />
       ) : (
         <ScreenScrollView contentContainerStyle={styles.emptyContent}>
           <View>

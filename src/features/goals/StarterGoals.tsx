@@ -21,7 +21,7 @@ export function StarterGoals(): ReactElement | null {
   const { t } = useTranslation();
   const { goalStore, toastStore, services } = useStores();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
-  const { formatRule, formatDays, formatSentence } = useGoalFormatters();
+  const { formatRule, formatSchedule, formatSentence } = useGoalFormatters();
   const runAction = useRunAction();
   const goals = useGoals();
   const starters = listStarterGoals(useCategories(), goals, useDayStartHour());
@@ -45,7 +45,7 @@ export function StarterGoals(): ReactElement | null {
         <ListRow
           key={rule.categoryId}
           title={getCategoryName(rule.categoryId)}
-          subtitle={`${formatRule(rule)} · ${formatDays(rule.days)}`}
+          subtitle={`${formatRule(rule)} · ${formatSchedule(rule)}`}
           aria-label={t('goals.starters.add', { goal: formatSentence(rule) })}
           isStrong
           leading={<ColorDot color={getCategoryColor(rule.categoryId)} />}

@@ -17,8 +17,8 @@ export type GoalFormatters = {
   formatRule(rule: GoalRule): string;
   /** "Study · At least 2h". */
   formatNamedRule(rule: GoalRule): string;
-  /** "Weekdays", "Mon, Thu". */
-  formatDays(days: number): string;
+  /** "Weekdays", "Mon, Thu", or for `weeklyTotal` "Scored on weekends". */
+  formatSchedule(rule: GoalRule): string;
   /** "Spend at least 2h on Study every day." */
   formatSentence(rule: GoalRule): string;
   /** "30m to go", "15m late". */
@@ -66,19 +66,21 @@ function createGoalFormatters(
 
   const formatRule = ({ type, valueMin }: GoalRule): string =>
     t(`goals.rules.${type}`, { target: formatValue(type, valueMin) });
-  const formatOutcomeCount = (type: GoalType, count: number): string =>
-    t(type === 'weeklyTotal' ? 'goals.counts.weeks' : 'goals.counts.days', { count });
+  const formatDaysInSentence = (days: number): string =>
+    t(`goals.daysInSentence.${findDayPreset(days) ?? 'custom'}`, { days: formatDays(days) });
 
   return {
     formatValue,
     formatRule,
-    formatDays,
-    formatOutcomeCount,
+    formatSchedule: ({ type, days }) =>
+      type === 'weeklyTotal' ? t('goals.scoredDays', { days: formatDaysInSentence(days) }) : formatDays(days),
+    formatOutcomeCount: (type, count) =>
+      t(type === 'weeklyTotal' ? 'goals.counts.weeks' : 'goals.counts.days', { count }),
     formatNamedRule: (rule) => t('goals.named', { category: getCategoryName(rule.categoryId), rule: formatRule(rule) }),
     formatSentence: ({ categoryId, type, valueMin, days }) =>
       t(`goals.sentences.${type}`, {
         target: formatValue(type, valueMin),
-        days: t(`goals.daysInSentence.${findDayPreset(days) ?? 'custom'}`, { days: formatDays(days) }),
+        days: formatDaysInSentence(days),
         category: getCategoryName(categoryId),
       }),
     formatDistance: (result, status) =>
@@ -86,7 +88,10 @@ function createGoalFormatters(
         distance: formatDuration(getTargetDistance(result) ?? 0),
       }),
     formatMetCount: (type, { metCount, applicableCount }) =>
-      t('goals.counts.metOf', { metCount, total: formatOutcomeCount(type, applicableCount) }),
+      t(type === 'weeklyTotal' ? 'goals.counts.metWeeks' : 'goals.counts.metDays', {
+        metCount,
+        count: applicableCount,
+      }),
   };
 }
 

@@ -31,6 +31,7 @@ export const en = {
   },
   days: { daily: 'Daily', weekdays: 'Weekdays', weekends: 'Weekends', custom: 'Custom', separator: ', ' },
   daysInSentence: { daily: 'every day', weekdays: 'on weekdays', weekends: 'on weekends', custom: 'on {{days}}' },
+  scoredDays: 'Scored {{days}}',
   status: { met: 'Met', missed: 'Missed', pending: 'In progress', notApplicable: 'Not counted' },
   distance: {
     reached: 'Reached',
@@ -50,7 +51,10 @@ export const en = {
     days_other: '{{count, number}} days',
     weeks_one: '{{count, number}} week',
     weeks_other: '{{count, number}} weeks',
-    metOf: '{{metCount, number}} of {{total}}',
+    metDays_one: '{{metCount, number}} of {{count, number}} day',
+    metDays_other: '{{metCount, number}} of {{count, number}} days',
+    metWeeks_one: '{{metCount, number}} of {{count, number}} week',
+    metWeeks_other: '{{metCount, number}} of {{count, number}} weeks',
   },
   effects: {
     min: {
@@ -164,6 +168,7 @@ export const ja: Translation<typeof en> = {
   },
   days: { daily: '毎日', weekdays: '平日', weekends: '土日', custom: 'カスタム', separator: '・' },
   daysInSentence: { daily: '毎日', weekdays: '平日は', weekends: '土日は', custom: '{{days}}曜は' },
+  scoredDays: '{{days}}スコアに反映',
   status: { met: '達成', missed: '未達成', pending: '進行中', notApplicable: '対象外' },
   distance: {
     reached: '達成',
@@ -181,7 +186,8 @@ export const ja: Translation<typeof en> = {
   counts: {
     days_other: '{{count, number}}日',
     weeks_other: '{{count, number}}週',
-    metOf: '{{total}}中{{metCount, number}}回',
+    metDays_other: '{{count, number}}日中{{metCount, number}}日',
+    metWeeks_other: '{{count, number}}週中{{metCount, number}}週',
   },
   effects: {
     min: {
