@@ -8,7 +8,7 @@ import type { AppDriver } from './app-driver';
 import { expect, test } from './fixtures';
 import { PROJECT_DIRECTORY } from './servers';
 
-type StepContext = {
+export type StepContext = {
   page: Page;
   app: AppDriver;
   language: Language;

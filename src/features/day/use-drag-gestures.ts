@@ -107,6 +107,8 @@ export function useDragGestures(options: Options): DragGestures {
 
   const longPressDrag = usePanGesture({
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    // With the default, a swipe whose first step equals the touch slop activates the pan without a long press.
+    minDistance: radius,
     onTouchesDown: (event) => prepareDrag(event, 'longPress'),
     onActivate: startDrag,
     onUpdate: updateDrag,
