@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { defineScreenshots } from '../support/screenshots';
+
+type Context = { page: Page; t: TFunction };
+
+const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
+/** Cards and preset rows are the only buttons of their screens whose text contains a duration. */
+const getDurationButtons = (page: Page) => page.getByRole('button', { name: /\d(h|m|時間|分)/ });
+
+async function chooseFromMenu({ page, t }: Context, item: string) {
+  await tapButton(page, t('day.menu'));
+  await tapButton(page, item);
+}
+
+async function openList(context: Context) {
+  await chooseFromMenu(context, context.t('day.templates'));
+}
+
+async function openDetail(context: Context) {
+  await openList(context);
+  await getDurationButtons(context.page).first().tap();
+}
+
+async function showUsage(context: Context) {
+  await openDetail(context);
+  await context.page.getByTestId('usage-calendar').evaluate((calendar) => calendar.scrollIntoView());
+}
+
+async function openTargetDates(context: Context) {
+  await openDetail(context);
+  await tapButton(context.page, context.t('templates.apply.action'));
+}
+
+async function pickWeekdays({ page, t }: Context) {
+  await page.getByRole('radio', { name: t('templates.dates.weekly') }).tap();
+  for (const index of [0, 3, 5]) await page.getByRole('dialog').getByRole('checkbox').nth(index).tap();
+}
+
+async function openPresets(context: Context) {
+  await chooseFromMenu(context, context.t('day.presets'));
+}
+
+defineScreenshots('templates', {
+  shortcuts: { scenario: 'empty' },
+  list: { steps: openList },
+  'list-crowded': { scenario: 'crowded', steps: openList },
+  'list-empty': { scenario: 'categories-only', steps: openList },
+  detail: { steps: openDetail },
+  'detail-crowded': { scenario: 'crowded', use12h: true, steps: openDetail },
+  'detail-usage': { steps: showUsage },
+  'detail-locked': {
+    plan: 'free',
+    async steps(context) {
+      await openDetail(context);
+      await context.page
+        .getByText(context.t('templates.todos.title'), { exact: true })
+        .evaluate((title) => title.scrollIntoView());
+    },
+  },
+  'detail-empty': {
+    scenario: 'empty',
+    async steps(context) {
+      const { page, t } = context;
+      await openList(context);
+      await tapButton(page, t('templates.add'));
+      await page.getByRole('textbox').fill('Remote');
+      await tapButton(page, t('common.save'));
+      await page.getByTestId('template-donut').waitFor();
+    },
+  },
+  save: { steps: (context) => chooseFromMenu(context, context.t('day.saveTemplate')) },
+  apply: { steps: (context) => chooseFromMenu(context, context.t('day.applyTemplate')) },
+  conflict: {
+    async steps(context) {
+      await chooseFromMenu(context, context.t('day.applyTemplate'));
+      await getDurationButtons(context.page).last().tap();
+    },
+  },
+  copy: {
+    async steps(context) {
+      await chooseFromMenu(context, context.t('day.copyDay'));
+      for (const day of ['14', '20', '27'])
+        await context.page.getByRole('dialog').getByText(day, { exact: true }).tap();
+    },
+  },
+  dates: { steps: openTargetDates },
+  'dates-weekly': {
+    async steps(context) {
+      await openTargetDates(context);
+      await pickWeekdays(context);
+    },
+  },
+  'dates-conflict': {
+    async steps(context) {
+      await openTargetDates(context);
+      await pickWeekdays(context);
+      await tapButton(context.page, context.t('templates.apply.submit', { count: 12 }));
+    },
+  },
+});
+
+defineScreenshots('presets', {
+  list: { steps: openPresets },
+  crowded: { scenario: 'crowded', steps: openPresets },
+  empty: { scenario: 'categories-only', steps: openPresets },
+  editor: {
+    async steps(context) {
+      await openPresets(context);
+      await getDurationButtons(context.page).first().tap();
+    },
+  },
+});
