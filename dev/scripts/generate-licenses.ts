@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+type Manifest = { name: string; license: string; author?: string | { name: string } };
 type Notice = { name: string; license: string; text: string };
 
 const OUTPUT_PATH = 'src/features/settings/licenses.generated.json';
@@ -29,12 +30,21 @@ function readParagraphs(path: string): string {
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 
+/** For a package that offers the MIT licence but is published without the file. The terms are the same for all. */
+function createMitText({ name, license, author = `the ${name} authors` }: Manifest): string {
+  if (!license.includes('MIT'))
+    throw new Error(`Package "${name}" declares the licence "${license}" but has no licence file`);
+  const reactText = readParagraphs('node_modules/react/LICENSE');
+  const holder = typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author.name;
+  return `MIT License\n\nCopyright (c) ${holder}\n\n${reactText.slice(reactText.indexOf('Permission is hereby'))}`;
+}
+
 function readPackageNotice(directory: string): Notice {
-  const { name, license } = readJson<Omit<Notice, 'text'>>(join(directory, 'package.json'));
+  const manifest = readJson<Manifest>(join(directory, 'package.json'));
   const texts = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .map((fileName) => readParagraphs(join(directory, fileName)));
-  return { name, license, text: texts.join('\n\n') };
+  return { name: manifest.name, license: manifest.license, text: texts.join('\n\n') || createMitText(manifest) };
 }
 
 if (!SOURCE_MAP_PATHS.every(existsSync)) {

@@ -21,7 +21,6 @@ export function ArchivedCategoryRow({ category: { id, name } }: { category: Cate
 
   return (
     <ListRow
-      aria-label={t('categories.restoreLabel', { name })}
       leading={<ColorDot color={getCategoryColor(id)} size={18} />}
       title={name}
       color="textSecondary"

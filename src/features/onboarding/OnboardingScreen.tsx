@@ -59,7 +59,7 @@ export function OnboardingScreen(): ReactElement {
             {t(`onboarding.${step}.message`)}
           </Text>
         </View>
-        <SampleDayChart size={clamp(frame.height - CONTROLS_HEIGHT, MIN_CHART_SIZE, frame.width)} />
+        <SampleDayChart size={clamp(frame.height - CONTROLS_HEIGHT, MIN_CHART_SIZE, frame.width - SCREEN_MARGIN)} />
         {step === 'format' && <FormatStep />}
         {step === 'palette' && <PalettePicker paletteIds={BUILT_IN_PALETTE_IDS} />}
         {step === 'notifications' && <SampleNotification />}

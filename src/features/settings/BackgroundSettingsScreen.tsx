@@ -29,7 +29,7 @@ export function BackgroundSettingsScreen(): ReactElement {
           value: background,
           label: t(`settings.background.names.${background}`),
           backgroundColor: getBackgroundColor(background, customColor),
-          preview: <PaletteDonut palette={palette} size={28} />,
+          preview: <PaletteDonut palette={palette} size={40} />,
         }))}
         value={useSetting('background')}
         onChange={(background) => updateSettings({ background })}

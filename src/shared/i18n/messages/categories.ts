@@ -26,7 +26,6 @@ export const en = {
   archivedTitle: 'Archived',
   archivedFootnote: 'These stay in your history and charts. After restoring one, resume its goals in Goals.',
   restore: 'Restore',
-  restoreLabel: 'Restore {{name}}',
   restored: 'Restored “{{name}}”',
 } as const;
 
@@ -56,6 +55,5 @@ export const ja: Translation<typeof en> = {
   archivedTitle: 'アーカイブ済み',
   archivedFootnote: '過去の記録やグラフには表示されます。復元後、目標は目標画面から再開できます。',
   restore: '復元',
-  restoreLabel: '{{name}}を復元',
   restored: '「{{name}}」を復元しました',
 };
