@@ -35,6 +35,8 @@ export function TodoScreen({ route, navigation }: BottomTabScreenProps<TabParamL
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [date]);
 
   function startGroup(groupId: string): void {
+    // A closing sheet dismisses the keyboard, so it has to close before the composer takes the focus.
+    setSheet(null);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     view.openComposer(groupId);
   }
