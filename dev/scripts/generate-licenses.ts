@@ -7,7 +7,11 @@ type Notice = { name: string; license: string; text: string };
 const OUTPUT_PATH = 'src/features/settings/licenses.generated.json';
 const SOURCE_MAP_PATHS = ['build/ios/index.bundle.map', 'build/android/index.bundle.map'];
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
-const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|copyrightnotice)/i;
+const LICENSE_FILE_PATTERN = /^(mit-)?licen[cs]e|^(copyright)?notice/i;
+const STANDARD_TERMS_PATHS: Record<string, string> = {
+  MIT: 'node_modules/react/LICENSE',
+  ISC: 'node_modules/d3-shape/LICENSE',
+};
 
 function readJson<Value>(path: string): Value {
   return JSON.parse(readFileSync(path, 'utf8'));
@@ -30,13 +34,13 @@ function readParagraphs(path: string): string {
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 
-/** For a package that offers the MIT licence but is published without the file. The terms are the same for all. */
-function createMitText({ name, license, author = `the ${name} authors` }: Manifest): string {
-  if (!license.includes('MIT'))
-    throw new Error(`Package "${name}" declares the licence "${license}" but has no licence file`);
-  const reactText = readParagraphs('node_modules/react/LICENSE');
-  const holder = typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author.name;
-  return `MIT License\n\nCopyright (c) ${holder}\n\n${reactText.slice(reactText.indexOf('Permission is hereby'))}`;
+/** For a package published without its licence file: the declared licence's standard terms under its author's name. */
+function createStandardText({ name, license, author }: Manifest): string {
+  const termsPath = STANDARD_TERMS_PATHS[license];
+  if (!termsPath) throw new Error(`Package "${name}" declares the licence "${license}" but has no licence file`);
+  const text = readParagraphs(termsPath);
+  const authorName = typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author?.name;
+  return `Copyright (c) ${authorName || `the ${name} authors`}\n\n${text.slice(text.indexOf('Permission '))}`;
 }
 
 function readPackageNotice(directory: string): Notice {
@@ -44,7 +48,7 @@ function readPackageNotice(directory: string): Notice {
   const texts = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .map((fileName) => readParagraphs(join(directory, fileName)));
-  return { name: manifest.name, license: manifest.license, text: texts.join('\n\n') || createMitText(manifest) };
+  return { name: manifest.name, license: manifest.license, text: texts.join('\n\n') || createStandardText(manifest) };
 }
 
 if (!SOURCE_MAP_PATHS.every(existsSync)) {

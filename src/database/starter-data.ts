@@ -5,6 +5,7 @@ import { insertCategories, listCategories } from './categories';
 import { listGoalRevisions } from './goals';
 import { insertRows } from './insert-rows';
 import type { Database, TableName } from './schema';
+import { writeTemplate } from './templates';
 
 export const STARTER_TABLES: readonly TableName[] = ['templateBlocks', 'templates', 'presets', 'categories'];
 
@@ -28,12 +29,5 @@ export async function writeStarterData(transaction: Database, language: Language
 
   await insertCategories(transaction, createStarterCategories(language));
   await insertRows(transaction, 'presets', createStarterPresets(language));
-  for (const { blocks, defaultTodos, ...template } of createStarterTemplates(language, now)) {
-    await insertRows(transaction, 'templates', [{ ...template, defaultTodos: JSON.stringify(defaultTodos) }]);
-    await insertRows(
-      transaction,
-      'templateBlocks',
-      blocks.map((block) => ({ ...block, templateId: template.id })),
-    );
-  }
+  for (const template of createStarterTemplates(language, now)) await writeTemplate(transaction, template);
 }

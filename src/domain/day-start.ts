@@ -4,6 +4,7 @@ import type { Goal } from './goal';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toClockMinute, toLogicalMinute } from './logical-day';
 import { getDuration, sortByStart } from './minute-range';
 import { isOvernightPair, splitAtDayEnd } from './overnight';
+import { joinWrappedPair } from './template';
 
 export const DEFAULT_DAY_START_HOUR = 0;
 
@@ -75,14 +76,6 @@ export function rebaseBlocks(blocks: readonly Block[], options: DayStartChange &
     }
   }
   return rebasedBlocks;
-}
-
-/** A template's last block continues into its own first one, since the template stands for every day. */
-function joinWrappedPair<Content extends BlockContent>(blocks: readonly Content[]): Content[] {
-  const [first, ...others] = sortByStart(blocks);
-  const last = others.at(-1);
-  if (!first || !last || !isOvernightPair(last, first)) return [...blocks];
-  return [...others.slice(0, -1), { ...last, endMin: MINUTES_PER_DAY + first.endMin }];
 }
 
 /** Rotates one template's blocks within their 24 hours, keeping each one's clock time. The result is in start order. */
