@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '@/app/App';
+import '@/platform/native/notification-presses';
 import { createNativeServices } from '@/platform/native/services';
 import { name as appName } from '../../app.json';
 import { createFakeAppStore } from '../stand-ins/fake-app-store';

@@ -5,13 +5,17 @@ import type { NotificationPermission, Notifier } from '@/platform/notifier';
 export type NotifierCall =
   | ({ method: 'schedule' } & LocalNotification)
   | { method: 'cancel'; id: string }
-  | { method: 'requestPermission' | 'openSystemSettings' };
+  | { method: 'requestPermission' | 'openSystemSettings' | 'openExactAlarmSettings' };
 
 export type FakeNotifier = Notifier & {
   calls: NotifierCall[];
+  channelName: string | null;
   setPermission(permission: NotificationPermission): void;
   /** Sets what the user answers when `requestPermission` prompts. The default is `granted`. */
   setPromptResult(permission: NotificationPermission): void;
+  setExactAlarmsAllowed(isAllowed: boolean): void;
+  /** Makes `schedule` reject while `isFailing` is true. */
+  setScheduleFailing(isFailing: boolean): void;
   pressNotification(id: string): void;
 };
 
@@ -21,11 +25,18 @@ export function createFakeNotifier(clock: Clock, initialPermission: Notification
   const pressListeners = new Set<(id: string) => void>();
   let permission = initialPermission;
   let promptResult: NotificationPermission = 'granted';
+  let areExactAlarmsAllowed = true;
+  let isScheduleFailing = false;
 
   return {
     calls,
+    channelName: null,
+    async registerChannel(name) {
+      this.channelName = name;
+    },
     async schedule(id, at, title, body) {
       calls.push({ method: 'schedule', id, at, title, body });
+      if (isScheduleFailing) throw new Error(`Simulated failure to schedule notification "${id}"`);
       if (at > clock.getNow()) notificationsById.set(id, { id, at, title, body });
     },
     async cancel(id) {
@@ -46,6 +57,10 @@ export function createFakeNotifier(clock: Clock, initialPermission: Notification
     async openSystemSettings() {
       calls.push({ method: 'openSystemSettings' });
     },
+    canUseExactAlarms: async () => areExactAlarmsAllowed,
+    async openExactAlarmSettings() {
+      calls.push({ method: 'openExactAlarmSettings' });
+    },
     subscribeToPress(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);
@@ -55,6 +70,12 @@ export function createFakeNotifier(clock: Clock, initialPermission: Notification
     },
     setPromptResult(nextPromptResult) {
       promptResult = nextPromptResult;
+    },
+    setExactAlarmsAllowed(isAllowed) {
+      areExactAlarmsAllowed = isAllowed;
+    },
+    setScheduleFailing(isFailing) {
+      isScheduleFailing = isFailing;
     },
     pressNotification(id) {
       for (const listener of pressListeners) listener(id);

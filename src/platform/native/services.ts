@@ -5,6 +5,7 @@ import { createStoreBilling } from './billing';
 import { clock } from './clock';
 import { deviceLocale } from './device-locale';
 import { haptics } from './haptics';
+import { createNativeNotifier } from './notifier';
 import { settingsStorage } from './settings-storage';
 import NativeHinowaBilling from './specs/NativeHinowaBilling';
 import NativeHinowaWidget from './specs/NativeHinowaWidget';
@@ -12,12 +13,12 @@ import { createSqliteDriver } from './sqlite-driver';
 import { tokenStorage } from './token-storage';
 
 export function createNativeServices({ apiBaseUrl }: { apiBaseUrl: string }): Services {
-  // @ts-expect-error The Notifee notifier is not wired yet.
   return {
     clock,
     sqliteDriver: createSqliteDriver(),
     settingsStorage,
     tokenStorage,
+    notifier: createNativeNotifier(),
     createBilling: (verifyReceipt) => createStoreBilling(NativeHinowaBilling, verifyReceipt),
     AdSlot: AdPlaceholder,
     haptics,
