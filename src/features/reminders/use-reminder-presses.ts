@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { parseReminderId } from '@/domain/reminder-id';
+import { useOpenDay } from '@/shared/navigation/use-open-day';
+import { useStores } from '@/stores/stores-context';
+
+/** Opens the day or the report that a pressed notification was scheduled for. */
+export function useReminderPresses(): void {
+  const { services, clockStore } = useStores();
+  const navigation = useNavigation();
+  const openDay = useOpenDay();
+
+  useEffect(
+    () =>
+      services.notifier.subscribeToPress((id) => {
+        const target = parseReminderId(id);
+        if (!target) return;
+        // A press can precede the foreground event, whose day rollover would move the view off `target.date`.
+        clockStore.getState().handleClockEvent('tick');
+
+        const { kind, date } = target;
+        if (kind === 'dailyReport' || kind === 'weeklyReport') {
+          const level = kind === 'dailyReport' ? 'day' : 'week';
+          navigation.navigate('Tabs', { screen: 'Reports', params: { level, date } }, { pop: true });
+        } else {
+          openDay(date);
+        }
+      }),
+    [services, clockStore, navigation, openDay],
+  );
+}

@@ -1,0 +1,50 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { ReminderSync } from '@/features/reminders/ReminderSync';
+import { renderWithProviders } from '../../support/render-with-providers';
+import { setTimeZone } from '../../support/time-zones';
+
+const BLOCK = { startMin: 900, endMin: 960, categoryId: 'work', title: 'Work', notifyOffset: 0 } as const;
+
+async function renderReminderSync() {
+  const stores = await renderWithProviders(<ReminderSync />);
+  const { notifier } = stores.services;
+
+  function waitForPending(expected: object) {
+    const assertPending = async () =>
+      expect(await notifier.getPending()).toContainEqual(expect.objectContaining(expected));
+    return waitFor(assertPending, { timeout: 10_000 });
+  }
+
+  await waitForPending({ title: 'Today’s schedule' });
+  const saveBlock = () =>
+    act(() => stores.dayStore.getState().saveBlock({ date: '2027-01-14', content: BLOCK, replaced: [] }));
+  return { ...stores, waitForPending, saveBlock };
+}
+
+test('a language change renames the channel and rewords the notifications', async () => {
+  const { services, settingsStore, waitForPending } = await renderReminderSync();
+  await act(() => settingsStore.getState().updateSettings({ language: 'ja' }));
+  await waitForPending({ title: '今日の予定' });
+  expect(services.notifier.channelName).toBe('リマインダー');
+});
+
+test('a time-zone change moves the notifications', async () => {
+  const { services, waitForPending } = await renderReminderSync();
+  setTimeZone('Asia/Bangkok');
+  act(() => services.clock.resync());
+  await waitForPending({ at: new Date('2027-01-14T00:30Z') });
+});
+
+test('leaving the app schedules a saved block without waiting for a timer', async () => {
+  const { services, saveBlock } = await renderReminderSync();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  await saveBlock();
+  const [, handleChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  await act(async () => {
+    handleChange('background');
+    await new Promise((resolve) => setImmediate(() => resolve(undefined)));
+  });
+  jest.useRealTimers();
+  expect(await services.notifier.getPending()).toContainEqual(expect.objectContaining({ title: 'Work starts now' }));
+});
