@@ -163,3 +163,25 @@ test('Undo brings back a deleted template', async ({ openApp, page }) => {
   await getButton(page, 'Undo').tap();
   await expect(getCard(page, 'Workday')).toBeVisible();
 });
+
+test('a date can be dropped from a weekly pattern', async ({ openApp, page }) => {
+  const app = await openApp();
+  await openTemplate(page, 'Workday');
+  await getButton(page, 'Apply to dates').tap();
+  await page.getByRole('radio', { name: 'By weekday' }).tap();
+  await page.getByRole('checkbox', { name: 'Monday' }).tap();
+  await page.getByRole('radio', { name: '2 weeks', exact: true }).tap();
+  await page.getByRole('dialog').getByLabel('Mon, Jan 18').tap();
+  await getButton(page, 'Apply to 1 date').tap();
+  await expect(page.getByRole('status')).toContainText('Applied “Workday” to Mon, Jan 25');
+  expect(await app.queryDatabase(SELECT_USE_DATES)).toEqual([{ date: '2027-01-25' }]);
+});
+
+test('the overnight block of a template is edited as one', async ({ openApp, page }) => {
+  await openApp();
+  await openTemplate(page, 'Workday');
+  await page.getByText('23:00 – 06:30 · Sleep').tap();
+  await getButton(page, 'Decrease End').tap();
+  await saveBlock(page);
+  await expect(page.getByText('23:00 – 06:25 · Sleep')).toBeVisible();
+});

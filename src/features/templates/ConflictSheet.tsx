@@ -35,8 +35,8 @@ export function ConflictSheet({ dates, conflicts, onResolve }: ConflictSheetProp
   const message = isSingleDate
     ? t('templates.conflict.singleMessage', { count: blocks.length, date: formatDate(dates[0]!) })
     : t('templates.conflict.multipleMessage', {
-        dates: t('templates.dates.count', { count: conflictDateCount }),
-        total: dates.length,
+        conflictCount: conflictDateCount,
+        dateCount: dates.length,
       });
   const rows = isSingleDate
     ? blocks.map((block) => (

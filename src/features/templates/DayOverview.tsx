@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
 import { sumDurations } from '@/domain/minute-range';
-import { joinWrappedPair } from '@/domain/template';
 import { sumMinutesByCategory } from '@/domain/time-totals';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { MiniDonut } from '@/shared/donut-chart/MiniDonut';
@@ -28,7 +27,7 @@ export function DayOverview({ title, blocks, todoCount = 0 }: DayOverviewProps):
     .slice(0, LEGEND_CATEGORY_COUNT);
   const totals =
     blocks.length > 0
-      ? [t('day.blockCount', { count: joinWrappedPair(blocks).length }), formatDuration(sumDurations(blocks))]
+      ? [t('day.blockCount', { count: blocks.length }), formatDuration(sumDurations(blocks))]
       : [t('templates.noBlocks')];
   if (todoCount > 0) totals.push(t('templates.todoCount', { count: todoCount }));
 

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getUpcomingWeeks, listDatesOnWeekdays, MAX_TARGET_DATE_COUNT } from '@/domain/block-copy';
+import { DonutCalendar } from '@/shared/donut-chart/DonutCalendar';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -8,7 +9,6 @@ import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
-import { TargetCalendar } from './TargetCalendar';
 import { useCopyFlow, type CopyRequest } from './use-copy-flow';
 import { WeeklyFields, type WeeklyPattern } from './WeeklyFields';
 
@@ -25,7 +25,10 @@ type TargetDatesSheetProps = PropsWithChildren<
   }
 >;
 
-/** Picks dates on a calendar or by weekday, and copies `contents` to them. `children` appear below the picker. */
+/**
+ * Picks dates and copies `contents` to them. A weekly pattern fills the calendar's selection, which the user can then
+ * adjust date by date. `children` appear below the calendar.
+ */
 export function TargetDatesSheet({
   title,
   contents,
@@ -40,18 +43,23 @@ export function TargetDatesSheet({
   const today = useToday();
   const { startCopy, conflictSheet } = useCopyFlow(onClose);
   const [mode, setMode] = useState<(typeof MODES)[number]>('calendar');
-  const [pickedDates, setPickedDates] = useState<readonly string[]>([]);
+  const [dates, setDates] = useState<readonly string[]>([]);
   const [pattern, setPattern] = useState(INITIAL_PATTERN);
 
-  const weeklyDates = listDatesOnWeekdays(getUpcomingWeeks(today, pattern.weekCount), pattern.weekdayIndexes);
-  const dates = mode === 'calendar' ? pickedDates : weeklyDates.filter((date) => date !== sourceDate);
   const isOverLimit = dates.length > MAX_TARGET_DATE_COUNT;
   const outerDates = dates.filter((_, index) => index === 0 || index === dates.length - 1);
 
-  function toggleDate(date: string): void {
-    setPickedDates((picked) =>
-      picked.includes(date) ? picked.filter((other) => other !== date) : [...picked, date].sort(),
+  function selectPattern(nextPattern: WeeklyPattern): void {
+    const patternDates = listDatesOnWeekdays(
+      getUpcomingWeeks(today, nextPattern.weekCount),
+      nextPattern.weekdayIndexes,
     );
+    setPattern(nextPattern);
+    setDates(patternDates.filter((date) => date !== sourceDate));
+  }
+
+  function toggleDate(date: string): void {
+    setDates((picked) => (picked.includes(date) ? picked.filter((other) => other !== date) : [...picked, date].sort()));
   }
 
   const footer = (
@@ -78,16 +86,13 @@ export function TargetDatesSheet({
           value={mode}
           onChange={setMode}
         />
-        {mode === 'calendar' ? (
-          <TargetCalendar
-            initialMonth={sourceDate ?? today}
-            selectedDates={pickedDates}
-            disabledDate={sourceDate}
-            onToggle={toggleDate}
-          />
-        ) : (
-          <WeeklyFields value={pattern} onChange={setPattern} />
-        )}
+        {mode === 'weekly' && <WeeklyFields value={pattern} onChange={selectPattern} />}
+        <DonutCalendar
+          initialMonth={sourceDate ?? today}
+          selectedDates={dates}
+          disabledDate={sourceDate}
+          onPressDate={toggleDate}
+        />
         {children}
       </Sheet>
       {conflictSheet}

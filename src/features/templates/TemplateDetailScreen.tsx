@@ -29,8 +29,9 @@ export function TemplateDetailScreen(): ReactElement {
     toastStore.getState().showToast({ message: t('templates.deleted', { name: deleted.name }), undo });
   }
 
-  if (template)
+  if (template) {
     return <TemplateDetail template={template} onDelete={() => runAction(() => deleteTemplate(template))} />;
+  }
   return (
     <Screen>
       <AppBar title={t('templates.title')} leading={<BackButton />} />

@@ -6,11 +6,15 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { BlockContent } from '@/domain/block';
 import { getMinuteAtPoint, isPointOnRing } from '@/domain/donut-geometry';
 import { sumDurations } from '@/domain/minute-range';
-import { joinWrappedPair } from '@/domain/template';
 import { ArcLayer } from '@/shared/donut-chart/ArcLayer';
 import { BlockLabel } from '@/shared/donut-chart/BlockLabel';
 import { DonutChart, getRing } from '@/shared/donut-chart/DonutChart';
-import { getHourMarkSideMargin, HourGridLayer, HourMarkLayer } from '@/shared/donut-chart/HourMarkLayer';
+import {
+  getHourMarkSideMargin,
+  HOUR_MARK_MARGIN,
+  HourGridLayer,
+  HourMarkLayer,
+} from '@/shared/donut-chart/HourMarkLayer';
 import { useBlockArcs, useGapArcs } from '@/shared/donut-chart/use-day-arcs';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
@@ -18,6 +22,7 @@ import { Text } from '@/shared/ui/Text';
 import { useSetting } from '@/stores/hooks';
 
 const MAX_RING_DIAMETER = 290;
+const MIN_RADIUS_FOR_TITLE_TEXT = 76;
 const MAX_TAP_DISTANCE = 12;
 
 type TemplateDonutProps = { blocks: readonly BlockContent[]; onPressMinute: (minute: number) => void };
@@ -43,19 +48,28 @@ export function TemplateDonut({ blocks, onPressMinute }: TemplateDonutProps): Re
   const center = (
     <>
       {blocks.length > 0 && (
-        <Text variant="heading" isTabular isCompact allowFontScaling={false}>
+        <Text
+          variant={ring.innerRadius >= MIN_RADIUS_FOR_TITLE_TEXT ? 'title' : 'heading'}
+          isTabular
+          isCompact
+          allowFontScaling={false}
+        >
           {formatDuration(sumDurations(blocks))}
         </Text>
       )}
       <Text variant="caption" color="textSecondary" align="center" allowFontScaling={false}>
-        {blocks.length > 0 ? t('day.blockCount', { count: joinWrappedPair(blocks).length }) : t('day.tapToAdd')}
+        {blocks.length > 0 ? t('day.blockCount', { count: blocks.length }) : t('day.tapToAdd')}
       </Text>
     </>
   );
 
   return (
     <GestureDetector gesture={tap}>
-      <View testID="template-donut" collapsable={false} style={styles.donut}>
+      <View
+        testID="template-donut"
+        collapsable={false}
+        style={[styles.donut, { marginVertical: HOUR_MARK_MARGIN - margin }]}
+      >
         <DonutChart size={size} margin={margin} center={center}>
           <HourMarkLayer />
           <ArcLayer arcs={gapArcs} />

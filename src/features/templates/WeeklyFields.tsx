@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
-import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
 import { Text } from '@/shared/ui/Text';
+import { WeekdayChips } from '@/shared/ui/WeekdayChips';
 
 export type WeeklyPattern = { weekdayIndexes: readonly number[]; weekCount: number };
 
@@ -16,14 +15,6 @@ type WeeklyFieldsProps = { value: WeeklyPattern; onChange: (pattern: WeeklyPatte
 
 export function WeeklyFields({ value, onChange }: WeeklyFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekday } = useFormatters();
-
-  function toggleWeekday(index: number): void {
-    const weekdayIndexes = value.weekdayIndexes.includes(index)
-      ? value.weekdayIndexes.filter((other) => other !== index)
-      : [...value.weekdayIndexes, index];
-    onChange({ ...value, weekdayIndexes });
-  }
 
   return (
     <>
@@ -31,19 +22,10 @@ export function WeeklyFields({ value, onChange }: WeeklyFieldsProps): ReactEleme
         <Text variant="captionStrong" color="textSecondary">
           {t('templates.dates.weekdays')}
         </Text>
-        <View style={styles.chips}>
-          {WEEKDAY_INDEXES.map((index) => (
-            <Chip
-              key={index}
-              role="checkbox"
-              label={formatWeekday(index, 'short')}
-              accessibilityLabel={formatWeekday(index, 'long')}
-              isSelected={value.weekdayIndexes.includes(index)}
-              isStretched
-              onPress={() => toggleWeekday(index)}
-            />
-          ))}
-        </View>
+        <WeekdayChips
+          value={value.weekdayIndexes}
+          onChange={(weekdayIndexes) => onChange({ ...value, weekdayIndexes })}
+        />
       </View>
       <View role="radiogroup" aria-label={t('templates.dates.weeks')} style={styles.field}>
         <Text variant="captionStrong" color="textSecondary">

@@ -72,7 +72,8 @@ export const en = {
     title: 'Replace overlapping blocks?',
     singleMessage_one: 'This block on {{date}} is in the way. Your other blocks stay.',
     singleMessage_other: 'These {{count}} blocks on {{date}} are in the way. Your other blocks stay.',
-    multipleMessage: 'Blocks are in the way on {{dates}} of the {{total}} you chose. Your other blocks stay.',
+    multipleMessage:
+      'These blocks are in the way on {{conflictCount}} of the {{dateCount}} dates. Your other blocks stay.',
     overnight: '“{{title}}” runs overnight. Its part on the other date stays.',
     replace: 'Replace',
     skip_one: 'Skip this date',
@@ -146,7 +147,8 @@ export const ja: Translation<typeof en> = {
   conflict: {
     title: '重なる予定を置き換えますか？',
     singleMessage_other: '{{date}}の次の{{count}}件と時間が重なります。ほかの予定はそのまま残ります。',
-    multipleMessage: '選んだ{{total}}日のうち{{dates}}で時間が重なります。ほかの予定はそのまま残ります。',
+    multipleMessage:
+      '{{dateCount}}日分のうち{{conflictCount}}日分で、次の予定と時間が重なります。ほかの予定はそのまま残ります。',
     overnight: '「{{title}}」は日をまたぐ予定です。前後の日の部分は残ります。',
     replace: '置き換える',
     skip_other: '重なる{{count}}日分をスキップ',

@@ -2,24 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { listBlocks } from '@/database/blocks';
 import { groupBlocksByDate } from '@/domain/block';
 import { getMonthRange } from '@/domain/calendar-date';
-import { DonutDateCell } from '@/shared/donut-chart/DonutDateCell';
 import { MonthCalendar } from '@/shared/ui/MonthCalendar';
 import { useDatabaseQuery } from '@/stores/use-database-query';
+import { DonutDateCell } from './DonutDateCell';
 
-type TargetCalendarProps = {
+type DonutCalendarProps = {
   initialMonth: string;
   selectedDates: readonly string[];
   disabledDate?: string;
-  onToggle: (date: string) => void;
+  onPressDate: (date: string) => void;
 };
 
-/** A planned date shows its donut, so that the user sees where a copy would meet other blocks. */
-export function TargetCalendar({
+/** A month calendar in which each date that has blocks is drawn inside its donut. */
+export function DonutCalendar({
   initialMonth,
   selectedDates,
   disabledDate,
-  onToggle,
-}: TargetCalendarProps): ReactElement {
+  onPressDate,
+}: DonutCalendarProps): ReactElement {
   const [month, setMonth] = useState(initialMonth);
   const range = getMonthRange(month);
   const { data: blocksByDate } = useDatabaseQuery({
@@ -38,7 +38,7 @@ export function TargetCalendar({
           blocks={blocksByDate?.[date]}
           isSelected={selectedDates.includes(date)}
           isDisabled={date === disabledDate}
-          onPress={onToggle}
+          onPress={onPressDate}
         />
       )}
     />
