@@ -58,7 +58,7 @@ export const en = {
 } as const;
 
 export const ja: Translation<typeof en> = {
-  periods: { week: '週', month: '月', year: '年', custom: 'カスタム' },
+  periods: { week: '週', month: '月', year: '年', custom: '指定' },
   previousPeriod: '前の期間',
   nextPeriod: '次の期間',
   weekdays: '曜日',
