@@ -8,12 +8,12 @@ import type { LatestMemo } from '@/domain/memo';
 import { PlainTextInput } from '@/shared/notes/PlainTextInput';
 import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
+import { useExclusiveAction } from '@/shared/templates/use-exclusive-action';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { useRunAction } from '@/shared/ui/use-run-action';
 import { createMemoEditorStore } from '@/stores/memo-editor-store';
 import { useStores } from '@/stores/stores-context';
 import { JournalDayStrip } from './JournalDayStrip';
@@ -25,7 +25,7 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = useStores();
-  const runAction = useRunAction();
+  const runAction = useExclusiveAction();
   const deleteMemo = useDeleteMemo();
   const { hasAccess, requireAccess } = useFeatureAccess('memo');
   const [editorStore] = useState(() => createMemoEditorStore(memo, stores));
@@ -37,6 +37,8 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
   useAutosave(editorStore, hasAccess);
 
   async function deleteAndLeave(): Promise<void> {
+    // The button stays on screen during the closing transition, and a second delete would replace the Undo.
+    if (!navigation.isFocused()) return;
     // Saving first lets Undo bring back the last keystrokes too.
     if (!(await flush())) return;
     await deleteMemo(memo);

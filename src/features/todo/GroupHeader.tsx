@@ -47,7 +47,7 @@ export const GroupHeader = memo(function GroupHeader({
             {name}
           </Text>
           {openCount > 0 && (
-            <Text color="textSecondary" isTabular isCompact>
+            <Text color="textSecondary" isTabular isCompact style={styles.count}>
               {openCount}
             </Text>
           )}
@@ -81,4 +81,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 });

@@ -2,8 +2,7 @@ import LockIcon from '@material-symbols/svg-400/rounded/lock.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { getRemainingTrialDays, isPremiumActive } from '@/domain/premium';
+import { usePlanStatus } from '@/shared/premium/use-plan-status';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/Banner';
 import { Text } from '@/shared/ui/Text';
@@ -13,15 +12,12 @@ import { useStores } from '@/stores/stores-context';
 /** The days left during the trial, the read-only banner after it, and nothing with Premium. */
 export function PlanNotice({ feature }: { feature: 'todo' | 'memo' }): ReactElement | null {
   const { t } = useTranslation();
-  const { settingsStore, clockStore, sheetStore } = useStores();
-  const plan = useStore(settingsStore, (state) => state.settings);
-  const trialDayCount = useStore(clockStore, ({ now }) =>
-    isPremiumActive(plan, now) ? null : getRemainingTrialDays(plan, now),
-  );
+  const { sheetStore } = useStores();
+  const { plan, remainingTrialDays } = usePlanStatus();
   const openPaywall = (): void => sheetStore.getState().openPaywall({ feature });
 
-  if (trialDayCount === null) return null;
-  if (trialDayCount === 0) {
+  if (plan === 'premium') return null;
+  if (plan === 'free') {
     return (
       <Banner
         icon={LockIcon}
@@ -34,7 +30,7 @@ export function PlanNotice({ feature }: { feature: 'todo' | 'memo' }): ReactElem
   return (
     <Touchable onPress={openPaywall} style={styles.trialLine}>
       <Text variant="caption" color="textSecondary" style={styles.trialText}>
-        {t('todo.trial.daysLeft', { count: trialDayCount })}
+        {t('todo.trial.daysLeft', { count: remainingTrialDays })}
       </Text>
       <Text variant="captionStrong" color="accent" isCompact>
         {t('todo.trial.seePlans')}

@@ -56,7 +56,7 @@ export const ja: Translation<typeof en> = {
   deleteEntry: '日記を削除',
   memoDeleted: 'メモを削除しました',
   entryDeleted: '日記を削除しました',
-  locked: '現在は閲覧のみです。編集にはプレミアムが必要です。',
+  locked: '閲覧のみ可能です。編集はプレミアム限定です。',
   search: {
     label: '日記とメモを検索',
     clear: '検索をクリア',

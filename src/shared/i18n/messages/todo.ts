@@ -87,11 +87,11 @@ export const ja: Translation<typeof en> = {
   },
   empty: {
     title: 'ToDoはまだありません',
-    message: 'やることを書き出しましょう。日付をつけると、その日の予定と一緒に確認できます。',
+    message: '日付をつけると、その日の予定と一緒に確認できます。',
     dateTitle: 'この日のToDoはありません',
     dateMessage: '日付をつけたToDoは、その日の予定の下にも表示されます。',
   },
   day: { progress: '{{doneCount}}/{{count}} 完了', allDone: 'すべて完了しました', none: 'この日のToDoはありません' },
   trial: { daysLeft_other: '無料体験は残り{{count}}日', seePlans: 'プランを見る' },
-  locked: '現在は閲覧のみです。編集にはプレミアムが必要です。',
+  locked: '閲覧のみ可能です。編集はプレミアム限定です。',
 };
