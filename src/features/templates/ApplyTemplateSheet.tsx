@@ -32,7 +32,7 @@ export function ApplyTemplateSheet({ date, onClose }: { date: string; onClose: (
 
   if (templates.length === 0) {
     return (
-      <Sheet title={t('day.applyTemplate')} onClose={onClose}>
+      <Sheet title={t('templates.apply.title')} onClose={onClose}>
         <NoTemplates onCreate={openTemplates} />
       </Sheet>
     );
@@ -40,7 +40,7 @@ export function ApplyTemplateSheet({ date, onClose }: { date: string; onClose: (
 
   return (
     <>
-      <Sheet title={t('day.applyTemplate')} onClose={onClose}>
+      <Sheet title={t('templates.apply.title')} onClose={onClose}>
         <Text variant="caption" color="textSecondary" align="center">
           {t('templates.apply.hint', { date: formatDate(date) })}
         </Text>

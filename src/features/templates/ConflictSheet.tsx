@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { groupBlocksByDate } from '@/domain/block';
 import type { CopyConflicts, CopyTarget } from '@/domain/block-copy';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -86,7 +86,10 @@ export function ConflictSheet({ dates, conflicts, onResolve }: ConflictSheetProp
     >
       <Text color="textSecondary">{message}</Text>
       {splitBlock && <Banner message={t('templates.conflict.overnight', { title: splitBlock.title })} />}
-      <RowGroup>{rows}</RowGroup>
+      {/* No row is a control, so the list itself takes focus for scrolling by keyboard. */}
+      <View tabIndex={0}>
+        <RowGroup>{rows}</RowGroup>
+      </View>
     </Sheet>
   );
 }

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
-import { sumDurations } from '@/domain/minute-range';
 import { sumMinutesByCategory } from '@/domain/time-totals';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { MiniDonut } from '@/shared/donut-chart/MiniDonut';
-import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { ColorDot } from '@/shared/ui/ColorDot';
 import { Text } from '@/shared/ui/Text';
@@ -20,15 +18,11 @@ type DayOverviewProps = { title: string; blocks: readonly BlockContent[]; todoCo
 /** A small donut of a template or a date, beside its title, its totals and its largest categories. */
 export function DayOverview({ title, blocks, todoCount = 0 }: DayOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const { getCategoryColor, getCategoryName } = useCategoryLookup();
   const largestCategories = [...sumMinutesByCategory(blocks)]
     .sort(([, firstMinutes], [, secondMinutes]) => secondMinutes - firstMinutes)
     .slice(0, LEGEND_CATEGORY_COUNT);
-  const totals =
-    blocks.length > 0
-      ? [t('day.blockCount', { count: blocks.length }), formatDuration(sumDurations(blocks))]
-      : [t('templates.noBlocks')];
+  const totals = [blocks.length > 0 ? t('day.blockCount', { count: blocks.length }) : t('templates.noBlocks')];
   if (todoCount > 0) totals.push(t('templates.todoCount', { count: todoCount }));
 
   return (

@@ -20,7 +20,7 @@ export function SaveTemplateSheet({ date, onClose }: { date: string; onClose: ()
   }
 
   return (
-    <TemplateNameSheet title={t('day.saveTemplate')} onSave={saveTemplate} onClose={onClose}>
+    <TemplateNameSheet title={t('templates.saveTitle')} onSave={saveTemplate} onClose={onClose}>
       <DayOverview title={formatDate(date)} blocks={blocks} />
       <OvernightNote date={date} />
     </TemplateNameSheet>

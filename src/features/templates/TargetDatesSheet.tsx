@@ -27,7 +27,7 @@ type TargetDatesSheetProps = PropsWithChildren<
 
 /**
  * Picks dates and copies `contents` to them. A weekly pattern fills the calendar's selection, which the user can then
- * adjust date by date. `children` appear below the calendar.
+ * adjust date by date. `children` appear at the top.
  */
 export function TargetDatesSheet({
   title,
@@ -81,6 +81,7 @@ export function TargetDatesSheet({
   return (
     <>
       <Sheet title={title} footer={footer} onClose={onClose}>
+        {children}
         <SegmentedControl
           options={MODES.map((value) => ({ value, label: t(`templates.dates.${value}`) }))}
           value={mode}
@@ -93,7 +94,6 @@ export function TargetDatesSheet({
           disabledDate={sourceDate}
           onPressDate={toggleDate}
         />
-        {children}
       </Sheet>
       {conflictSheet}
     </>

@@ -7,6 +7,7 @@ export const en = {
   fromNothing: 'Start from an empty day',
   name: 'Template name',
   namePlaceholder: 'Office day, Exam week…',
+  saveTitle: 'Save as template',
   saved: 'Saved “{{name}}” as a template',
   deleted: 'Deleted “{{name}}”. The days you planned with it are unchanged.',
   delete: 'Delete template',
@@ -41,6 +42,7 @@ export const en = {
     marked: 'applied',
   },
   apply: {
+    title: 'Apply template',
     action: 'Apply to dates',
     hint: 'Tap a template to add its blocks to {{date}}.',
     manage: 'Manage templates',
@@ -84,11 +86,12 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   title: 'テンプレート',
-  add: 'テンプレートを作成',
+  add: 'テンプレート作成',
   fromDay: '{{date}}の予定から作る',
   fromNothing: '白紙から作る',
   name: 'テンプレート名',
   namePlaceholder: '出社日、テスト期間など',
+  saveTitle: 'テンプレート保存',
   saved: '「{{name}}」をテンプレートに保存しました',
   deleted: '「{{name}}」を削除しました。適用済みの予定は残ります。',
   delete: 'テンプレートを削除',
@@ -97,7 +100,7 @@ export const ja: Translation<typeof en> = {
   overnightNote: '日をまたぐ予定は、この日の円に入っている部分だけが対象です。',
   empty: {
     title: 'テンプレートはまだありません',
-    message: 'よくある1日を保存しておくと、ワンタップで予定を入れられます。',
+    message: 'よくある1日を保存しておけば、1回のタップで予定を入れられます。',
     action: 'テンプレートを作る',
   },
   missing: { title: 'テンプレートが見つかりません', message: '削除されたか、バックアップの復元で置き換えられました。' },
@@ -111,7 +114,7 @@ export const ja: Translation<typeof en> = {
     placeholder: 'お弁当を用意する',
     remove: '「{{text}}」を削除',
     removed: 'いつものToDoから削除しました',
-    note: 'テンプレートを適用した日のToDoに追加されます。',
+    note: '適用した日のToDoに追加されます。',
     lockedNote: 'ToDoはプレミアムの機能のため、いまは予定だけが適用されます。',
   },
   usage: {
@@ -121,6 +124,7 @@ export const ja: Translation<typeof en> = {
     marked: '適用済み',
   },
   apply: {
+    title: 'テンプレート適用',
     action: '日付を選んで適用',
     hint: 'タップすると{{date}}に予定が入ります。',
     manage: 'テンプレートを管理',
