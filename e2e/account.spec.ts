@@ -24,6 +24,10 @@ async function restoreBackup(page: Page) {
   await getButton(page, 'Replace and restore').tap();
 }
 
+function waitForUpload(page: Page) {
+  return page.waitForResponse((response) => response.request().method() === 'PUT' && response.ok());
+}
+
 async function returnToDay(page: Page) {
   await getButton(page, 'Back').last().tap();
   await getButton(page, 'Back').last().tap();
@@ -85,8 +89,19 @@ test('a block saved offline is backed up at the next launch', async ({ openApp, 
   await app.relaunch({ offline: true });
   await addBlock(page, { hour: 9, title: '勉強 "😀"' });
 
-  const upload = page.waitForResponse((response) => response.request().method() === 'PUT' && response.ok());
+  const upload = waitForUpload(page);
   await app.relaunch();
+  expect(await (await upload).json()).toMatchObject({ blockCount: 1 });
+});
+
+test('a change is backed up on a later minute, without opening the account screen', async ({ openApp, page }) => {
+  const app = await openApp({ plan: 'premium' });
+  await signInAndBackUp(page);
+  await returnToDay(page);
+  await addBlock(page, { hour: 9 });
+
+  const upload = waitForUpload(page);
+  await app.advanceMinutes(5);
   expect(await (await upload).json()).toMatchObject({ blockCount: 1 });
 });
 

@@ -45,7 +45,7 @@ test('a comment is read from the cache after an offline relaunch', async ({ open
 });
 
 test('the server accepts every period, and consent is asked only once', async ({ openApp, page }) => {
-  await openApp();
+  await openApp({ scenario: 'crowded', dayStartHour: 5 });
   await writeFirstReview(page);
   for (const level of ['Week', 'Month', 'Year']) {
     await page.getByText(level, { exact: true }).tap();

@@ -12,7 +12,7 @@ import { defineScreenshots } from '../support/screenshots';
 
 type Context = { page: Page; t: TFunction };
 
-const EMAIL = 'aoi.tanaka@example.com';
+const EMAIL = 'aoi.tanaka.planning@students.example.ac.jp';
 const BACKUP = { etag: '"1"', lastBackupAt: Date.parse('2027-01-13T14:20+09:00'), blockCount: 1284, formatVersion: 1 };
 const EARLIER_BACKUP = { ...BACKUP, etag: '"2"', lastBackupAt: Date.parse('2027-01-11T21:05+09:00') };
 
@@ -75,6 +75,7 @@ defineScreenshots('account', {
   expired: { plan: 'premium', steps: backUpAgain((page) => stubError(page, '/backup', 401, { code: 'unauthorized' })) },
   'backup-found': { scenario: 'empty', steps: (context) => signIn(context, EARLIER_BACKUP) },
   conflict: {
+    scenario: 'crowded',
     plan: 'premium',
     steps: backUpAgain((page) => stubResponse(page, '/backup/metadata', 200, EARLIER_BACKUP)),
   },

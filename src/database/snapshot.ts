@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { BATCH_SIZE, forEachBatch, type YieldToUi } from '@/domain/batches';
 import {
   SNAPSHOT_TABLES,
@@ -54,14 +54,22 @@ const CODECS: { [Table in SnapshotTable]: Codec<Table> } = {
 /** The primary keys of the WITHOUT ROWID tables. The others are read by `rowid`, which keeps their insertion order. */
 const PAGE_KEYS: Partial<Record<SnapshotTable, string[]>> = { blocks: ['date', 'startMin'], moods: ['date'] };
 
+function getKeyColumns(table: SnapshotTable): string[] {
+  return PAGE_KEYS[table] ?? ['rowid'];
+}
+
+function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
+  return sql.join(columns.map((column) => sql.ref(column)));
+}
+
 /** Pages by key, because OFFSET would make the total time quadratic. Records keep `rowid` until they are parsed. */
 async function readRecords<Table extends SnapshotTable>(
   database: Database,
   table: Table,
   yieldToUi: YieldToUi,
 ): Promise<SnapshotRecord<Table>[]> {
-  const keyColumns = PAGE_KEYS[table] ?? ['rowid'];
-  const key = sql.join(keyColumns.map((column) => sql.ref(column)));
+  const keyColumns = getKeyColumns(table);
+  const key = joinColumns(keyColumns);
   const columns = table in PAGE_KEYS ? sql`*` : sql`*, rowid`;
   const records: SnapshotRecord<Table>[] = [];
   let condition = sql`1`;
@@ -94,6 +102,17 @@ export async function readStoredData(database: Database, yieldToUi: YieldToUi): 
   return database.transaction().execute((transaction) => readAllTables(transaction, yieldToUi));
 }
 
+async function deleteRecords(transaction: Database, table: SnapshotTable, yieldToUi: YieldToUi): Promise<void> {
+  const key = joinColumns(getKeyColumns(table));
+  for (let rowCount = await countRows(transaction, table); rowCount > 0; rowCount -= BATCH_SIZE) {
+    await sql`
+      DELETE FROM ${sql.table(table)}
+      WHERE (${key}) IN (SELECT ${key} FROM ${sql.table(table)} ORDER BY ${key} LIMIT ${BATCH_SIZE})
+    `.execute(transaction);
+    await yieldToUi();
+  }
+}
+
 /** Also deletes the AI comments, which describe the replaced data. */
 export async function replaceStoredData(
   transaction: Database,
@@ -107,15 +126,15 @@ export async function replaceStoredData(
   }
 
   await transaction.deleteFrom('aiComments').execute();
-  for (const table of [...SNAPSHOT_TABLES].reverse()) await transaction.deleteFrom(table).execute();
+  for (const table of [...SNAPSHOT_TABLES].reverse()) await deleteRecords(transaction, table, yieldToUi);
   for (const table of SNAPSHOT_TABLES) await insertRecords(table, data);
   await updatePlannerState(transaction, { dayStartHour: data.dayStartHour, lastBlockSavedAt: data.lastBlockSavedAt });
 }
 
-export async function countBlocks(database: Database): Promise<number> {
-  const { blockCount } = await database
-    .selectFrom('blocks')
-    .select(({ fn }) => fn.countAll<number>().as('blockCount'))
+export async function countRows(database: Database, table: TableName): Promise<number> {
+  const { rowCount } = await database
+    .selectFrom(table)
+    .select(({ fn }) => fn.countAll<number>().as('rowCount'))
     .executeTakeFirstOrThrow();
-  return blockCount;
+  return rowCount;
 }

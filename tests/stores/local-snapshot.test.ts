@@ -24,6 +24,12 @@ test.each(['demo', 'crowded', 'one-year'] as const)('the %s scenario survives a 
   }
 });
 
+test('a restore removes tables of many batches completely', async () => {
+  const stores = await createTestStores({ scenario: 'one-year' });
+  await restore(stores);
+  expect((await readSnapshot(stores)).data).toMatchObject(loadSnapshotV1().data);
+});
+
 test('a restore refreshes the stores', async () => {
   const stores = await createTestStores({ scenario: 'demo' });
   await restore(stores);

@@ -44,7 +44,7 @@ export function AccountSection(): ReactElement {
 
   return (
     <>
-      <RowGroup title={t('account.sectionTitle')}>
+      <RowGroup>
         {email !== null && <ListRow icon={PersonIcon} title={email} />}
         <AiConsentRow />
         <ListRow

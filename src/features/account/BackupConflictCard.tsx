@@ -37,7 +37,14 @@ export function BackupConflictCard({ conflict, actions }: BackupConflictCardProp
         />
         <ListRow icon={DeviceIcon} title={t('backup.conflict.device')} subtitle={summaries.device} />
       </RowGroup>
-      {summaries.cloud && <Button label={t('backup.restoreRow')} isDisabled={isBusy} onPress={restore} />}
+      {summaries.cloud && (
+        <Button
+          label={t('backup.restoreRow')}
+          variant={conflict === 'unseenBackup' ? 'primary' : 'neutral'}
+          isDisabled={isBusy}
+          onPress={restore}
+        />
+      )}
       <Button label={t('backup.conflict.keepDevice')} variant="neutral" isDisabled={isBusy} onPress={overwrite} />
     </BackupCard>
   );

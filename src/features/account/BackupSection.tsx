@@ -17,14 +17,16 @@ import { useBackupActions } from './use-backup-actions';
 export function BackupSection(): ReactElement {
   const { t } = useTranslation();
   const { backupStore } = useStores();
-  const { operation, failure, conflict, checkCloudBackup, uploadBackupIfDue } = useStore(backupStore);
+  const { operation, failure, conflict, cloudBackup, checkCloudBackup, uploadBackupIfDue } = useStore(backupStore);
   const userId = useSetting('userId');
   const actions = useBackupActions();
   const cloudSummary = actions.summaries.cloud;
 
+  useEffect(() => void checkCloudBackup(), [checkCloudBackup, userId]);
+  // Only the first backup starts from this screen: a user who comes to restore must find the backup as it was.
   useEffect(() => {
-    void checkCloudBackup().then((isReachable) => (isReachable ? uploadBackupIfDue() : undefined));
-  }, [checkCloudBackup, uploadBackupIfDue, userId]);
+    if (cloudBackup === null && operation === null) void uploadBackupIfDue();
+  }, [cloudBackup, operation, uploadBackupIfDue]);
 
   return (
     <View style={styles.section}>

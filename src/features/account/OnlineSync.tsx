@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useStores } from '@/stores/stores-context';
 
-/** Refreshes premium on launch and foreground, and checks for data to back up then and on every clock tick. */
+/** Refreshes premium on launch and foreground, and checks for data to back up then and every minute. */
 export function OnlineSync(): null {
   const { t } = useTranslation();
   const { backupStore, clockStore, subscriptionStore, toastStore } = useStores();
-  const { now, resyncCount } = useStore(clockStore);
+  const { minute, resyncCount } = useStore(clockStore);
 
   const uploadBackupIfDue = useEffectEvent(async () => {
     if ((await backupStore.getState().uploadBackupIfDue()) !== 'needsUser') return;
@@ -16,6 +16,6 @@ export function OnlineSync(): null {
 
   useEffect(() => subscriptionStore.getState().observePurchases(), [subscriptionStore]);
   useEffect(() => void subscriptionStore.getState().refresh(), [subscriptionStore, resyncCount]);
-  useEffect(() => void uploadBackupIfDue(), [now, resyncCount]);
+  useEffect(() => void uploadBackupIfDue(), [minute, resyncCount]);
   return null;
 }

@@ -4,10 +4,12 @@ import DownloadIcon from '@material-symbols/svg-400/rounded/cloud_download.svg';
 import WandIcon from '@material-symbols/svg-400/rounded/wand_stars.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
+import { SPACING } from '@/shared/theme/tokens';
 import { Badge } from '@/shared/ui/Badge';
 import type { Action } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -18,12 +20,8 @@ export function SignedOutView({ signInAction }: { signInAction: Action }): React
 
   return (
     <View>
-      <EmptyState
-        icon={CloudIcon}
-        title={t('account.signedOut.title')}
-        message={t('account.signedOut.message')}
-        action={signInAction}
-      />
+      <EmptyState icon={CloudIcon} title={t('account.signedOut.title')} message={t('account.signedOut.message')} />
+      <Button {...signInAction} style={styles.button} />
       <RowGroup footnote={t('account.signedOut.footnote')}>
         <ListRow icon={UploadIcon} title={t('account.signedOut.backup')} trailing={premiumBadge} />
         <ListRow icon={WandIcon} title={t('account.signedOut.ai')} trailing={premiumBadge} />
@@ -32,3 +30,7 @@ export function SignedOutView({ signInAction }: { signInAction: Action }): React
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginBottom: SPACING.xl },
+});

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { readPlannerState } from '@/database/planner-state';
-import { countBlocks } from '@/database/snapshot';
+import { countRows } from '@/database/snapshot';
 import { useFormatTimestamp } from '@/shared/account/use-format-timestamp';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { useConfirm } from '@/shared/ui/use-confirm';
@@ -30,7 +30,7 @@ export function useBackupActions(): BackupActions {
     tables: ['blocks'],
     enabled: useIsFocused(),
     read: async (database) => ({
-      blockCount: await countBlocks(database),
+      blockCount: await countRows(database, 'blocks'),
       savedAt: (await readPlannerState(database)).lastBlockSavedAt,
     }),
   });

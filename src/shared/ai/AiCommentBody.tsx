@@ -1,5 +1,5 @@
 import HistoryIcon from '@material-symbols/svg-400/rounded/history.svg';
-import FlagIcon from '@material-symbols/svg-400/rounded/flag.svg';
+import ReportIcon from '@material-symbols/svg-400/rounded/thumb_down.svg';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -57,7 +57,7 @@ function CachedComment({ comment, isOutdated }: { comment: AiComment; isOutdated
         </Text>
         {canReport && (
           <IconButton
-            icon={FlagIcon}
+            icon={ReportIcon}
             size={18}
             color="textSecondary"
             label={t('ai.report.title')}

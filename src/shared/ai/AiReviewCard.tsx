@@ -29,8 +29,7 @@ export function AiReviewCard({ kind, range }: AiReviewCardProps): ReactElement {
 function AiReview({ subject }: { subject: AiSubject }): ReactElement {
   const { t } = useTranslation();
   const state = useAiComment(subject);
-  const { comment, availability, isGenerating, error, requestComment } = state;
-  const isIdle = comment === null && !isGenerating && !error;
+  const { availability, isIdle, requestComment } = state;
 
   return (
     <>

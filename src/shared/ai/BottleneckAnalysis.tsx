@@ -17,8 +17,7 @@ import { useAiComment } from './use-ai-comment';
 export function BottleneckAnalysis({ goalId }: { goalId: string }): ReactElement {
   const { t } = useTranslation();
   const state = useAiComment({ kind: 'bottleneck', range: getRecentRange(useToday()), goalId });
-  const { comment, availability, isGenerating, error, requestComment } = state;
-  const isIdle = comment === null && !isGenerating && !error;
+  const { comment, availability, isGenerating, isIdle, requestComment } = state;
 
   return (
     <View style={styles.container}>

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { isApiError } from '@/api/api-error';
 import { findAiComment, hasBlockInRange } from '@/database/ai-comments';
 import type { AiComment, AiSubject } from '@/domain/ai-comment';
 import { useSessionStatus } from '@/shared/account/use-session-status';
@@ -20,6 +21,8 @@ export type AiCommentState = {
   isOutdated: boolean;
   availability: AiAvailability;
   isGenerating: boolean;
+  /** There is no comment, no request under way, and no error that offers its own retry. */
+  isIdle: boolean;
   error: unknown;
   /** Leads through the paywall, the sign-in and the consent as needed. */
   requestComment(): void;
@@ -50,7 +53,7 @@ export function useAiComment(subject: AiSubject): AiCommentState {
       }),
     }),
   });
-  const comment = cacheQuery.data?.comment;
+  const comment = cacheQuery.isError ? null : cacheQuery.data?.comment;
 
   // Evaluates two whole periods, so it runs only when there is a comment to compare.
   const requestQuery = useDatabaseQuery({
@@ -69,6 +72,9 @@ export function useAiComment(subject: AiSubject): AiCommentState {
       await aiStore.getState().generateComment(subject, language);
     },
   });
+  const { error } = generation;
+  // Also counts a request that an earlier mount started.
+  const isGenerating = useIsMutating({ mutationKey }) > 0;
 
   function continueRequest(): void {
     if (cacheQuery.data?.hasData === false) return;
@@ -91,12 +97,12 @@ export function useAiComment(subject: AiSubject): AiCommentState {
   }
 
   return {
-    comment: cacheQuery.isError ? null : comment,
+    comment,
     isOutdated: requestQuery.isSuccess && !requestQuery.isPlaceholderData && requestQuery.data !== comment?.requestJson,
     availability: getAvailability(),
-    // Counts a request that an earlier mount started too.
-    isGenerating: useIsMutating({ mutationKey }) > 0,
-    error: generation.error,
+    isGenerating,
+    isIdle: comment === null && !isGenerating && (error === null || isApiError(error, 'ai_quota_exceeded')),
+    error,
     requestComment: () => requireAccess(continueRequest),
     consent: isAskingConsent ? { onAgree: agreeAndGenerate, onClose: () => setIsAskingConsent(false) } : null,
   };

@@ -1,8 +1,7 @@
 import type { Translation } from '@/shared/i18n/translation';
 
 export const en = {
-  title: 'Account and backup',
-  sectionTitle: 'Account',
+  title: 'Account',
   signIn: 'Sign in',
   privacy: 'Privacy policy',
   timestamp: '{{date}}, {{time}}',
@@ -68,8 +67,7 @@ export const en = {
 } as const;
 
 export const ja: Translation<typeof en> = {
-  title: 'アカウントとバックアップ',
-  sectionTitle: 'アカウント',
+  title: 'アカウント',
   signIn: 'ログイン',
   privacy: 'プライバシーポリシー',
   timestamp: '{{date}} {{time}}',

@@ -22,7 +22,7 @@ export const en = {
     noData: 'Record some time to get an analysis.',
   },
   consent: {
-    title: 'Use AI comments?',
+    title: 'AI comments',
     recipient:
       'To write a comment, Hinowa sends a summary to its server, which passes it to the AI provider named in the privacy policy.',
     sentTitle: 'What is sent',
@@ -49,7 +49,7 @@ export const ja: Translation<typeof en> = {
   regenerate: '再生成',
   generating: '時間の使い方を振り返っています…',
   offline: 'インターネット接続が必要です',
-  outdated: '作成後にデータが変更されています',
+  outdated: '作成後にデータが変わりました',
   writtenAt: 'AIが作成 · {{time}}',
   introduction: {
     available: 'よかった点と次に試したいことを、AIが短くまとめます。',
