@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
 import { DAY_MASKS, DAY_PRESETS, findDayPreset, includesWeekday, toggleWeekday, type DayPreset } from '@/domain/goal';
-import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
-import { Chip } from '@/shared/ui/Chip';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { Text } from '@/shared/ui/Text';
+import { WeekdayChips } from '@/shared/ui/WeekdayChips';
 
 const SEGMENTS = [...DAY_PRESETS, 'custom'] as const;
 
@@ -15,7 +13,6 @@ type GoalDaysFieldProps = { label: string; days: number; onChange: (days: number
 
 export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekday } = useFormatters();
   const [isCustomChosen, setIsCustomChosen] = useState(false);
 
   function selectSegment(segment: DayPreset | 'custom'): void {
@@ -33,24 +30,14 @@ export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): Re
         value={isCustomChosen ? 'custom' : (findDayPreset(days) ?? 'custom')}
         onChange={selectSegment}
       />
-      <View style={styles.weekdays}>
-        {WEEKDAY_INDEXES.map((index) => (
-          <Chip
-            key={index}
-            role="checkbox"
-            label={formatWeekday(index, 'short')}
-            accessibilityLabel={formatWeekday(index, 'long')}
-            isSelected={includesWeekday(days, index)}
-            isStretched
-            onPress={() => onChange(toggleWeekday(days, index))}
-          />
-        ))}
-      </View>
+      <WeekdayChips
+        isSelected={(index) => includesWeekday(days, index)}
+        onToggle={(index) => onChange(toggleWeekday(days, index))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: { marginBottom: SPACING.xs },
-  weekdays: { flexDirection: 'row', gap: SPACING.xs },
 });

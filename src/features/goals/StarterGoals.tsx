@@ -1,6 +1,7 @@
 import AddIcon from '@material-symbols/svg-400/rounded/add_circle.svg';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { GoalRule } from '@/domain/goal';
 import { listStarterGoals } from '@/domain/goal-defaults';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -21,7 +22,7 @@ export function StarterGoals(): ReactElement | null {
   const { t } = useTranslation();
   const { goalStore, toastStore, services } = useStores();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
-  const { formatRule, formatSchedule, formatSentence } = useGoalFormatters();
+  const { formatRule, formatSchedule } = useGoalFormatters();
   const runAction = useRunAction();
   const goals = useGoals();
   const starters = listStarterGoals(useCategories(), goals, useDayStartHour());
@@ -46,10 +47,13 @@ export function StarterGoals(): ReactElement | null {
           key={rule.categoryId}
           title={getCategoryName(rule.categoryId)}
           subtitle={`${formatRule(rule)} · ${formatSchedule(rule)}`}
-          aria-label={t('goals.starters.add', { goal: formatSentence(rule) })}
           isStrong
           leading={<ColorDot color={getCategoryColor(rule.categoryId)} />}
-          trailing={<Icon source={AddIcon} color="accent" />}
+          trailing={
+            <View accessible role="img" aria-label={t('goals.add')}>
+              <Icon source={AddIcon} color="accent" />
+            </View>
+          }
           onPress={() => runAction(() => addGoal(rule))}
         />
       ))}

@@ -12,7 +12,7 @@ export const en = {
     message: 'Goals make up 70 points of your daily score. Start with one of these, or write your own.',
     action: 'Create your own',
   },
-  starters: { title: 'Suggestions', add: 'Add goal: {{goal}}', added: 'Goal added' },
+  starters: { title: 'Suggestions', added: 'Goal added' },
   types: { min: 'At least', max: 'At most', startBy: 'Start by', endBy: 'End by', weeklyTotal: 'Weekly total' },
   rules: {
     min: 'At least {{target}}',
@@ -149,7 +149,7 @@ export const ja: Translation<typeof en> = {
     message: 'スコア100点のうち70点は目標の達成で決まります。おすすめから選ぶか、自分で作成できます。',
     action: '自分で作成する',
   },
-  starters: { title: 'おすすめ', add: '目標を追加：{{goal}}', added: '目標を追加しました' },
+  starters: { title: 'おすすめ', added: '目標を追加しました' },
   types: { min: '最低時間', max: '上限時間', startBy: '開始時刻', endBy: '終了時刻', weeklyTotal: '週の合計' },
   rules: {
     min: '{{target}}以上',
