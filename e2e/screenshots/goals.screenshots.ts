@@ -48,6 +48,26 @@ defineScreenshots('goals', {
       await tapButton(page, /^(1h|1時間)$/);
     },
   },
+  'editor-weekly': {
+    async steps(context) {
+      const { page, t } = context;
+      await openEditor(context);
+      await page.getByRole('radio', { name: t('goals.types.weeklyTotal') }).tap();
+      await page.getByRole('radio', { name: t('goals.days.weekends') }).tap();
+    },
+  },
+  'detail-deleted': {
+    async steps(context) {
+      const { page, t } = context;
+      await openDetail(context);
+      await tapButton(page, t('goals.detail.delete'));
+      await page.getByText(t('goals.detail.deleted')).waitFor();
+      await tapButton(page, t('common.back'));
+      await page.getByRole('tab', { name: t('common.tabs.Reports') }).tap();
+      await tapButton(page, t('common.previous'));
+      await tapButton(page, /^(Study At least|勉強 2時間)/);
+    },
+  },
   'editor-crowded': { scenario: 'crowded', steps: openEditor },
   detail: { steps: openDetail },
   'detail-obstacles': { plan: 'premium', steps: scrollDetailToEnd },

@@ -25,6 +25,19 @@ defineScreenshots('reports', {
   'day-time': { plan: 'free', steps: createSteps('day', TIME_CARD) },
   'day-empty': { scenario: 'empty', steps: createSteps('day') },
   'day-crowded': { scenario: 'crowded', use12h: true, steps: createSteps('day', { isPrevious: true }) },
+  'day-planned': {
+    async steps({ page, t }) {
+      await page.getByRole('radio', { name: /Jan 14|1月14日/ }).tap();
+      await page.getByTestId('score').tap();
+      await page.getByText(t('reports.day.plannedMessage')).waitFor();
+    },
+  },
+  'date-picker': {
+    async steps(context) {
+      await createSteps('week')(context);
+      await context.page.getByRole('button', { name: /Jan 11 – 17|1月11日 – 17日/ }).tap();
+    },
+  },
   week: { plan: 'free', steps: createSteps('week', { isPrevious: true }) },
   'week-empty': { scenario: 'empty', steps: createSteps('week') },
   'week-crowded': { scenario: 'crowded', steps: createSteps('week', TIME_CARD) },
