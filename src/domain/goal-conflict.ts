@@ -1,5 +1,5 @@
 import { WEEKDAY_INDEXES } from './calendar-date';
-import { includesWeekday, type Goal, type GoalRule } from './goal';
+import { includesWeekday, toWeekdayIndexes, type Goal, type GoalRule } from './goal';
 import { MINUTES_PER_DAY } from './logical-day';
 
 export type GoalConflict =
@@ -41,7 +41,7 @@ function findMinimumsAboveDay(draft: GoalRule, others: readonly GoalRule[]): Goa
   const rulesByCategory = [...new Set(rules.map((rule) => rule.categoryId))].map((categoryId) =>
     rules.filter((rule) => rule.categoryId === categoryId),
   );
-  const totalMinutes = WEEKDAY_INDEXES.filter((index) => includesWeekday(draft.days, index))
+  const totalMinutes = toWeekdayIndexes(draft.days)
     .map((index) =>
       rulesByCategory.reduce((total, group) => total + Math.max(0, ...listValues(group, 'min', index)), 0),
     )

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from './calendar-date';
+import { DAYS_PER_WEEK, WEEKDAY_INDEXES } from './calendar-date';
 import { MINUTES_PER_DAY } from './logical-day';
 import { STEP_MINUTES } from './minute-range';
 import { RuleError } from './rule-error';
@@ -47,8 +47,12 @@ export function includesWeekday(days: number, weekdayIndex: number): boolean {
   return (days & (1 << weekdayIndex)) !== 0;
 }
 
-export function toggleWeekday(days: number, weekdayIndex: number): number {
-  return days ^ (1 << weekdayIndex);
+export function toWeekdayIndexes(days: number): number[] {
+  return WEEKDAY_INDEXES.filter((index) => includesWeekday(days, index));
+}
+
+export function toDayMask(weekdayIndexes: readonly number[]): number {
+  return weekdayIndexes.reduce((days, index) => days | (1 << index), 0);
 }
 
 export function findDayPreset(days: number): DayPreset | undefined {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DAY_MASKS, DAY_PRESETS, findDayPreset, includesWeekday, toggleWeekday, type DayPreset } from '@/domain/goal';
+import { DAY_MASKS, DAY_PRESETS, findDayPreset, toDayMask, toWeekdayIndexes, type DayPreset } from '@/domain/goal';
 import { SPACING } from '@/shared/theme/tokens';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { Text } from '@/shared/ui/Text';
@@ -30,10 +30,7 @@ export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): Re
         value={isCustomChosen ? 'custom' : (findDayPreset(days) ?? 'custom')}
         onChange={selectSegment}
       />
-      <WeekdayChips
-        isSelected={(index) => includesWeekday(days, index)}
-        onToggle={(index) => onChange(toggleWeekday(days, index))}
-      />
+      <WeekdayChips value={toWeekdayIndexes(days)} onChange={(indexes) => onChange(toDayMask(indexes))} />
     </View>
   );
 }

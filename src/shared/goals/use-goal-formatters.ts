@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
-import { findDayPreset, includesWeekday, type GoalRule, type GoalType } from '@/domain/goal';
+import { findDayPreset, toWeekdayIndexes, type GoalRule, type GoalType } from '@/domain/goal';
 import { getTargetDistance, type GoalResult } from '@/domain/goal-evaluation';
 import type { GoalStatistics, GoalStatus } from '@/domain/goal-history';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -59,7 +58,7 @@ function createGoalFormatters(
   function formatDays(days: number): string {
     const preset = findDayPreset(days);
     if (preset) return t(`goals.days.${preset}`);
-    return WEEKDAY_INDEXES.filter((index) => includesWeekday(days, index))
+    return toWeekdayIndexes(days)
       .map((index) => formatWeekday(index, 'short'))
       .join(t('goals.days.separator'));
   }
