@@ -74,3 +74,8 @@ body,
     background: gray;
   }
 }
+
+/* Yoga's default; a browser would shrink an SVG below its given size. */
+svg {
+  flex-shrink: 0;
+}

@@ -17,5 +17,5 @@ type IconProps = {
 /** Decorative: the control or the text beside it carries the meaning. */
 export function Icon({ source: Source, size = 24, color = 'text', fill }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Source width={size} height={size} fill={fill ?? colors[color]} style={{ flexShrink: 0 }} aria-hidden />;
+  return <Source width={size} height={size} fill={fill ?? colors[color]} aria-hidden />;
 }
