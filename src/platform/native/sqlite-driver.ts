@@ -10,7 +10,11 @@ function openConnection(): NitroSQLiteConnection {
   } catch {
     // `close` throws when no connection is open, as on every cold start.
   }
-  return open({ name: DATABASE_FILE_NAME });
+  const connection = open({ name: DATABASE_FILE_NAME });
+  // Android 12 and earlier give SQLite no temporary directory, so a statement journal or sort that spills to a file
+  // fails with SQLITE_IOERR_GETTEMPPATH.
+  connection.execute('PRAGMA temp_store = MEMORY');
+  return connection;
 }
 
 /** Opens the database on the first statement, so that a failure to open it reaches the start-up error screen. */

@@ -1,6 +1,6 @@
 import { createSqliteDriver } from '@/platform/native/sqlite-driver';
 
-const mockNativeState = { isOpen: false, canOpen: true };
+const mockNativeState = { isOpen: false, canOpen: true, statements: [] as string[] };
 
 // Mirrors nitro-sqlite's process-wide connection table: `open` throws when it is open, and `close` when it is not.
 jest.mock('react-native-nitro-sqlite', () => ({
@@ -15,16 +15,27 @@ jest.mock('react-native-nitro-sqlite', () => ({
   open() {
     if (mockNativeState.isOpen || !mockNativeState.canOpen) throw new Error('Database cannot be opened');
     mockNativeState.isOpen = true;
-    return { executeAsync: async (_sql: string, [value]: unknown[]) => ({ rows: { _array: [{ value }] } }) };
+    return {
+      execute: (sql: string) => mockNativeState.statements.push(sql),
+      async executeAsync(sql: string, [value]: unknown[]) {
+        mockNativeState.statements.push(sql);
+        return { rows: { _array: [{ value }] } };
+      },
+    };
   },
 }));
 
 beforeEach(() => {
-  Object.assign(mockNativeState, { isOpen: false, canOpen: true });
+  Object.assign(mockNativeState, { isOpen: false, canOpen: true, statements: [] });
 });
 
 test('returns the rows of a statement after a cold start', async () => {
   expect(await createSqliteDriver().execute('SELECT ? AS value', [1])).toEqual([{ value: 1 }]);
+});
+
+test('moves temporary storage to memory before the first statement', async () => {
+  await createSqliteDriver().execute('SELECT 1', []);
+  expect(mockNativeState.statements).toEqual(['PRAGMA temp_store = MEMORY', 'SELECT 1']);
 });
 
 test('opens the database again after a JavaScript reload', async () => {
