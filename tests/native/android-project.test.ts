@@ -55,6 +55,11 @@ test('every string has a Japanese translation', () => {
   );
 });
 
+test.each(['values', 'values-ja'])('the home-screen name in %s is Hinowa', (directory) => {
+  const strings = readText(`${RESOURCE_DIRECTORY}/${directory}/strings.xml`);
+  expect(listMatches(strings, /name="app_name">(.+)</g)).toEqual(['Hinowa']);
+});
+
 test('every component in the manifest is a Kotlin class', () => {
   const classNames = KOTLIN_FILES.map(readText).flatMap((source) => {
     const [packageName] = listMatches(source, /^package (.+)$/gm);
@@ -85,6 +90,11 @@ test('CMake compiles every C++ file', () => {
 test('Gradle packages the directory that holds the fonts', () => {
   const [assetDirectory] = listMatches(readText('android/app/build.gradle'), /assets\.srcDir\("(.+)"\)/g);
   expect(existsSync(path.join(PROJECT_ROOT, 'android/app', assetDirectory!, 'fonts/PretendardJP-Bold.otf'))).toBe(true);
+});
+
+test("Gradle resolves Notifee's core library from the npm package", () => {
+  const [repositoryDirectory] = listMatches(readText('android/build.gradle'), /uri\("\$rootDir\/(.+)"\)/g);
+  expect(existsSync(path.join(PROJECT_ROOT, 'android', repositoryDirectory!, 'app/notifee/core'))).toBe(true);
 });
 
 test('the release build is never signed with the debug key', () => {

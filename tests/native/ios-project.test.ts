@@ -88,6 +88,11 @@ test.each(['en', 'ja'])('the widget has each of its strings in %s', (language) =
   expect(listMatches(strings, /^"(.+)" = ".+";$/gm).sort()).toEqual(usedKeys.sort());
 });
 
+test.each(['en', 'ja'])('the home-screen name in %s is Hinowa', (language) => {
+  const strings = readText(`ios/Hinowa/${language}.lproj/InfoPlist.strings`);
+  expect(listMatches(strings, /"CFBundleDisplayName" = "(.+)";/g)).toEqual(['Hinowa']);
+});
+
 test('every image that an asset catalog names exists', () => {
   const namedImages = listFiles(IOS_SOURCE_DIRECTORIES, /Contents\.json$/).flatMap((file) => {
     const images: { filename: string }[] = JSON.parse(readText(file)).images ?? [];

@@ -1,5 +1,5 @@
 <resources>
-    <string name="app_name">日の輪</string>
+    <string name="app_name">Hinowa</string>
     <string name="widget_small_name">1日の円グラフ</string>
     <string name="widget_small_description">今日の予定と現在時刻がひと目でわかります。</string>
     <string name="widget_medium_name">次の予定</string>
