@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { runTransaction, type Database } from '../database/database.ts';
 import { signInCodes, users } from '../database/schema.ts';
 import { ApiError } from '../http/api-error.ts';
+import type { RateLimiter } from '../http/rate-limiter.ts';
 import { computeKeyedHash } from '../keyed-hash.ts';
 import { getTimeFromNow, MINUTE_MS } from '../time.ts';
 import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS, type Session } from './contract.ts';
@@ -16,6 +17,7 @@ export class Accounts {
   constructor(
     private readonly database: Database,
     private readonly secret: string,
+    private readonly rateLimiter: RateLimiter,
   ) {}
 
   /** Stores the sign-in code of `email`, replacing any earlier one. */
@@ -54,12 +56,19 @@ export class Accounts {
     return outcome;
   }
 
-  /** Deletes the user's pending code and the user, which cascades to every table with a `user_id`. */
+  /**
+   * Deletes the user, which cascades to every table with a `user_id`, and the user's pending code and counters. Only
+   * a session can reset the address's counters this way, so guessing codes gains no attempts on an existing account.
+   */
   async deleteAccount(userId: string): Promise<void> {
-    const [user] = await this.database.select().from(users).where(eq(users.id, userId));
-    if (!user) return;
-    await this.database.delete(signInCodes).where(eq(signInCodes.emailHash, this.hashEmail(user.email)));
-    await this.database.delete(users).where(eq(users.id, userId));
+    await runTransaction(this.database, async (transaction) => {
+      const [user] = await transaction.select().from(users).where(eq(users.id, userId));
+      if (!user) return;
+      // `redeemCode` also locks the code before the user. The opposite order could deadlock with it.
+      await transaction.delete(signInCodes).where(eq(signInCodes.emailHash, this.hashEmail(user.email)));
+      await transaction.delete(users).where(eq(users.id, userId));
+      await this.rateLimiter.deleteCounters(transaction, [userId, user.email]);
+    });
   }
 
   private hashEmail(email: string): string {

@@ -11,7 +11,7 @@ import { codeRequestSchema, codeVerificationSchema } from './contract.ts';
 
 export function addAuthRoutes(router: IRouter, context: RouteContext): void {
   const { database, authSecret, authenticator, rateLimiter, mailer } = context;
-  const accounts = new Accounts(database, authSecret);
+  const accounts = new Accounts(database, authSecret, rateLimiter);
 
   router.post('/auth/request', async (request, response) => {
     const { email } = await readJsonBody(request, codeRequestSchema);

@@ -1,6 +1,6 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray } from 'drizzle-orm';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import type { Database } from '../database/database.ts';
+import type { Database, Transaction } from '../database/database.ts';
 import { rateLimits } from '../database/schema.ts';
 import { computeKeyedHash } from '../keyed-hash.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.ts';
@@ -62,6 +62,14 @@ export class RateLimiter {
   /** Reverses one counted use. */
   async refund(name: LimitName, subject: string): Promise<void> {
     await this.addPoints(name, subject, -1);
+  }
+
+  /** Deletes every counter of `subjects` as part of `transaction`. */
+  async deleteCounters(transaction: Transaction, subjects: string[]): Promise<void> {
+    const keys = Object.keys(this.limits).flatMap((name) =>
+      subjects.map((subject) => this.counters.getKey(computeKeyedHash(this.secret, name, subject))),
+    );
+    await transaction.delete(rateLimits).where(inArray(rateLimits.key, keys));
   }
 
   private addPoints(name: LimitName, subject: string, points: number) {

@@ -14,7 +14,7 @@ export const accountDeletionPage: PageTranslations = {
       ],
       [
         'What is deleted',
-        'Your email address, your sign-ins on every device, your cloud backup, the AI comments you reported and the link to your subscription. Request counters, which hold only hashes, expire after about a day.',
+        'Your email address, your sign-ins on every device, your cloud backup, the AI comments you reported and the link to your subscription. Any request counters that remain hold only hashes and expire after about a day.',
       ],
       [
         'What stays',
@@ -35,7 +35,7 @@ export const accountDeletionPage: PageTranslations = {
       ],
       [
         '削除されるもの',
-        'メールアドレス、すべての端末のサインイン情報、クラウドバックアップ、報告したAIコメント、サブスクリプションとの紐づけが削除されます。ハッシュ値のみのリクエスト数の記録は、約1日で消去されます。',
+        'メールアドレス、すべての端末のサインイン情報、クラウドバックアップ、報告したAIコメント、サブスクリプションとの紐づけが削除されます。リクエスト数の記録（ハッシュ値のみ）が残る場合も、約1日で消去されます。',
       ],
       [
         '削除されないもの',

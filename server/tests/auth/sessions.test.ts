@@ -1,6 +1,13 @@
 import { describe, expect } from 'vitest';
+import { DEFAULT_RATE_LIMITS } from '../../src/http/rate-limiter.ts';
 import { DAY_MS } from '../../src/time.ts';
-import { createApiClient, getOutcome, uploadBackup, type ApiClient } from '../support/api-client.ts';
+import {
+  createApiClient,
+  createCommentRequest,
+  getOutcome,
+  uploadBackup,
+  type ApiClient,
+} from '../support/api-client.ts';
 import { advanceClock, test } from '../support/fixtures.ts';
 
 async function isSignedIn(client: ApiClient) {
@@ -60,7 +67,7 @@ describe('POST /auth/sign-out', () => {
 });
 
 describe('DELETE /account', () => {
-  test('empties every table except the hashed counters', async ({ instance }) => {
+  test('empties every table except the counters', async ({ instance }) => {
     const { client } = await instance.signInWithPremium();
     await uploadBackup(client).expect(200);
     await client.post('/ai/reports').send({ kind: 'daily', text: 'Text', reason: 'other' }).expect(204);
@@ -73,6 +80,42 @@ describe('DELETE /account', () => {
 
     const tableNames = Object.keys(await instance.dumpTables());
     expect(await listEmptyTables()).toEqual(tableNames.filter((name) => name !== 'rate_limits'));
+  });
+
+  test('deletes the counters of the user and of the address', async ({ instance }) => {
+    const listCounters = async () => (await instance.dumpTables()).rate_limits as { key: string }[];
+    await instance.signInWithPremium('other@example.com');
+    const expectedKeys = (await listCounters()).map(({ key }) => key);
+    const { client } = await instance.signInWithPremium();
+    await uploadBackup(client).expect(200);
+    await client.get('/backup').expect(200);
+    await client.post('/ai').send({}).expect(400);
+    await client.post('/ai/reports').send({ kind: 'daily', text: 'Text', reason: 'other' }).expect(204);
+
+    await client.delete('/account').expect(204);
+
+    expect((await listCounters()).map(({ key }) => key).sort()).toEqual(expectedKeys.sort());
+  });
+
+  test("does not reset the client's limit", async ({ startInstance }) => {
+    const rateLimits = { ...DEFAULT_RATE_LIMITS, codeRequestsPerClient: { maxCount: 1, windowMs: DAY_MS } };
+    const instance = await startInstance({ dependencies: { rateLimits } });
+    await (await instance.signIn()).client.delete('/account').expect(204);
+
+    const response = await instance.client.post('/auth/request').send({ email: 'user@example.com' });
+
+    expect(getOutcome(response)).toBe('rate_limited');
+  });
+
+  test("does not reset the subscription's AI quota", async ({ startInstance }) => {
+    const instance = await startInstance({ environment: { AI_DAILY_QUOTA: '1' } });
+    const deleted = await instance.signInWithPremium();
+    await deleted.client.post('/ai').send(createCommentRequest()).expect(200);
+    await deleted.client.delete('/account').expect(204);
+    const { client } = await instance.signIn();
+    await client.post('/billing/verify').send({ platform: 'android', receipt: deleted.purchaseToken }).expect(200);
+
+    expect(getOutcome(await client.post('/ai').send(createCommentRequest()))).toBe('ai_quota_exceeded');
   });
 
   test("keeps another user's data", async ({ instance }) => {
