@@ -5,8 +5,8 @@ import { defineScreenshots } from '../support/screenshots';
 type Context = { page: Page; t: TFunction };
 
 const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
-/** Cards and preset rows are the only buttons of their screens whose text contains a duration. */
-const getDurationButtons = (page: Page) => page.getByRole('button', { name: /\d(h|m|時間|分)/ });
+/** Template cards and preset rows are the only buttons of their screens whose text contains a digit. */
+const getListItems = (page: Page) => page.getByRole('button', { name: /\d/ });
 
 async function chooseFromMenu({ page, t }: Context, item: string) {
   await tapButton(page, t('day.menu'));
@@ -19,7 +19,7 @@ async function openList(context: Context) {
 
 async function openDetail(context: Context) {
   await openList(context);
-  await getDurationButtons(context.page).first().tap();
+  await getListItems(context.page).first().tap();
 }
 
 async function showUsage(context: Context) {
@@ -74,7 +74,7 @@ defineScreenshots('templates', {
   conflict: {
     async steps(context) {
       await chooseFromMenu(context, context.t('day.applyTemplate'));
-      await getDurationButtons(context.page).last().tap();
+      await getListItems(context.page).last().tap();
     },
   },
   copy: {
@@ -107,7 +107,7 @@ defineScreenshots('presets', {
   editor: {
     async steps(context) {
       await openPresets(context);
-      await getDurationButtons(context.page).first().tap();
+      await getListItems(context.page).first().tap();
     },
   },
 });

@@ -22,7 +22,9 @@ export function DayOverview({ title, blocks, todoCount = 0 }: DayOverviewProps):
   const largestCategories = [...sumMinutesByCategory(blocks)]
     .sort(([, firstMinutes], [, secondMinutes]) => secondMinutes - firstMinutes)
     .slice(0, LEGEND_CATEGORY_COUNT);
-  const totals = [blocks.length > 0 ? t('day.blockCount', { count: blocks.length }) : t('templates.noBlocks')];
+  const totals: string[] = [
+    blocks.length > 0 ? t('day.blockCount', { count: blocks.length }) : t('templates.noBlocks'),
+  ];
   if (todoCount > 0) totals.push(t('templates.todoCount', { count: todoCount }));
 
   return (
