@@ -1,15 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { resolveBlockTitle } from '@/database/block-title';
 import { applyBlockChange, invertBlockChange, listBlocks, type BlockChange } from '@/database/blocks';
-import { listCategories } from '@/database/categories';
 import { listMoods, writeMood } from '@/database/moods';
 import { upsertPreset } from '@/database/presets';
-import { groupBlocksByDate, parseBlockTitle, type Block, type BlockContent, type BlocksByDate } from '@/domain/block';
+import { groupBlocksByDate, type Block, type BlockContent, type BlocksByDate } from '@/domain/block';
 import { addDays, DAYS_PER_WEEK, expandRange, getWeekRange, type DateRange } from '@/domain/calendar-date';
-import { getDuration, type MinuteRange } from '@/domain/minute-range';
+import type { MinuteRange } from '@/domain/minute-range';
 import type { MoodLevel } from '@/domain/mood';
 import { splitAtDayEnd } from '@/domain/overnight';
-import { RuleError } from '@/domain/rule-error';
+import { getPresetContent } from '@/domain/preset';
 import { createId } from './create-id';
 import type { StoreDependencies } from './store-dependencies';
 import type { Undo } from './toast-store';
@@ -89,9 +89,7 @@ export async function createDayStore({ services, databaseStore, clockStore }: St
 
     saveBlock: ({ date, content, replaced, savesPreset = false }) =>
       write(savesPreset ? ['blocks', 'presets'] : ['blocks'], async (transaction) => {
-        const category = (await listCategories(transaction)).find(({ id }) => id === content.categoryId);
-        if (!category) throw new RuleError({ code: 'notFound' });
-        const title = parseBlockTitle(content.title, category);
+        const title = await resolveBlockTitle(transaction, content);
         const now = services.clock.getNow();
         const added = splitAtDayEnd({ ...content, title }).map((part, index) => ({
           ...part,
@@ -100,16 +98,7 @@ export async function createDayStore({ services, databaseStore, clockStore }: St
           updatedAt: now.getTime(),
         }));
         await applyBlockChange(transaction, { removed: replaced, added }, now);
-        if (savesPreset) {
-          const { categoryId, notifyOffset } = content;
-          await upsertPreset(transaction, {
-            id: createId(),
-            title,
-            categoryId,
-            durationMin: getDuration(content),
-            notifyOffset,
-          });
-        }
+        if (savesPreset) await upsertPreset(transaction, { ...getPresetContent(content), title, id: createId() });
       }),
 
     moveBlock: (block, { startMin, endMin }) =>

@@ -11,6 +11,8 @@ export const DATE_RING_SIZE = 38;
 
 export type DateCellProps = {
   date: string;
+  /** `checkbox` where several dates can be selected, and `button` where none can. */
+  role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   /** A tinted disc, for a marked date or one inside a selected range. */
   isHighlighted?: boolean;
@@ -25,6 +27,7 @@ export type DateCellProps = {
 /** One date in the week strip or a month calendar. */
 export function DateCell({
   date,
+  role = 'radio',
   isSelected = false,
   isHighlighted,
   isDisabled,
@@ -39,8 +42,8 @@ export function DateCell({
 
   return (
     <Touchable
-      role="radio"
-      aria-checked={isSelected}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={[formatDate(date), description].filter(Boolean).join(', ')}
       disabled={isDisabled || !onPress}
       onPress={() => onPress?.(date)}

@@ -16,7 +16,7 @@ type TextPromptSheetProps = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** Asks for one line of text, such as a name. `children` appear above the field. */
+/** Asks for one line of text, such as a name. `children` appear below the field. */
 export function TextPromptSheet({
   title,
   defaultValue = '',
@@ -39,7 +39,6 @@ export function TextPromptSheet({
       hasUnsavedChanges={text !== defaultValue}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
-      {children}
       <TextField
         {...fieldProps}
         autoFocus
@@ -52,6 +51,7 @@ export function TextPromptSheet({
         }}
         onSubmitEditing={submit}
       />
+      {children}
     </Sheet>
   );
 }
