@@ -26,9 +26,10 @@ function listShippedPackageDirectories(): string[] {
   return [...new Set([...bundledDirectories, ...Object.keys(dependencies).map((name) => `node_modules/${name}`)])];
 }
 
-/** Joins hard-wrapped lines into paragraphs, which a phone wraps to its own width. */
+/** Drops ruled lines and joins hard-wrapped ones into paragraphs, which a phone wraps to its own width. */
 function readParagraphs(path: string): string {
   const paragraphs = readFileSync(path, 'utf8')
+    .replace(/^[-=*]{4,}$/gm, '')
     .trim()
     .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');

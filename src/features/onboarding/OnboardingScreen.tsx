@@ -62,7 +62,7 @@ export function OnboardingScreen(): ReactElement {
         <SampleDayChart size={clamp(frame.height - CONTROLS_HEIGHT, MIN_CHART_SIZE, frame.width - SCREEN_MARGIN)} />
         {step === 'format' && <FormatStep />}
         {step === 'palette' && <PalettePicker paletteIds={BUILT_IN_PALETTE_IDS} />}
-        {step === 'notifications' && <SampleNotification />}
+        {step === 'notifications' && !completion.errorMessage && <SampleNotification />}
       </ScreenScrollView>
       <View style={styles.footer}>
         {step === 'notifications' ? (

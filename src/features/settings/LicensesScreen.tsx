@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { Divider } from '@/shared/ui/Divider';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -27,9 +27,12 @@ export function LicensesScreen(): ReactElement {
       />
       {openNotice && (
         <Sheet title={openNotice.name} closeLabel={t('common.close')} onClose={() => setOpenNotice(null)}>
-          <Text variant="caption" selectable>
-            {openNotice.text}
-          </Text>
+          {/* Focusable, so that a hardware keyboard can scroll the text. */}
+          <View tabIndex={0}>
+            <Text variant="caption" selectable>
+              {openNotice.text}
+            </Text>
+          </View>
         </Sheet>
       )}
     </Screen>

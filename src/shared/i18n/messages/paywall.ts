@@ -112,7 +112,7 @@ export const ja: Translation<typeof en> = {
     failed: '購入を完了できませんでした。もう一度お試しください。',
   },
   subscription: {
-    title: 'サブスクリプション',
+    title: 'ご利用プラン',
     freePlan: '無料プラン',
     trial_other: 'ToDoとメモは、あと{{count}}日無料で使えます。',
     free: '予定・目標・直近7日間の分析は、ずっと無料です。',

@@ -108,10 +108,10 @@ export const ja: Translation<typeof en> = {
     footnote: '文字の色は、背景に合わせて読みやすい色に切り替わります。',
     names: {
       white: 'ホワイト',
-      lightGray: 'ライトグレー',
+      lightGray: 'グレー',
       cream: 'クリーム',
-      lightBlue: 'ライトブルー',
-      lightGreen: 'ライトグリーン',
+      lightBlue: 'ブルー',
+      lightGreen: 'グリーン',
       lavender: 'ラベンダー',
       custom: 'カスタム',
       dark: 'ダーク',
