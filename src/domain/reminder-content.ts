@@ -12,8 +12,8 @@ export type ReminderMessages = {
   channelName: string;
   /** Shown when the user refuses the permission that a block's notification needs. */
   deniedNotice: string;
-  getTitle(kind: FixedTitleKind): string;
-  getDefaultText(kind: ReminderKind): string;
+  titles: Record<FixedTitleKind, string>;
+  defaultTexts: Record<ReminderKind, string>;
   formatBlockTitle(block: NotifiedBlock): string;
   formatTimeRange(range: MinuteRange): string;
 };
@@ -23,7 +23,7 @@ export function getReminderContent(
   text: string | null,
   messages: ReminderMessages,
 ): NotificationContent {
-  return { title: messages.getTitle(kind), body: text ?? messages.getDefaultText(kind) };
+  return { title: messages.titles[kind], body: text ?? messages.defaultTexts[kind] };
 }
 
 export function getBlockReminderContent(
@@ -33,6 +33,6 @@ export function getBlockReminderContent(
 ): NotificationContent {
   return {
     title: messages.formatBlockTitle(block),
-    body: `${messages.formatTimeRange(block)} · ${text ?? messages.getDefaultText('block')}`,
+    body: `${messages.formatTimeRange(block)} · ${text ?? messages.defaultTexts.block}`,
   };
 }

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { groupBlocksByDate, type Block } from './block';
-import type { LocalNotification, NotificationContent } from './local-notification';
+import type { LocalNotification } from './local-notification';
 import { getInstant, getLogicalTime } from './logical-day';
 import { findNextPart, joinParts } from './overnight';
 import { getBlockReminderContent, getReminderContent, type ReminderMessages } from './reminder-content';
@@ -21,54 +21,53 @@ export type ReminderInput = {
   messages: ReminderMessages;
 };
 
-function createReminder(kind: ReminderKind, { date, at }: Occurrence, content: NotificationContent): LocalNotification {
-  return { id: formatReminderId({ kind, date }, at), at, ...content };
-}
+/** A notification without its text, which is formatted only for those that are kept. */
+type Reminder = Occurrence & ({ kind: 'block'; block: Block } | { kind: Exclude<ReminderKind, 'block'> });
 
-function listBlockReminders({ now, dayStartHour, settings, blocks, messages }: ReminderInput): LocalNotification[] {
+function listBlockReminders({ now, dayStartHour, settings, blocks }: ReminderInput): Reminder[] {
   if (!settings.block.enabled) return [];
-  const blocksByDate = groupBlocksByDate(blocks);
-
   return blocks.flatMap((block) => {
-    const { id, date, startMin, notifyOffset } = block;
+    const { date, startMin, notifyOffset } = block;
     if (notifyOffset === null) return [];
     const start = getInstant({ date, minute: startMin }, dayStartHour);
     const at = new Date(start.getTime() - notifyOffset * millisecondsInMinute);
-    if (at <= now) return [];
-    const joined = joinParts([block, findNextPart(block, blocksByDate)]);
-    const content = getBlockReminderContent(joined, settings.block.text, messages);
-    return { id: formatReminderId({ kind: 'block', date }, at, id), at, ...content };
+    return at > now ? [{ kind: 'block', date, at, block }] : [];
   });
 }
 
-function listRecurringReminders(input: ReminderInput): LocalNotification[] {
+function listRecurringReminders(input: ReminderInput): Reminder[] {
   return RECURRING_KINDS.flatMap((kind) => {
-    const { enabled, text, clockMinute } = input.settings[kind];
+    const { enabled, clockMinute } = input.settings[kind];
     if (!enabled) return [];
-    const content = getReminderContent(kind, text, input.messages);
-    return listOccurrences({ kind, clockMinute }, MAX_PENDING_COUNT, input).map((occurrence) =>
-      createReminder(kind, occurrence, content),
-    );
+    return listOccurrences({ kind, clockMinute }, MAX_PENDING_COUNT, input).map(({ date, at }) => ({ kind, date, at }));
   });
 }
 
 /** Returns at most one reminder. */
-function listMissingInputReminders(input: ReminderInput): LocalNotification[] {
-  const { enabled, text, clockMinute } = input.settings.missingInput;
-  if (!enabled || input.lastBlockSavedAt === null) return [];
-  const at = getMissingInputInstant(input.lastBlockSavedAt, clockMinute);
-  if (at <= input.now) return [];
-  const { date } = getLogicalTime(at, input.dayStartHour);
-  return [createReminder('missingInput', { date, at }, getReminderContent('missingInput', text, input.messages))];
+function listMissingInputReminders({ now, dayStartHour, settings, lastBlockSavedAt }: ReminderInput): Reminder[] {
+  if (!settings.missingInput.enabled || lastBlockSavedAt === null) return [];
+  const at = getMissingInputInstant(lastBlockSavedAt, settings.missingInput.clockMinute);
+  return at > now ? [{ kind: 'missingInput', date: getLogicalTime(at, dayStartHour).date, at }] : [];
 }
 
-function sortByTime(notifications: LocalNotification[]): LocalNotification[] {
-  return notifications.sort((first, second) => first.at.getTime() - second.at.getTime());
+function sortByTime(reminders: Reminder[]): Reminder[] {
+  return reminders.sort((first, second) => first.at.getTime() - second.at.getTime());
 }
 
 /** The nearest `MAX_PENDING_COUNT` notifications in time order. The missing-input reminder is never displaced. */
 export function listDesiredNotifications(input: ReminderInput): LocalNotification[] {
+  const { settings, messages } = input;
+  const blocksByDate = groupBlocksByDate(input.blocks);
   const reserved = listMissingInputReminders(input);
   const others = sortByTime([...listBlockReminders(input), ...listRecurringReminders(input)]);
-  return sortByTime([...reserved, ...others.slice(0, MAX_PENDING_COUNT - reserved.length)]);
+
+  return sortByTime([...reserved, ...others.slice(0, MAX_PENDING_COUNT - reserved.length)]).map((reminder) => {
+    const { kind, at } = reminder;
+    const { text } = settings[kind];
+    if (kind !== 'block')
+      return { id: formatReminderId(reminder, at), at, ...getReminderContent(kind, text, messages) };
+    const { block } = reminder;
+    const joined = joinParts([block, findNextPart(block, blocksByDate)]);
+    return { id: formatReminderId(reminder, at, block.id), at, ...getBlockReminderContent(joined, text, messages) };
+  });
 }

@@ -6,7 +6,9 @@ import MissingInputIcon from '@material-symbols/svg-400/rounded/hourglass_empty.
 import MorningIcon from '@material-symbols/svg-400/rounded/light_mode.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ReminderKind, ReminderSetting } from '@/domain/reminder-settings';
+import { SPACING } from '@/shared/theme/tokens';
 import type { IconSource } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -15,6 +17,8 @@ import { useRunAction } from '@/shared/ui/use-run-action';
 import { useSetting } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 import { useScheduleText } from './use-schedule-text';
+
+const ROW_ICON_SIZE = 22;
 
 const ICONS: Record<ReminderKind, IconSource> = {
   block: BlockIcon,
@@ -49,8 +53,13 @@ export function ReminderCard({ kind, onEdit }: { kind: ReminderKind; onEdit: () 
           subtitle={text}
           aria-label={t('reminders.editor.open', { name, schedule, text })}
           onPress={onEdit}
+          style={styles.detailRow}
         />
       )}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  detailRow: { paddingLeft: SPACING.lg + ROW_ICON_SIZE + SPACING.md },
+});

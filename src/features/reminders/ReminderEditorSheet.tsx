@@ -75,7 +75,6 @@ export function ReminderEditorSheet({ kind, onClose }: { kind: ReminderKind; onC
       }
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
-      <NotificationPreview kind={kind} text={normalizeLine(text) || null} caption={schedule} />
       <TextField
         key={resetCount}
         label={t('reminders.editor.text')}
@@ -107,12 +106,13 @@ export function ReminderEditorSheet({ kind, onClose }: { kind: ReminderKind; onC
           onChange={setClockMinute}
         />
       )}
+      <NotificationPreview kind={kind} text={normalizeLine(text) || null} caption={schedule} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   resetButton: { paddingRight: SPACING.md },
-  input: { minHeight: 88, textAlignVertical: 'top' },
+  input: { minHeight: 68, textAlignVertical: 'top' },
   switchRow: { paddingHorizontal: 0 },
 });

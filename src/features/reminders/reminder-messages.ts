@@ -6,12 +6,12 @@ export function createReminderMessages(t: TFunction, { formatTimeRange }: Format
   return {
     channelName: t('reminders.channelName'),
     deniedNotice: t('reminders.banner.denied'),
-    getTitle: (kind) => t(`reminders.titles.${kind}`),
-    getDefaultText: (kind) => t(`reminders.defaultTexts.${kind}`),
+    titles: t('reminders.titles', { returnObjects: true }),
+    defaultTexts: t('reminders.defaultTexts', { returnObjects: true }),
     formatBlockTitle: ({ title, notifyOffset }) =>
       notifyOffset
-        ? t('reminders.titles.blockBefore', { title, minutes: notifyOffset })
-        : t('reminders.titles.blockAtStart', { title }),
+        ? t('reminders.blockTitle.before', { title, minutes: notifyOffset })
+        : t('reminders.blockTitle.atStart', { title }),
     formatTimeRange,
   };
 }

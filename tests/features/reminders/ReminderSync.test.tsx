@@ -1,13 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { ClockSync } from '@/app/ClockSync';
 import { ReminderSync } from '@/features/reminders/ReminderSync';
 import { renderWithProviders } from '../../support/render-with-providers';
 import { setTimeZone } from '../../support/time-zones';
 
+const Stack = createNativeStackNavigator();
 const BLOCK = { startMin: 900, endMin: 960, categoryId: 'work', title: 'Work', notifyOffset: 0 } as const;
 
 async function renderReminderSync() {
-  const stores = await renderWithProviders(<ReminderSync />);
+  const stores = await renderWithProviders(
+    <>
+      <ClockSync />
+      <Stack.Navigator>
+        <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+      <ReminderSync />
+    </>,
+  );
   const { notifier } = stores.services;
 
   function waitForPending(expected: object) {
@@ -47,4 +58,13 @@ test('leaving the app schedules a saved block without waiting for a timer', asyn
   });
   jest.useRealTimers();
   expect(await services.notifier.getPending()).toContainEqual(expect.objectContaining({ title: 'Work starts now' }));
+});
+
+test('a press after midnight that precedes the foreground event stays on its date', async () => {
+  const { services, dayStore } = await renderReminderSync();
+  const evening = (await services.notifier.getPending()).find(({ id }) => id.startsWith('evening'))!;
+  jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date('2027-01-14T00:20'));
+  await act(async () => services.notifier.pressNotification(evening.id));
+  await act(async () => services.clock.resync());
+  expect(dayStore.getState().selectedDate).toBe('2027-01-13');
 });
