@@ -79,7 +79,7 @@ export const ja: Translation<typeof en> = {
   defaultTexts: {
     block: '次の予定です。',
     morning: '1日の流れを確認しましょう。',
-    evening: '空き時間と気分を記録しましょう。',
+    evening: '今日の気分を記録しましょう。',
     missingInput: 'まずは予定をひとつだけ。',
     dailyReport: 'スコアと目標の達成を確認しましょう。',
     weeklyReport: '1週間を振り返りましょう。',
