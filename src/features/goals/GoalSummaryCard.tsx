@@ -20,7 +20,7 @@ const NO_VALUE = '–';
 function Statistic({ label, value }: { label: string; value: string | undefined }): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value ?? NO_VALUE}`} style={styles.statistic}>
-      <Text variant="heading" align="center" isTabular>
+      <Text variant="bodyStrong" align="center">
         {value ?? NO_VALUE}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -64,14 +64,17 @@ export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: read
           <Text variant="title">{formatRule(goal)}</Text>
           <Text variant="caption" color="textSecondary">
             {formatSchedule(goal)}
-            {meanActual !== null &&
-              ` · ${t('goals.detail.average', { value: formatValue(goal.type, Math.round(meanActual)) })}`}
           </Text>
           <Text variant="caption" color="textSecondary">
             {outcomes.length > 0
               ? t('goals.detail.recentResult', { result: formatMetCount(goal.type, recent) })
               : t('goals.detail.noResults')}
           </Text>
+          {meanActual !== null && (
+            <Text variant="caption" color="textSecondary">
+              {t('goals.detail.average', { value: formatValue(goal.type, Math.round(meanActual)) })}
+            </Text>
+          )}
         </View>
       </View>
       <Divider />

@@ -9,7 +9,6 @@ import { useOpenDay } from '@/shared/navigation/use-open-day';
 import { Banner } from '@/shared/ui/Banner';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { useToday } from '@/stores/hooks';
 import { CategoryTimeCard } from './CategoryTimeCard';
 import { DayGoals } from './DayGoals';
 import { ScoreCard } from './ScoreCard';
@@ -18,7 +17,6 @@ import { ScoreChange } from './ScoreChange';
 export function DayReport({ day, previousDays }: { day: ReportDay; previousDays: readonly ReportDay[] }): ReactElement {
   const { t } = useTranslation();
   const openDay = useOpenDay();
-  const isFuture = day.date > useToday();
   const { date, score, mood, metGoalCount: metCount, recordedMinutes } = day;
   const applicableCount = day.goalResults.length;
   const isRecorded = recordedMinutes > 0;
@@ -36,20 +34,17 @@ export function DayReport({ day, previousDays }: { day: ReportDay; previousDays:
           action={{ label: t('reports.empty.action'), onPress: () => openDay(date) }}
         />
       )}
-      {isRecorded && isFuture && <Banner message={t('reports.day.plannedMessage')} />}
       <ScoreCard score={score} goals={goals} recordedMinutes={recordedMinutes}>
         {hasBaseline && <ScoreChange level="day" score={score} baselineScore={calculateAverageScore(previousDays)} />}
       </ScoreCard>
       <DayGoals day={day} />
       <RowGroup>
-        {!isFuture && (
-          <ListRow
-            title={t('common.mood.title')}
-            subtitle={mood ? t(`common.mood.level${mood}`) : t('reports.day.moodMissing')}
-            isStrong
-            trailing={<MoodPicker date={date} level={mood} />}
-          />
-        )}
+        <ListRow
+          title={t('common.mood.title')}
+          subtitle={mood ? t(`common.mood.level${mood}`) : t('reports.day.moodMissing')}
+          isStrong
+          trailing={<MoodPicker date={date} level={mood} />}
+        />
         <ListRow
           title={t('reports.day.open')}
           subtitle={t('day.blockCount', { count: day.blocks.length })}
@@ -58,7 +53,7 @@ export function DayReport({ day, previousDays }: { day: ReportDay; previousDays:
           onPress={() => openDay(date)}
         />
       </RowGroup>
-      {isRecorded && !isFuture && <AiReviewCard kind="daily" range={{ from: date, to: date }} />}
+      {isRecorded && <AiReviewCard kind="daily" range={{ from: date, to: date }} />}
       {isRecorded && <CategoryTimeCard days={[day]} />}
     </>
   );

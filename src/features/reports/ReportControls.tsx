@@ -35,7 +35,7 @@ export function ReportControls({ selection: { level, date }, onSelect }: ReportC
   };
 
   function selectLevel(nextLevel: ReportLevel): void {
-    const select = (): void => onSelect({ level: nextLevel, date: date < today ? date : today });
+    const select = (): void => onSelect({ level: nextLevel, date });
     if (isLongRangeLevel(nextLevel)) requireAccess(select);
     else select();
   }

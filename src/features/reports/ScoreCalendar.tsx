@@ -49,7 +49,7 @@ export function ScoreCalendar({
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginHorizontal: SPACING.xs, marginBottom: -SPACING.sm },
+  calendar: { marginBottom: -SPACING.sm },
   cell: { alignSelf: 'stretch', paddingBottom: SPACING.xs },
   score: { minHeight: TYPOGRAPHY.microRegular.lineHeight, marginTop: -2 },
 });

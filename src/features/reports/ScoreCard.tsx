@@ -47,35 +47,39 @@ export function ScoreCard({ score, isAverage, goals, recordedMinutes, children }
 
   return (
     <Card style={styles.card}>
-      <ProgressRing
-        size={isNarrow ? 100 : 120}
-        thickness={isNarrow ? 9 : 11}
-        progress={score / MAX_SCORE}
-        color={colors.accent}
-        label={t(isAverage ? 'reports.score.averageLabel' : 'reports.score.label', { score })}
-      >
-        <Text variant="display" allowFontScaling={false} style={isNarrow ? styles.narrowScore : styles.score}>
-          {score}
-        </Text>
-        <Text variant="microRegular" color="textSecondary" allowFontScaling={false}>
-          {t(isAverage ? 'reports.score.average' : 'reports.score.outOf')}
-        </Text>
-      </ProgressRing>
-      <View style={styles.parts}>
-        <ScorePart label={t('reports.score.goalsMet')} value={goals.text} share={goals.share} />
-        <ScorePart
-          label={t(isAverage ? 'reports.score.recordedPerDay' : 'reports.score.recorded')}
-          value={formatDuration(recordedMinutes)}
-          share={recordedMinutes / MINUTES_PER_DAY}
-        />
-        {children}
+      <View style={styles.row}>
+        <ProgressRing
+          size={isNarrow ? 100 : 120}
+          thickness={isNarrow ? 9 : 11}
+          progress={score / MAX_SCORE}
+          color={colors.accent}
+          label={t(isAverage ? 'reports.score.averageLabel' : 'reports.score.label', { score })}
+        >
+          <Text variant="display" allowFontScaling={false} style={isNarrow ? styles.narrowScore : styles.score}>
+            {score}
+          </Text>
+          <Text variant="microRegular" color="textSecondary" allowFontScaling={false}>
+            {t(isAverage ? 'reports.score.average' : 'reports.score.outOf')}
+          </Text>
+        </ProgressRing>
+        <View style={styles.parts}>
+          <ScorePart label={t('reports.score.goalsMet')} value={goals.text} share={goals.share} />
+          <ScorePart
+            label={t(isAverage ? 'reports.score.recordedPerDay' : 'reports.score.recorded')}
+            value={formatDuration(recordedMinutes)}
+            share={recordedMinutes / MINUTES_PER_DAY}
+          />
+          {!isNarrow && children}
+        </View>
       </View>
+      {isNarrow && children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  card: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   score: { lineHeight: 42 },
   narrowScore: { fontSize: 32, lineHeight: 34 },
   parts: { flex: 1, gap: 10 },

@@ -32,7 +32,6 @@ export const en = {
   },
   day: {
     emptyMessage: 'Nothing is recorded on this day.',
-    plannedMessage: 'This day is still ahead. The score follows your plan.',
     open: 'Open this day',
     noGoals: 'No goal applies on this day, so the score comes from recorded time alone.',
     setGoal: 'Set a goal',
@@ -112,7 +111,6 @@ export const ja: Translation<typeof en> = {
   },
   day: {
     emptyMessage: 'この日の記録はありません。',
-    plannedMessage: 'これからの日です。予定どおりに過ごした場合のスコアです。',
     open: 'この日の予定を開く',
     noGoals: '目標のない日は、記録した時間だけでスコアが決まります。',
     setGoal: '目標を設定',
