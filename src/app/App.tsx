@@ -9,6 +9,16 @@ import { StartupErrorScreen } from './StartupErrorScreen';
 
 type Startup = { status: 'loading' } | { status: 'ready'; stores: Stores } | { status: 'failed'; error: unknown };
 
+const storesByServices = new WeakMap<Services, Promise<Stores>>();
+
+/** Android remounts the app when it recreates the activity. A second set of stores would share the connection unlocked. */
+function getStores(services: Services): Promise<Stores> {
+  const stores = storesByServices.get(services) ?? createStores(services);
+  storesByServices.set(services, stores);
+  stores.catch(() => storesByServices.delete(services));
+  return stores;
+}
+
 export function App({ services }: { services: Services }): ReactElement {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
 
@@ -17,7 +27,7 @@ export function App({ services }: { services: Services }): ReactElement {
       services.hideLaunchScreen();
       return;
     }
-    createStores(services).then(
+    getStores(services).then(
       (stores) => setStartup({ status: 'ready', stores }),
       (error: unknown) => setStartup({ status: 'failed', error }),
     );

@@ -7,8 +7,6 @@ export function ClockSync(): null {
   const { services, clockStore, dayStore } = useStores();
   const runAction = useRunAction();
 
-  useEffect(() => services.clock.subscribe(clockStore.getState().handleClockEvent), [services, clockStore]);
-
   useEffect(
     () =>
       clockStore.subscribe(({ today }, { today: previousToday }) => {
@@ -17,6 +15,13 @@ export function ClockSync(): null {
       }),
     [clockStore, dayStore, runAction],
   );
+
+  useEffect(() => {
+    const { handleClockEvent } = clockStore.getState();
+    // The store missed every event while this component was unmounted.
+    handleClockEvent('tick');
+    return services.clock.subscribe(handleClockEvent);
+  }, [services, clockStore]);
 
   return null;
 }

@@ -14,6 +14,18 @@ test('a failed start can be retried with the data intact', async () => {
   expect(await screen.findByRole('button', { name: /Team sprint/ }, { timeout: 10_000 })).toBeVisible();
 });
 
+test('a remount after midnight keeps the stores and shows the new day', async () => {
+  const services = await createTestServices();
+  const execute = jest.spyOn(services.sqliteDriver, 'execute');
+  const { unmount } = render(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Wed, Jan 13' }, { timeout: 10_000 });
+  unmount();
+  services.clock.setNow('2027-01-14T08:00');
+  render(<App services={services} />);
+  expect(await screen.findByRole('heading', { name: 'Thu, Jan 14' }, { timeout: 10_000 })).toBeVisible();
+  expect(execute.mock.calls.filter(([sql]) => sql === 'PRAGMA user_version')).toHaveLength(1);
+});
+
 test('a database from a newer release asks for an update', async () => {
   const services = await createTestServices();
   await services.sqliteDriver.execute('PRAGMA user_version = 99', []);

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { TabNavigator } from '@/app/TabNavigator';
 import * as arcLabel from '@/domain/arc-label';
-import { DayScreen } from '@/features/day/DayScreen';
 import * as arcPath from '@/shared/donut-chart/arc-path';
 import * as blockRows from '@/shared/block-form/BlockRows';
 import { renderWithProviders } from '../../support/render-with-providers';
 
 async function renderDay() {
-  const { services } = await renderWithProviders(<DayScreen />, { scenario: 'demo' });
+  const { services } = await renderWithProviders(<TabNavigator />, { scenario: 'demo' });
   await waitFor(() => expect(screen.getByTestId('streak')).toHaveTextContent('12'));
   return { tick: () => act(() => services.clock.advanceMinutes(1)) };
 }
