@@ -11,7 +11,7 @@ export const en = {
   },
   palette: {
     title: 'Pick your colors',
-    message: 'You can change them later in Settings, or make a palette of your own.',
+    message: 'You can change them later in Settings.',
   },
   notifications: {
     title: 'Stay on schedule',
@@ -33,7 +33,7 @@ export const ja: Translation<typeof en> = {
   },
   palette: {
     title: '好きな配色を選ぶ',
-    message: 'あとから設定で変更できます。\n自分だけの配色も作れます。',
+    message: 'あとから設定で変更できます。',
   },
   notifications: {
     title: '予定を見逃さない',
