@@ -7,6 +7,7 @@ export const PURCHASE_RESULTS = ['success', 'cancelled', 'pending', 'unverified'
 const previewOptionsSchema = scenarioOptionsSchema.extend({
   /** Stops the clock at this local time. */
   now: z.string().optional(),
+  fontScale: z.coerce.number().min(0.5).max(3).optional(),
   offline: flagSchema.default(false),
   permission: z.enum(PERMISSIONS).optional(),
   purchaseResult: z.enum(PURCHASE_RESULTS).default('success'),

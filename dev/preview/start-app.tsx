@@ -9,6 +9,7 @@ import { createFakeClock } from '../stand-ins/fake-clock';
 import { createFakeServices } from '../stand-ins/fake-services';
 import { createSqlJsDriver } from '../stand-ins/sql-js-driver';
 import { openPreviewStorage } from './browser-storage';
+import { simulateFontScale } from './font-scale';
 import { LAUNCH_MEASURE_NAME, type PreviewControls } from './preview-controls';
 import type { PreviewOptions } from './preview-options';
 
@@ -38,6 +39,7 @@ export async function startApp(rootElement: HTMLElement, options: PreviewOptions
   if (!storage.databaseFile) await loadScenario(services, options);
   services.appStore.setPurchaseResult(options.purchaseResult);
   window.previewControls = { ...services, network: interceptFetch(options.offline) };
+  if (options.fontScale) simulateFontScale(options.fontScale);
 
   const start = performance.now();
   const hideLaunchScreen = (): void => void performance.measure(LAUNCH_MEASURE_NAME, { start });

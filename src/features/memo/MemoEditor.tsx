@@ -8,7 +8,7 @@ import type { LatestMemo } from '@/domain/memo';
 import { PlainTextInput } from '@/shared/notes/PlainTextInput';
 import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
-import { useExclusiveAction } from '@/shared/templates/use-exclusive-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { IconButton } from '@/shared/ui/IconButton';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Template } from '@/domain/template';
 import { MAX_TODO_LENGTH } from '@/domain/text';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
-import { useExclusiveAction } from '@/shared/templates/use-exclusive-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { SPACING } from '@/shared/theme/tokens';
 import { IconButton } from '@/shared/ui/IconButton';
 import { ListRow } from '@/shared/ui/ListRow';

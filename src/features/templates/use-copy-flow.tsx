@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { BlockContent } from '@/domain/block';
 import type { CopyTarget } from '@/domain/block-copy';
-import { useExclusiveAction } from '@/shared/templates/use-exclusive-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useStores } from '@/stores/stores-context';
 import { ConflictSheet } from './ConflictSheet';
 

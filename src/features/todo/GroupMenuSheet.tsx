@@ -6,7 +6,7 @@ import RenameIcon from '@material-symbols/svg-400/rounded/edit.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TodoCollection, TodoGroup } from '@/domain/todo';
-import { useUndoableAction } from './use-undoable-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { MenuSheet, type MenuItem } from '@/shared/ui/MenuSheet';
 import { useRunAction } from '@/shared/ui/use-run-action';
 import { useStores } from '@/stores/stores-context';

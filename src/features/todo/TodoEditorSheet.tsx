@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
 import type { Todo, TodoGroup } from '@/domain/todo';
-import { useUndoableAction } from './use-undoable-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';

@@ -7,7 +7,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
 import { useStores } from '@/stores/stores-context';
 import { useCopyActions } from './use-copy-actions';
-import { useExclusiveAction } from './use-exclusive-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useTemplates } from './use-templates';
 
 const MAX_CHIP_COUNT = 6;

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useRunAction } from './use-run-action';
 
 /** Like `useRunAction`, but ignores an action while another runs: a double tap would replace the first one's Undo. */
 export function useExclusiveAction(): (action: () => Promise<void>) => void {

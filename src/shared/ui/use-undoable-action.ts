@@ -1,4 +1,4 @@
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useRunAction } from './use-run-action';
 import { useStores } from '@/stores/stores-context';
 import type { Undo } from '@/stores/toast-store';
 
