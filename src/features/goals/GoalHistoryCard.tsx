@@ -38,7 +38,12 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
   const outcomeByDate = new Map(period.days.map((day) => [day.date, findDayOutcome(goal, day, today)]));
   const selected = outcomeByDate.get(selectedDate);
   const shown = selected ?? findWeeklyProgress(goal, period, selectedDate);
-  const fallbackSubtitle = t(period.days.length === 0 ? 'goals.detail.nothingRecorded' : 'goals.status.notApplicable');
+
+  function formatSubtitle(): string {
+    if (selected) return formatRule(selected.result.goal);
+    if (shown) return t('goals.detail.weekTotal');
+    return t(period.days.length === 0 ? 'goals.detail.nothingRecorded' : 'goals.status.notApplicable');
+  }
 
   return (
     <TitledCard title={t('goals.detail.recentDays', { count: RECENT_DAY_COUNT })}>
@@ -52,7 +57,7 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
       <Divider />
       <ListRow
         title={selectedDate === today ? t('common.today') : formatDate(selectedDate)}
-        subtitle={selected ? formatRule(selected.result.goal) : fallbackSubtitle}
+        subtitle={formatSubtitle()}
         isStrong
         leading={<GoalGauge goal={shown?.result.goal ?? goal} result={shown?.result} />}
         trailing={shown && <GoalResultValue {...shown} />}
