@@ -19,7 +19,7 @@ import { useSampleDay } from './use-sample-day';
 
 /** The wider margin in both clock formats, so that switching between them does not resize the ring. */
 const MARGIN = getHourMarkSideMargin(true);
-const MIN_SIZE_FOR_LABELS = 260;
+const MIN_SIZE_FOR_LABELS = 320;
 
 type SampleDayChartProps = {
   size: number;
