@@ -92,6 +92,7 @@ export function TargetDatesSheet({
           initialMonth={sourceDate ?? today}
           selectedDates={dates}
           disabledDate={sourceDate}
+          dateRole="checkbox"
           onPressDate={toggleDate}
         />
       </Sheet>

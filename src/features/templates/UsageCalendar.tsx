@@ -40,6 +40,7 @@ export function UsageCalendar({ templateId }: { templateId: string }): ReactElem
               renderDate={(date) => (
                 <DateCell
                   date={date}
+                  role="button"
                   isHighlighted={usedDates.has(date)}
                   description={usedDates.has(date) ? t('templates.usage.marked') : undefined}
                   onPress={openDay}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { listBlocks } from '@/database/blocks';
 import { groupBlocksByDate } from '@/domain/block';
 import { getMonthRange } from '@/domain/calendar-date';
+import type { DateCellProps } from '@/shared/ui/DateCell';
 import { MonthCalendar } from '@/shared/ui/MonthCalendar';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 import { DonutDateCell } from './DonutDateCell';
@@ -10,6 +11,7 @@ type DonutCalendarProps = {
   initialMonth: string;
   selectedDates: readonly string[];
   disabledDate?: string;
+  dateRole?: DateCellProps['role'];
   onPressDate: (date: string) => void;
 };
 
@@ -18,6 +20,7 @@ export function DonutCalendar({
   initialMonth,
   selectedDates,
   disabledDate,
+  dateRole,
   onPressDate,
 }: DonutCalendarProps): ReactElement {
   const [month, setMonth] = useState(initialMonth);
@@ -35,6 +38,7 @@ export function DonutCalendar({
       renderDate={(date) => (
         <DonutDateCell
           date={date}
+          role={dateRole}
           blocks={blocksByDate?.[date]}
           isSelected={selectedDates.includes(date)}
           isDisabled={date === disabledDate}

@@ -62,6 +62,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const SCREEN_MARGIN = SPACING.xl;
 export const RADIUS = { field: 10, card: 14, sheet: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 52;
+export const BACKDROP_COLOR = '#000000';
 export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';
 
 /** The largest text scale for running text, and for controls that must stay on one line. */

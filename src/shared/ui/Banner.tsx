@@ -7,6 +7,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './use-announcement';
 
 export type Action = { label: string; onPress: () => void };
 
@@ -22,6 +23,7 @@ type BannerProps = {
 export function Banner({ message, isError, icon, action, style }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const color = isError ? 'danger' : 'accent';
+  useAnnouncement(isError ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: isError ? colors.dangerSubtle : colors.accentSubtle }, style]}>

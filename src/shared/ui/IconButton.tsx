@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 type IconButtonProps = {
   icon: IconSource;
   label: string;
+  /** The value that a press changes, announced after the label. */
+  valueText?: string;
   onPress: () => void;
   color?: ColorName;
   size?: number;
@@ -15,9 +17,9 @@ type IconButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function IconButton({ icon, label, onPress, color, size, isDisabled, style }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, valueText, onPress, color, size, isDisabled, style }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
+    <Touchable aria-label={label} accessibilityValue={{ text: valueText }} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
       <Icon source={icon} size={size} color={isDisabled ? 'textDisabled' : color} />
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
 import RemoveIcon from '@material-symbols/svg-400/rounded/remove.svg';
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/domain/math';
@@ -17,12 +17,18 @@ type MinuteSliderProps = {
   valueText: string;
   min: number;
   max: number;
-  /** Where the thumb stops, when that is above the start of the track. */
+  /** The least value, when that is above the start of the track. A thumb released below it returns to it. */
   lowerLimit?: number;
   step?: number;
   color?: string;
   onChange: (value: number) => void;
 };
+
+/**
+ * The native slider always runs from 0 to this. It applies props one at a time, so when its range or limits change
+ * along with its value, it clamps the new value to the old range.
+ */
+const MAX_POSITION = 288;
 
 /** A slider for coarse changes to a time or a duration, beside steppers for exact ones. */
 export function MinuteSlider({
@@ -38,6 +44,9 @@ export function MinuteSlider({
 }: MinuteSliderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // The native slider moves only when its `value` changes, so returning the thumb to `lowerLimit` takes a remount.
+  const [resetCount, setResetCount] = useState(0);
+  const getValueAt = (position: number): number => min + ((max - min) * position) / MAX_POSITION;
   const changeValue = (nextValue: number): void =>
     onChange(clamp(Math.round(nextValue / step) * step, lowerLimit, max));
 
@@ -47,18 +56,20 @@ export function MinuteSlider({
         {label}
       </Text>
       <Slider
+        key={resetCount}
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        lowerLimit={lowerLimit}
-        step={step}
+        value={Math.round((MAX_POSITION * (value - min)) / (max - min))}
+        maximumValue={MAX_POSITION}
+        step={1}
         tapToSeek
-        onValueChange={changeValue}
+        onValueChange={(position) => changeValue(getValueAt(position))}
+        onSlidingComplete={(position) => {
+          if (getValueAt(position) < lowerLimit) setResetCount(resetCount + 1);
+        }}
         minimumTrackTintColor={color ?? colors.accent}
         maximumTrackTintColor={colors.divider}
         thumbTintColor={color ?? colors.accent}
@@ -69,6 +80,7 @@ export function MinuteSlider({
           icon={RemoveIcon}
           size={18}
           label={t('common.decrease', { label })}
+          valueText={valueText}
           isDisabled={value <= lowerLimit}
           onPress={() => changeValue(value - step)}
         />
@@ -79,6 +91,7 @@ export function MinuteSlider({
           icon={AddIcon}
           size={18}
           label={t('common.increase', { label })}
+          valueText={valueText}
           isDisabled={value >= max}
           onPress={() => changeValue(value + step)}
         />

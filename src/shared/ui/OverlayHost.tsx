@@ -1,11 +1,12 @@
 import { memo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { SPACING } from '@/shared/theme/tokens';
+import { BACKDROP_COLOR, SPACING } from '@/shared/theme/tokens';
 import { useAnimationDuration } from '@/shared/theme/use-animation-duration';
 import { createOverlayStore, OverlayContext, useOverlayStore, type Overlay } from './overlay-store';
+import { getSheetBottomInset } from './SheetPanel';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -14,6 +15,7 @@ import { ToastHost } from './ToastHost';
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [store] = useState(createOverlayStore);
+  const insets = useSafeAreaInsets();
   const overlays = useStore(store, (state) => state.overlays);
   const topOverlay = overlays.filter((overlay) => overlay.isVisible).at(-1);
 
@@ -22,9 +24,18 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       <View aria-hidden={topOverlay !== undefined} collapsable={false} style={styles.fill}>
         {children}
       </View>
-      {overlays.map((overlay) => (
-        <OverlayModal key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
-      ))}
+      {/* Always mounted, because it learns of the keyboard only from events, and a sheet can open while it is up. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-getSheetBottomInset(insets)}
+        style={[StyleSheet.absoluteFill, styles.passThrough]}
+      >
+        <View style={[styles.fill, styles.passThrough]}>
+          {overlays.map((overlay) => (
+            <OverlayModal key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
+          ))}
+        </View>
+      </KeyboardAvoidingView>
       <ToastHost isOverSheet={topOverlay !== undefined} />
     </OverlayContext>
   );
@@ -55,14 +66,17 @@ const OverlayModal = memo(function OverlayModal({ overlay, isTop }: { overlay: O
         animationOutTiming={duration}
         backdropTransitionInTiming={duration}
         backdropTransitionOutTiming={duration}
-        onBackdropPress={overlay.onRequestClose}
+        // The default backdrop is an unlabelled screen-reader stop.
+        customBackdrop={
+          <Pressable accessible={false} tabIndex={-1} onPress={overlay.onRequestClose} style={styles.backdrop} />
+        }
         onBackButtonPress={overlay.onRequestClose}
         onModalHide={() => store.getState().removeOverlay(overlay.id)}
         style={styles.modal}
       >
-        <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: insets.top + SPACING.sm }]}>
+        <View style={[styles.content, styles.passThrough, { paddingTop: insets.top + SPACING.sm }]}>
           {overlay.content}
-        </KeyboardAvoidingView>
+        </View>
       </Modal>
     </View>
   );
@@ -70,7 +84,9 @@ const OverlayModal = memo(function OverlayModal({ overlay, isTop }: { overlay: O
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  passThrough: { pointerEvents: 'box-none' },
+  backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
   leaving: { pointerEvents: 'none' },
   modal: { margin: 0 },
-  content: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  content: { flex: 1, justifyContent: 'flex-end' },
 });

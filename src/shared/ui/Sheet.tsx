@@ -60,7 +60,7 @@ export function Sheet({
     />
   );
 
-  useLayoutEffect(() => overlayStore.getState().showOverlay({ id, content, onRequestClose }));
+  useLayoutEffect(() => overlayStore.getState().showOverlay({ id, content, onRequestClose, hasUnsavedChanges }));
   useLayoutEffect(() => {
     Keyboard.dismiss();
     return () => {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { useAnimationDuration } from '@/shared/theme/use-animation-duration';
@@ -18,6 +18,11 @@ export type SheetPanelProps = PropsWithChildren<{
   contentStyle?: StyleProp<ViewStyle>;
   onRequestClose: () => void;
 }>;
+
+/** The part of a sheet's bottom padding that only clears the home bar, and that the keyboard may therefore cover. */
+export function getSheetBottomInset(insets: EdgeInsets): number {
+  return Math.max(0, insets.bottom - SPACING.md);
+}
 
 /** The visible part of a sheet. Dragging its handle or header down asks to close it. */
 export function SheetPanel({
@@ -49,7 +54,7 @@ export function SheetPanel({
       onAccessibilityEscape={onRequestClose}
       style={[
         styles.panel,
-        { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, SPACING.md) },
+        { backgroundColor: colors.surface, paddingBottom: SPACING.md + getSheetBottomInset(insets) },
         dragStyle,
       ]}
     >

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { countCodePoints, normalizeLine } from '@/domain/text';
 import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 /** Uncontrolled and without `maxLength`, because either would break Japanese composition. Change `key` to reset it. */
 type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
@@ -32,6 +33,7 @@ export function TextField({
   const length = countCodePoints(normalizeLine(text));
   const isTooLong = lengthLimit !== undefined && length > lengthLimit;
   const errorMessage = isTooLong ? t('common.errors.textTooLong', { maxLength: lengthLimit }) : error;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
@@ -45,6 +47,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          // iOS colours the cursor with this. Android would paint it opaque over the selected text.
+          selectionColor={Platform.select({ ios: colors.accent })}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={(nextText) => {

@@ -5,6 +5,7 @@ export type Overlay = {
   id: string;
   content: ReactNode;
   onRequestClose: () => void;
+  hasUnsavedChanges?: boolean;
   /** False from `hideOverlay` until the exit animation ends and `removeOverlay` runs. */
   isVisible: boolean;
 };
@@ -16,10 +17,12 @@ export type OverlayState = {
   showOverlay(overlay: Omit<Overlay, 'isVisible'>): void;
   hideOverlay(id: string): void;
   removeOverlay(id: string): void;
+  /** Closes every overlay and returns true, or closes none and returns false when one has unsaved changes. */
+  closeOverlays(): boolean;
 };
 
 export function createOverlayStore(): StoreApi<OverlayState> {
-  return createStore<OverlayState>((set) => ({
+  return createStore<OverlayState>((set, get) => ({
     overlays: [],
     showOverlay: (overlay) =>
       set(({ overlays }) => {
@@ -34,6 +37,12 @@ export function createOverlayStore(): StoreApi<OverlayState> {
         overlays: overlays.map((overlay) => (overlay.id === id ? { ...overlay, isVisible: false } : overlay)),
       })),
     removeOverlay: (id) => set(({ overlays }) => ({ overlays: overlays.filter((overlay) => overlay.id !== id) })),
+    closeOverlays() {
+      const visibleOverlays = get().overlays.filter((overlay) => overlay.isVisible);
+      if (visibleOverlays.some((overlay) => overlay.hasUnsavedChanges)) return false;
+      for (const overlay of visibleOverlays.reverse()) overlay.onRequestClose();
+      return true;
+    },
   }));
 }
 

@@ -1,6 +1,6 @@
-import { useRunAction } from './use-run-action';
 import { useStores } from '@/stores/stores-context';
 import type { Undo } from '@/stores/toast-store';
+import { useRunAction } from './use-run-action';
 
 /** Returns a function that runs `action`, then shows `message` in a toast that offers to undo it. */
 export function useUndoableAction(): (message: string, action: () => Promise<Undo>) => void {
