@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import type { AppDriver } from './support/app-driver';
 import { addBlock, draftBlock, pressStepper, saveBlock, tapRing } from './support/day';
 import { expect, test } from './support/fixtures';
+import { dragBy } from './support/touch';
 
 const SELECT_BLOCKS = 'SELECT date, startMin, endMin FROM blocks ORDER BY date, startMin';
 
@@ -123,4 +125,41 @@ test('saving gives haptic feedback', async ({ openApp, page }) => {
   const app = await openApp();
   await addBlock(page, { hour: 9 });
   expect(await app.getHaptics()).toEqual(['success']);
+});
+
+test('the End slider stops 5 minutes after the start', async ({ openApp, page }) => {
+  await openApp();
+  await draftBlock(page, { hour: 11 });
+  await dragBy(page, page.getByRole('slider', { name: 'End' }), { x: -70 });
+  await expect(page.getByRole('group', { name: 'End' })).toContainText('11:05');
+});
+
+test('a tap outside the editor closes it', async ({ openApp, page }) => {
+  await openApp({ animations: false });
+  await draftBlock(page, { hour: 11 });
+  await page.touchscreen.tap(200, 10);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test.describe('a notification for another date', () => {
+  async function pressLastReminder(app: AppDriver) {
+    const listReminders = async () => (await app.getPendingNotifications()).filter(({ id }) => id.includes('evening'));
+    await expect.poll(listReminders).not.toHaveLength(0);
+    await app.pressNotification((await listReminders()).at(-1)!.id);
+  }
+
+  test('closes an unchanged editor', async ({ openApp, page }) => {
+    const app = await openApp();
+    await draftBlock(page, { hour: 11 });
+    await pressLastReminder(app);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('keeps an editor with unsaved changes', async ({ openApp, page }) => {
+    const app = await openApp();
+    await draftBlock(page, { hour: 11, title: 'Thesis' });
+    await pressLastReminder(app);
+    await saveBlock(page);
+    await expect(page.getByTestId('block-list')).toContainText('Thesis');
+  });
 });

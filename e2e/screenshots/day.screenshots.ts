@@ -1,11 +1,29 @@
 import { startRingDrag, tapRing } from '../support/day';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type StepContext } from '../support/screenshots';
+
+async function setCustomBackground({ page, t }: StepContext, hexColor: string) {
+  const tapButton = (name: string) => page.getByRole('button', { name }).tap();
+  for (const name of [
+    t('day.menu'),
+    t('day.settings'),
+    t('settings.background.title'),
+    t('settings.background.customColor'),
+  ]) {
+    await tapButton(name);
+  }
+  await page.getByRole('textbox').fill(hexColor);
+  await tapButton(t('common.save'));
+  await tapButton(t('common.back'));
+  await tapButton(t('common.back'));
+}
 
 defineScreenshots('day', {
   planned: {},
   empty: { scenario: 'empty' },
   crowded: { scenario: 'crowded' },
   'night-shift': { dayStartHour: 5, use12h: true, now: '2027-01-14T02:10' },
+  'orange-background': { steps: (context) => setCustomBackground(context, '#ff7a1a') },
+  'blue-background': { steps: (context) => setCustomBackground(context, '#1450c8') },
   'other-date': { steps: ({ page }) => page.getByRole('radiogroup').first().getByRole('radio').first().tap() },
   list: { steps: ({ page, t }) => page.getByText(t('day.dragHint')).scrollIntoViewIfNeeded() },
   resizing: {
@@ -27,6 +45,12 @@ defineScreenshots('block-editor', {
   new: { steps: ({ page }) => tapRing(page, '17:30') },
   crowded: { scenario: 'crowded', use12h: true, steps: ({ page }) => tapRing(page, '03:00') },
   overnight: { steps: ({ page }) => tapRing(page, '23:30') },
+  'blue-background': {
+    async steps(context) {
+      await setCustomBackground(context, '#1450c8');
+      await tapRing(context.page, '17:30');
+    },
+  },
   overlap: {
     async steps({ page, t }) {
       await tapRing(page, '17:30');

@@ -42,7 +42,13 @@ async function openPresets(context: Context) {
 }
 
 defineScreenshots('templates', {
-  shortcuts: { scenario: 'empty' },
+  'shortcuts-crowded': {
+    scenario: 'crowded',
+    async steps({ page, t }) {
+      await page.getByRole('radiogroup').first().getByRole('radio').nth(4).tap();
+      await page.getByText(t('day.emptyMessage')).evaluate((message) => message.scrollIntoView({ block: 'center' }));
+    },
+  },
   list: { steps: openList },
   'list-crowded': { scenario: 'crowded', steps: openList },
   'list-empty': { scenario: 'categories-only', steps: openList },
@@ -89,6 +95,22 @@ defineScreenshots('templates', {
     async steps(context) {
       await openTargetDates(context);
       await pickWeekdays(context);
+    },
+  },
+  'dates-over-limit': {
+    async steps(context) {
+      const { page, t } = context;
+      await openTargetDates(context);
+      await page.getByRole('radio', { name: t('templates.dates.weekly') }).tap();
+      await page.getByRole('radio', { name: t('templates.dates.weekCount', { count: 12 }) }).tap();
+      const checkboxes = page.getByRole('dialog').getByRole('checkbox');
+      // 12 weeks of every weekday, the 13 dates of January before them, and 4 of December make 101 dates.
+      for (let index = 0; index < 7 + 13; index++) await checkboxes.nth(index).tap();
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('common.previousMonth') })
+        .tap();
+      for (let index = 7; index < 7 + 4; index++) await checkboxes.nth(index).tap();
     },
   },
   'dates-conflict': {

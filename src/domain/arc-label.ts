@@ -1,7 +1,7 @@
 import { getAngle, getMinuteAtPoint, getPoint, isPointOnRing, type Point, type Ring } from './donut-geometry';
 import { MINUTES_PER_DAY } from './logical-day';
 import { containsMinute, getDuration, type MinuteRange } from './minute-range';
-import { ellipsizeText, estimateTextWidth } from './text-width';
+import { ellipsizeText, estimateTextWidth, wrapText } from './text-width';
 
 export type ArcLabelInput = MinuteRange & { title: string; durationText: string };
 
@@ -12,6 +12,8 @@ export type ArcLabel = Point & {
   title: string;
   /** The second line of a level label. */
   durationText: string | null;
+  /** The title on two lines, when `title` is ellipsised and the arc has room. They replace it and the duration. */
+  wrappedTitle: [string, string] | null;
 };
 
 export const ARC_LABEL_LINE_HEIGHT = 1.25;
@@ -46,7 +48,8 @@ export function layoutArcLabel(input: ArcLabelInput, ring: Ring, handMinute: num
   if (arcLength < maxFontSize) return null;
   const degrees = (middleMinute / MINUTES_PER_DAY) * 360;
   const rotation = degrees < 180 ? degrees - 90 : degrees - 270;
-  return { ...center, rotation, ...fitTitle(input.title, maxFontSize, radialWidth), durationText: null };
+  const label = { ...center, rotation, ...fitTitle(input.title, maxFontSize, radialWidth), durationText: null };
+  return arcLength >= 2 * ARC_LABEL_LINE_HEIGHT * label.fontSize ? label : { ...label, wrappedTitle: null };
 }
 
 function getLargerSide(range: MinuteRange, handMinute: number): MinuteRange {
@@ -69,9 +72,18 @@ function measureLevelWidth(center: Point, height: number, range: MinuteRange, ri
 }
 
 /** Prefers the whole title in a smaller font to an ellipsised one. */
-function fitTitle(title: string, maxFontSize: number, maxWidth: number): Pick<ArcLabel, 'title' | 'fontSize'> {
+function fitTitle(
+  title: string,
+  maxFontSize: number,
+  maxWidth: number,
+): Pick<ArcLabel, 'title' | 'wrappedTitle' | 'fontSize'> {
   for (let fontSize = maxFontSize; fontSize >= MIN_FONT_SIZE; fontSize--) {
-    if (estimateTextWidth(title, fontSize) <= maxWidth) return { title, fontSize };
+    if (estimateTextWidth(title, fontSize) <= maxWidth) return { title, wrappedTitle: null, fontSize };
   }
-  return { title: ellipsizeText(title, maxFontSize - 1, maxWidth), fontSize: maxFontSize - 1 };
+  const fontSize = maxFontSize - 1;
+  return {
+    title: ellipsizeText(title, fontSize, maxWidth),
+    wrappedTitle: wrapText(title, fontSize, maxWidth),
+    fontSize,
+  };
 }

@@ -2,6 +2,9 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './logical-day';
 import { clamp } from './math';
 import { containsMinute, getDuration, listGaps, type MinuteRange } from './minute-range';
 
+/** Where a new block starts in a template, or on a date other than today. */
+export const DEFAULT_START_CLOCK_MINUTE = 9 * MINUTES_PER_HOUR;
+
 /** How many minutes of moving a suggestion are as bad as one minute of shortening it. */
 const SHORTENING_COST = 3;
 

@@ -21,6 +21,22 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return (text.match(GRAPHEME) ?? []).reduce((width, grapheme) => width + estimateWidthInEm(grapheme) * fontSize, 0);
 }
 
+/** Breaks at the last space or full-width character that fits. Null when `text` fits on one line or has no such break. */
+export function wrapText(text: string, fontSize: number, maxWidth: number): [string, string] | null {
+  let prefix = '';
+  let width = 0;
+  let firstLine = '';
+  for (const grapheme of text.match(GRAPHEME) ?? []) {
+    if (grapheme === ' ' || grapheme.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT) firstLine = prefix;
+    width += estimateWidthInEm(grapheme) * fontSize;
+    if (width > maxWidth) {
+      return firstLine ? [firstLine, ellipsizeText(text.slice(firstLine.length).trim(), fontSize, maxWidth)] : null;
+    }
+    prefix += grapheme;
+  }
+  return null;
+}
+
 /** Returns the empty string when not even one character and the ellipsis fit in `maxWidth`. */
 export function ellipsizeText(text: string, fontSize: number, maxWidth: number): string {
   if (estimateTextWidth(text, fontSize) <= maxWidth) return text;

@@ -1,8 +1,14 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { Text } from '@/shared/ui/Text';
 import { renderWithProviders } from '../support/render-with-providers';
 import { createTestServices } from '../support/test-services';
+
+/** Publishing the widget is the last step of a launch. */
+async function waitForLaunch({ widgetPublisher }: Awaited<ReturnType<typeof createTestServices>>) {
+  const previousPayloadJson = widgetPublisher.latestPayloadJson;
+  await waitFor(() => expect(widgetPublisher.latestPayloadJson).not.toBe(previousPayloadJson), { timeout: 10_000 });
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -11,18 +17,20 @@ test('a failed start can be retried with the data intact', async () => {
   jest.spyOn(services.sqliteDriver, 'execute').mockRejectedValueOnce(new Error('disk I/O error'));
   render(<App services={services} />);
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
-  expect(await screen.findByRole('button', { name: /Team sprint/ }, { timeout: 10_000 })).toBeVisible();
+  await waitForLaunch(services);
+  expect(screen.getByRole('button', { name: /Team sprint/ })).toBeVisible();
 });
 
 test('a remount after midnight keeps the stores and shows the new day', async () => {
   const services = await createTestServices();
   const execute = jest.spyOn(services.sqliteDriver, 'execute');
   const { unmount } = render(<App services={services} />);
-  await screen.findByRole('heading', { name: 'Wed, Jan 13' }, { timeout: 10_000 });
+  await waitForLaunch(services);
   unmount();
   services.clock.setNow('2027-01-14T08:00');
   render(<App services={services} />);
-  expect(await screen.findByRole('heading', { name: 'Thu, Jan 14' }, { timeout: 10_000 })).toBeVisible();
+  await waitForLaunch(services);
+  expect(screen.getByRole('heading', { name: 'Thu, Jan 14' })).toBeVisible();
   expect(execute.mock.calls.filter(([sql]) => sql === 'PRAGMA user_version')).toHaveLength(1);
 });
 

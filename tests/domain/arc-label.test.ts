@@ -34,6 +34,21 @@ test('a long title is ellipsised', () => {
   expect(layoutLabel('09:00-10:00', 'Quarterly planning review')?.title).toMatch(/^Quarter.{0,4}…$/);
 });
 
+test.each([
+  ['Quarterly planning', ['Quarterly', 'planning']],
+  ['資格試験の過去問演習', ['資格試験の過', '去問演習']],
+])('%s wraps in an arc with room for two lines', (title, expectedLines) => {
+  expect(layoutLabel('09:00-11:00', title)?.wrappedTitle).toEqual(expectedLines);
+});
+
+test('a title does not wrap in an arc with room for one line', () => {
+  expect(layoutLabel('09:00-09:45', 'Quarterly planning')?.wrappedTitle).toBeNull();
+});
+
+test('a word is never broken across lines', () => {
+  expect(layoutLabel('09:00-11:00', 'Internationalization')?.wrappedTitle).toBeNull();
+});
+
 test('a label moves to the larger side of the hand', () => {
   expect(getMinuteAtPoint(layoutLabel('13:00-17:00', 'Work', toMinutes('14:50'))!)).toBeCloseTo(toMinutes('15:57'));
 });

@@ -6,9 +6,9 @@ import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import { shiftRange } from '@/domain/minute-range';
 import { joinParts } from '@/domain/overnight';
 import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
+import { useBlankContent } from '@/shared/block-form/use-blank-content';
 import { DraftGoalEffects } from '@/shared/goals/DraftGoalEffects';
 import { useFormatters } from '@/shared/i18n/use-formatters';
-import { useCategories } from '@/stores/hooks';
 import type { BlockEditorRequest } from '@/stores/sheet-store';
 import { useStores } from '@/stores/stores-context';
 
@@ -25,13 +25,11 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { dayStore, sheetStore, toastStore } = useStores();
-  const firstCategory = useCategories().find(({ archived }) => !archived)!;
+  const blankContent = useBlankContent();
   const isNew = request.kind === 'newBlock';
   const date = isNew ? request.date : request.parts[0].date;
   const replaced = isNew ? NO_BLOCKS : request.parts;
-  const initialContent: BlockContent = isNew
-    ? { ...request.range, categoryId: firstCategory.id, title: '', notifyOffset: null }
-    : joinParts(request.parts);
+  const initialContent: BlockContent = isNew ? { ...request.range, ...blankContent } : joinParts(request.parts);
   // Read once: a subscription would show the saved block as overlapping its own draft while the sheet closes.
   const [occupied] = useState(() => listOccupied(dayStore.getState().blocksByDate, date, replaced));
 

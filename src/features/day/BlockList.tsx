@@ -81,10 +81,10 @@ function EmptyDay({ date }: { date: string }): ReactElement {
         <Text role="heading" variant="bodyStrong">
           {t('day.emptyTitle')}
         </Text>
-        <Text variant="caption" color="textSecondary" style={styles.emptyMessage}>
+        <TemplateShortcuts date={date} />
+        <Text variant="caption" color="textSecondary">
           {t('day.emptyMessage')}
         </Text>
-        <TemplateShortcuts date={date} />
       </View>
     </>
   );
@@ -93,6 +93,5 @@ function EmptyDay({ date }: { date: string }): ReactElement {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
   hint: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
-  empty: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.lg },
-  emptyMessage: { marginBottom: SPACING.sm },
+  empty: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

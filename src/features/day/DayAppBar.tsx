@@ -4,7 +4,7 @@ import MoreIcon from '@material-symbols/svg-400/rounded/more_vert.svg';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
@@ -17,6 +17,7 @@ import { DayMenuSheet } from './DayMenuSheet';
 import { MonthPickerSheet } from './MonthPickerSheet';
 import { useSelectDate } from './use-select-date';
 
+/** The screen width, at normal text size, from which the date fits beside the buttons in the title font. */
 const MIN_LARGE_TITLE_WIDTH = 375;
 
 export function DayAppBar({ date }: { date: string }): ReactElement {
@@ -24,7 +25,8 @@ export function DayAppBar({ date }: { date: string }): ReactElement {
   const { colors } = useTheme();
   const { formatDate, formatYear } = useFormatters();
   const navigation = useNavigation();
-  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const hasLargeTitle = useSafeAreaFrame().width / fontScale >= MIN_LARGE_TITLE_WIDTH;
   const today = useToday();
   const { selectDate } = useSelectDate();
   const [sheet, setSheet] = useState<'monthPicker' | 'menu' | null>(null);
@@ -38,12 +40,7 @@ export function DayAppBar({ date }: { date: string }): ReactElement {
             {formatYear(date)}
           </Text>
         )}
-        <Text
-          role="heading"
-          variant={width >= MIN_LARGE_TITLE_WIDTH ? 'title' : 'heading'}
-          isCompact
-          adjustsFontSizeToFit
-        >
+        <Text role="heading" variant={hasLargeTitle ? 'title' : 'heading'} isCompact adjustsFontSizeToFit>
           {formatDate(date)}
         </Text>
       </View>
@@ -65,7 +62,7 @@ export function DayAppBar({ date }: { date: string }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, paddingRight: 2 },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: SPACING.xs },
   todayTarget: { minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   todayPill: { alignItems: 'center', paddingHorizontal: SPACING.sm + 1, paddingVertical: 6, borderRadius: RADIUS.pill },
 });

@@ -22,7 +22,7 @@ export function DaySummary({ date }: { date: string }): ReactElement {
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
   const isFuture = useToday() < date;
-  const unrecordedMinutes = MINUTES_PER_DAY - sumDurations(useLoadedBlocks(date));
+  const unrecordedText = formatDuration(MINUTES_PER_DAY - sumDurations(useLoadedBlocks(date)));
   const score = useDayScore(date);
   const moodLevel = useStore(useStores().dayStore, (state) => state.moodByDate[date] ?? null);
   const streak = useStreak();
@@ -30,18 +30,22 @@ export function DaySummary({ date }: { date: string }): ReactElement {
   return (
     <View style={styles.summary}>
       <View style={styles.statistics}>
-        <Statistic
-          testID="streak"
-          icon={<Icon source={StreakIcon} size={17} color={streak ? 'streak' : 'textDisabled'} />}
-          value={String(streak ?? '')}
-          label={t('day.streak')}
-        />
-        <Statistic testID="unrecorded" value={formatDuration(unrecordedMinutes)} label={t('common.unrecorded')} />
+        <View accessible role="group" aria-label={t('day.streakDays', { dayCount: streak ?? 0 })}>
+          <Statistic
+            testID="streak"
+            icon={<Icon source={StreakIcon} size={17} color={streak ? 'streak' : 'textDisabled'} />}
+            value={String(streak ?? '')}
+            label={t('day.streak')}
+          />
+        </View>
+        <View accessible role="group" aria-label={`${t('common.unrecorded')} ${unrecordedText}`}>
+          <Statistic testID="unrecorded" value={unrecordedText} label={t('common.unrecorded')} />
+        </View>
         <Touchable
-          aria-label={`${score} ${t('day.score')}`}
+          aria-label={`${t('day.score')} ${score}`}
           disabled={isFuture}
+          hitSlop={SPACING.sm}
           onPress={() => navigation.navigate('Tabs', { screen: 'Reports', params: { level: 'day', date } })}
-          style={styles.score}
         >
           <Statistic testID="score" value={String(score)} label={t('day.score')} />
         </Touchable>
@@ -55,7 +59,7 @@ type StatisticProps = { icon?: ReactNode; value: string; label: string; testID: 
 
 function Statistic({ icon, value, label, testID }: StatisticProps): ReactElement {
   return (
-    <View accessible style={styles.statistic}>
+    <View style={styles.statistic}>
       <View style={styles.value}>
         {icon}
         <Text testID={testID} variant="bodyStrong" isCompact>
@@ -75,11 +79,17 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingLeft: SCREEN_MARGIN,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  statistics: { flexGrow: 1, maxWidth: 220, flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  statistics: {
+    flexGrow: 1,
+    maxWidth: 220,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
   statistic: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   value: { minHeight: 21, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  score: { minWidth: MIN_TOUCH_SIZE - SPACING.sm },
 });

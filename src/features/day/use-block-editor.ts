@@ -1,14 +1,11 @@
 import { useMemo } from 'react';
 import { NO_BLOCKS, type Block } from '@/domain/block';
-import { getHourInGap, suggestRange, suggestRangeInGap } from '@/domain/free-range';
-import { MINUTES_PER_HOUR, toLogicalMinute } from '@/domain/logical-day';
+import { DEFAULT_START_CLOCK_MINUTE, getHourInGap, suggestRange, suggestRangeInGap } from '@/domain/free-range';
+import { toLogicalMinute } from '@/domain/logical-day';
 import { containsMinute, listGaps, type MinuteRange } from '@/domain/minute-range';
 import { getBlockParts } from '@/domain/overnight';
 import type { BlockEditorRequest } from '@/stores/sheet-store';
 import { useStores } from '@/stores/stores-context';
-
-/** Where a new block starts on a date other than today. */
-const DEFAULT_START_CLOCK_MINUTE = 9 * MINUTES_PER_HOUR;
 
 export type BlockEditor = {
   addBlock: () => void;

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCompetingGestures, useTapGesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useCompetingGestures, type ComposedGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Block } from '@/domain/block';
 import { listDragTargets, type DragTarget } from '@/domain/block-drag';
-import { getMinuteAtPoint, isPointOnRing } from '@/domain/donut-geometry';
 import type { MinuteRange } from '@/domain/minute-range';
 import { getRing, type DonutDimensions } from '@/shared/donut-chart/DonutChart';
+import { useRingTap } from '@/shared/donut-chart/use-ring-tap';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useRunAction } from '@/shared/ui/use-run-action';
 import { useLoadedBlocks } from '@/stores/hooks';
@@ -25,8 +25,6 @@ export type Adjustment = {
 
 type Options = { date: string; dimensions: DonutDimensions; isEnabled: boolean };
 
-const MAX_TAP_DISTANCE = 12;
-
 export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
   gesture: ComposedGesture;
   adjustment: Adjustment | null;
@@ -39,8 +37,6 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
   const blocks = useLoadedBlocks(date);
   const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
   const targets = useMemo(() => listDragTargets(blocks, blocksByDate), [blocks, blocksByDate]);
-  const ring = getRing(dimensions);
-  const radius = dimensions.size / 2;
 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [draggedRange, setDraggedRange] = useState<MinuteRange | null>(null);
@@ -57,8 +53,8 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
   }
 
   const { longPressDrag, handleDrag, liveRange } = useDragGestures({
-    ring,
-    radius,
+    ring: getRing(dimensions),
+    radius: dimensions.size / 2,
     targets,
     selectedTarget,
     isDragging: draggedRange !== null,
@@ -74,16 +70,9 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
     onRelease: (blockId, range) => runAction(() => saveRange(blockId, range).finally(() => setDraggedRange(null))),
   });
 
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: ({ x, y }) => {
-      const point = { x: x - radius, y: y - radius };
-      // The hour marks around the ring count as part of it.
-      const isOnRing = isPointOnRing(point, { ...ring, outerRadius: radius });
-      if (selectedBlock) setSelectedId(null);
-      else if (isOnRing) openAtMinute(getMinuteAtPoint(point));
-    },
+  const tap = useRingTap(dimensions, (minute) => {
+    if (selectedBlock) setSelectedId(null);
+    else if (minute !== null) openAtMinute(minute);
   });
 
   return {

@@ -8,6 +8,7 @@ import type { Preset, PresetContent } from '@/domain/preset';
 import { MAX_TITLE_LENGTH } from '@/domain/text';
 import { DurationChips } from '@/shared/block-form/DurationChips';
 import { NotifyOffsetRow } from '@/shared/block-form/NotifyOffsetRow';
+import { useBlankContent } from '@/shared/block-form/use-blank-content';
 import { CategoryPicker } from '@/shared/category/CategoryPicker';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
@@ -19,7 +20,6 @@ import { MinuteSlider } from '@/shared/ui/MinuteSlider';
 import { Sheet } from '@/shared/ui/Sheet';
 import { TextField } from '@/shared/ui/TextField';
 import { useSubmit } from '@/shared/ui/use-submit';
-import { useCategories } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 
 type PresetEditorSheetProps = {
@@ -33,10 +33,8 @@ export function PresetEditorSheet({ preset, onClose }: PresetEditorSheetProps): 
   const { formatDuration } = useFormatters();
   const { getCategoryColor, getCategoryName } = useCategoryLookup();
   const { presetStore, toastStore } = useStores();
-  const firstCategory = useCategories().find(({ archived }) => !archived)!;
-  const [initialContent] = useState<PresetContent>(
-    preset ?? { title: '', categoryId: firstCategory.id, durationMin: MINUTES_PER_HOUR, notifyOffset: null },
-  );
+  const blankContent = useBlankContent();
+  const [initialContent] = useState<PresetContent>(preset ?? { ...blankContent, durationMin: MINUTES_PER_HOUR });
   const [content, setContent] = useState(initialContent);
 
   const saving = useSubmit(() => presetStore.getState().savePreset(content, preset?.id).then(onClose));

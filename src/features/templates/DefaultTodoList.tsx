@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Template } from '@/domain/template';
 import { MAX_TODO_LENGTH } from '@/domain/text';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { SPACING } from '@/shared/theme/tokens';
 import { IconButton } from '@/shared/ui/IconButton';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { TextPromptSheet } from '@/shared/ui/TextPromptSheet';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useStores } from '@/stores/stores-context';
 
 export function DefaultTodoList({ template: { id, defaultTodos } }: { template: Template }): ReactElement {

@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import { shiftRange, type MinuteRange } from '@/domain/minute-range';
 import { removeTemplateBlock, type Template } from '@/domain/template';
 import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
-import { useCategories } from '@/stores/hooks';
+import { useBlankContent } from '@/shared/block-form/use-blank-content';
 import { useStores } from '@/stores/stores-context';
 
 type TemplateBlockSheetProps = {
@@ -24,7 +24,7 @@ function listOccupied({ blocks }: Template, replaced: BlockContent | undefined):
 export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockSheetProps): ReactElement {
   const { t } = useTranslation();
   const { templateStore, toastStore } = useStores();
-  const firstCategory = useCategories().find(({ archived }) => !archived)!;
+  const blankContent = useBlankContent();
   const replaced = 'categoryId' in item ? item : undefined;
   // Read once, so that the saved block does not overlap its own draft while the sheet closes.
   const [occupied] = useState(() => listOccupied(template, replaced));
@@ -36,7 +36,7 @@ export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockShe
 
   return (
     <BlockFormSheet
-      initialContent={replaced ?? { ...item, categoryId: firstCategory.id, title: '', notifyOffset: null }}
+      initialContent={replaced ?? { ...item, ...blankContent }}
       occupied={occupied}
       contextLabel={template.name}
       onSave={(content, savesPreset) =>

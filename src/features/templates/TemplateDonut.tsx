@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { BlockContent } from '@/domain/block';
-import { getMinuteAtPoint, isPointOnRing } from '@/domain/donut-geometry';
 import { sumDurations } from '@/domain/minute-range';
 import { ArcLayer } from '@/shared/donut-chart/ArcLayer';
 import { BlockLabel } from '@/shared/donut-chart/BlockLabel';
@@ -16,6 +15,7 @@ import {
   HourMarkLayer,
 } from '@/shared/donut-chart/HourMarkLayer';
 import { useBlockArcs, useGapArcs } from '@/shared/donut-chart/use-day-arcs';
+import { useRingTap } from '@/shared/donut-chart/use-ring-tap';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { Text } from '@/shared/ui/Text';
@@ -23,7 +23,6 @@ import { useSetting } from '@/stores/hooks';
 
 const MAX_RING_DIAMETER = 290;
 const MIN_RADIUS_FOR_TITLE_TEXT = 76;
-const MAX_TAP_DISTANCE = 12;
 
 type TemplateDonutProps = { blocks: readonly BlockContent[]; onPressMinute: (minute: number) => void };
 
@@ -36,13 +35,8 @@ export function TemplateDonut({ blocks, onPressMinute }: TemplateDonutProps): Re
   const gapArcs = useGapArcs(blocks);
   const blockArcs = useBlockArcs(blocks);
 
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: ({ x, y }) => {
-      const point = { x: x - size / 2, y: y - size / 2 };
-      if (isPointOnRing(point, ring)) onPressMinute(getMinuteAtPoint(point));
-    },
+  const tap = useRingTap({ size, margin }, (minute) => {
+    if (minute !== null) onPressMinute(minute);
   });
 
   const center = (

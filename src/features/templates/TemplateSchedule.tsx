@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BlockContent } from '@/domain/block';
-import { getHourInGap, suggestRangeInGap } from '@/domain/free-range';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toLogicalMinute } from '@/domain/logical-day';
+import { DEFAULT_START_CLOCK_MINUTE, getHourInGap, suggestRangeInGap } from '@/domain/free-range';
+import { MINUTES_PER_DAY, toLogicalMinute } from '@/domain/logical-day';
 import { containsMinute, listGaps, sortByStart, type MinuteRange } from '@/domain/minute-range';
 import { joinWrappedPair, type Template } from '@/domain/template';
 import { BlockRow, GapRow } from '@/shared/block-form/BlockRows';
@@ -10,9 +10,6 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { useDayStartHour } from '@/stores/hooks';
 import { TemplateBlockSheet } from './TemplateBlockSheet';
 import { TemplateDonut } from './TemplateDonut';
-
-/** Where a new block starts in a gap that contains this time. */
-const DEFAULT_START_CLOCK_MINUTE = 9 * MINUTES_PER_HOUR;
 
 /** The template's donut and its list of blocks and gaps. Both open the block form. */
 export function TemplateSchedule({ template }: { template: Template }): ReactElement {

@@ -12,6 +12,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { getNotifyOffsetLabel } from './notify-offset-label';
 
 type BlockRowProps<Content> = { block: Content; badge?: string; note?: string; onPress: (block: Content) => void };
 
@@ -21,12 +22,17 @@ export function BlockRow<Content extends BlockContent>({
   note,
   onPress,
 }: BlockRowProps<Content>): ReactElement {
+  const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
   const { getCategoryColor, getCategoryName } = useCategoryLookup();
   const details = [formatTimeRange(block), getCategoryName(block.categoryId), note].filter(Boolean).join(' · ');
+  const notificationText =
+    block.notifyOffset === null
+      ? undefined
+      : `${t('common.notifyOffset.title')}: ${getNotifyOffsetLabel(block.notifyOffset, t)}`;
 
   return (
-    <Touchable onPress={() => onPress(block)} style={styles.row}>
+    <Touchable accessibilityValue={{ text: notificationText }} onPress={() => onPress(block)} style={styles.row}>
       <View style={[styles.colorBar, { backgroundColor: getCategoryColor(block.categoryId) }]} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
@@ -34,7 +40,7 @@ export function BlockRow<Content extends BlockContent>({
             {block.title}
           </Text>
           {badge && <Badge label={badge} />}
-          {block.notifyOffset !== null && <Icon source={NotificationIcon} size={15} color="textSecondary" />}
+          {notificationText && <Icon source={NotificationIcon} size={15} color="textSecondary" />}
         </View>
         <Text variant="caption" color="textSecondary" isTabular>
           {details}

@@ -5,6 +5,7 @@ import { NOTIFY_OFFSETS, type NotifyOffset } from '@/domain/block';
 import { PermissionBanner } from '@/shared/notifications/PermissionBanner';
 import { ListRow } from '@/shared/ui/ListRow';
 import { OptionSheet } from '@/shared/ui/OptionSheet';
+import { getNotifyOffsetLabel } from './notify-offset-label';
 
 type NotifyOffsetRowProps = {
   value: NotifyOffset | null;
@@ -16,23 +17,21 @@ export function NotifyOffsetRow({ value, onChange, style }: NotifyOffsetRowProps
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function getLabel(offset: NotifyOffset | null): string {
-    if (offset === null) return t('common.notifyOffset.none');
-    return offset === 0 ? t('common.notifyOffset.atStart') : t('common.notifyOffset.before', { minutes: offset });
-  }
-
   return (
     <>
       <ListRow
         title={t('common.notifyOffset.title')}
-        value={getLabel(value)}
+        value={getNotifyOffsetLabel(value, t)}
         onPress={() => setIsPickerOpen(true)}
         style={style}
       />
       {isPickerOpen && (
         <OptionSheet
           title={t('common.notifyOffset.title')}
-          options={[null, ...NOTIFY_OFFSETS].map((offset) => ({ value: offset, label: getLabel(offset) }))}
+          options={[null, ...NOTIFY_OFFSETS].map((offset) => ({
+            value: offset,
+            label: getNotifyOffsetLabel(offset, t),
+          }))}
           value={value}
           onSelect={onChange}
           onClose={() => setIsPickerOpen(false)}

@@ -11,6 +11,7 @@ import { useRing } from './DonutChart';
 
 /** The distance from the middle of a line of text to its baseline, in em. */
 const BASELINE_OFFSET = 0.36;
+const DURATION_FONT = { fontFamily: FONTS.regular, fontSize: 10 };
 
 type BlockLabelProps = {
   block: BlockContent;
@@ -26,19 +27,21 @@ export const BlockLabel = memo(function BlockLabel({ block, handMinute = null, c
   const label = layoutArcLabel({ ...block, durationText: formatDuration(getDuration(block)) }, ring, handMinute);
   if (!label) return null;
 
-  const { x, y, rotation, fontSize, title, durationText } = label;
-  const lineOffset = durationText === null ? 0 : (fontSize * ARC_LABEL_LINE_HEIGHT) / 2;
+  const { x, y, rotation, fontSize, title, durationText, wrappedTitle } = label;
+  const [firstLine, secondLine] = wrappedTitle ?? [title, durationText];
+  const titleFont = { fontFamily: FONTS.semiBold, fontSize };
+  const lineOffset = secondLine === null ? 0 : (fontSize * ARC_LABEL_LINE_HEIGHT) / 2;
   const baseline = fontSize * BASELINE_OFFSET;
   const fill = getLabelColor(color ?? getCategoryColor(block.categoryId));
 
   return (
     <G transform={`translate(${x} ${y}) rotate(${rotation})`}>
-      <Text y={baseline - lineOffset} textAnchor="middle" fontFamily={FONTS.semiBold} fontSize={fontSize} fill={fill}>
-        {title}
+      <Text y={baseline - lineOffset} textAnchor="middle" fill={fill} {...titleFont}>
+        {firstLine}
       </Text>
-      {durationText !== null && (
-        <Text y={baseline + lineOffset} textAnchor="middle" fontFamily={FONTS.regular} fontSize={10} fill={fill}>
-          {durationText}
+      {secondLine !== null && (
+        <Text y={baseline + lineOffset} textAnchor="middle" fill={fill} {...(wrappedTitle ? titleFont : DURATION_FONT)}>
+          {secondLine}
         </Text>
       )}
     </G>

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { isTemplateEmpty } from '@/domain/template';
 import { SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useStores } from '@/stores/stores-context';
 import { useCopyActions } from './use-copy-actions';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useTemplates } from './use-templates';
 
 const MAX_CHIP_COUNT = 6;

@@ -19,6 +19,7 @@ export type ColorName = keyof Theme['colors'];
 
 const TEXT_COLOR_NAMES = ['text', 'textSecondary', 'accent', 'success', 'warning', 'danger'] as const;
 const FIELD_OPACITY = 0.08;
+const MIN_ICON_CONTRAST = 3;
 const MIN_UNRECORDED_CONTRAST = 1.08;
 const MIN_ARC_DISTANCE = 45;
 const MIN_ARC_CONTRAST_ON_DARK = 1.5;
@@ -31,6 +32,7 @@ export function createTheme(background: string, paletteColors: readonly string[]
   const fieldOverBackground = mixColors(background, colors.text, FIELD_OPACITY);
   const textGround = isDarkColor(fieldOverBackground) === isDark ? fieldOverBackground : background;
   for (const name of TEXT_COLOR_NAMES) colors[name] = ensureContrast(colors[name], textGround);
+  colors.streak = ensureContrast(colors.streak, background, MIN_ICON_CONTRAST);
   if (getContrastRatio(colors.unrecorded, background) < MIN_UNRECORDED_CONTRAST) {
     colors.unrecorded = mixColors(background, colors.text, 0.12);
   }

@@ -9,15 +9,15 @@ import { Text } from './Text';
 
 type AppBarProps = { title: string; leading?: ReactNode; trailing?: ReactNode };
 
-/** The title stays centred while both sides fit, and is ellipsised when they do not. */
+/** A long title leaves the centre for an empty side before it is ellipsised. */
 export function AppBar({ title, leading, trailing }: AppBarProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>{leading}</View>
+      <View style={[styles.side, !!leading && styles.occupiedSide]}>{leading}</View>
       <Text role="heading" variant="heading" align="center" isCompact style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      <View style={[styles.side, styles.trailingSide, !!trailing && styles.occupiedSide]}>{trailing}</View>
     </View>
   );
 }
@@ -30,7 +30,8 @@ export function BackButton(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
-  side: { flex: 1, minWidth: 88, flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, minWidth: SPACING.md, flexDirection: 'row', alignItems: 'center' },
+  occupiedSide: { minWidth: 88 },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -17,9 +17,24 @@ type IconButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function IconButton({ icon, label, valueText, onPress, color, size, isDisabled, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  valueText,
+  onPress,
+  color,
+  size,
+  isDisabled,
+  style,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} accessibilityValue={{ text: valueText }} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      accessibilityValue={{ text: valueText }}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, style]}
+    >
       <Icon source={icon} size={size} color={isDisabled ? 'textDisabled' : color} />
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -36,6 +36,9 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const duration = useAnimationDuration();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   const dragGesture = usePanGesture({
@@ -67,12 +70,16 @@ export function SheetPanel({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         style={styles.scroll}
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { borderColor: isOverflowing ? colors.divider : 'transparent' }]}>{footer}</View>
+      )}
     </Animated.View>
   );
 }
@@ -82,5 +89,5 @@ const styles = StyleSheet.create({
   handle: { alignSelf: 'center', width: 36, height: 4, marginTop: SPACING.sm, borderRadius: RADIUS.pill },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, borderTopWidth: 1 },
 });

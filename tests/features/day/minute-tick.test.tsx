@@ -1,12 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { TabNavigator } from '@/app/TabNavigator';
 import * as arcLabel from '@/domain/arc-label';
+import { DayScreen } from '@/features/day/DayScreen';
 import * as arcPath from '@/shared/donut-chart/arc-path';
 import * as blockRows from '@/shared/block-form/BlockRows';
 import { renderWithProviders } from '../../support/render-with-providers';
 
+const Stack = createNativeStackNavigator();
+
 async function renderDay() {
-  const { services } = await renderWithProviders(<TabNavigator />, { scenario: 'demo' });
+  const { services } = await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen name="Day" component={DayScreen} />
+    </Stack.Navigator>,
+    { scenario: 'demo' },
+  );
   await waitFor(() => expect(screen.getByTestId('streak')).toHaveTextContent('12'));
   return { tick: () => act(() => services.clock.advanceMinutes(1)) };
 }
