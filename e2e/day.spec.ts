@@ -126,7 +126,7 @@ test.describe('dragging on the ring', () => {
   test('a drag writes once, on release', async ({ openApp, page }) => {
     const app = await openApp({ scenario: 'demo' });
     const readChangeCount = async () =>
-      (await app.queryDatabase('SELECT changeCount FROM plannerState'))[0].changeCount;
+      (await app.queryDatabase('SELECT changeCount FROM plannerState'))[0]?.changeCount;
     const initialCount = Number(await readChangeCount());
     const touch = await startRingDrag(page, '15:00', '15:45');
     await expect(getDonut(page)).toContainText('13:45 – 17:45');

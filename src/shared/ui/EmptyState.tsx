@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import type { Action } from './Banner';
@@ -9,13 +9,20 @@ import { Text } from './Text';
 
 type EmptyStateProps = PropsWithChildren<{ icon: IconSource; title: string; message: string; action?: Action }>;
 
+/** On a shorter screen the icon would push the button out of view. */
+const MIN_SCREEN_HEIGHT_FOR_ICON = 600;
+
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const hasIcon = useWindowDimensions().height >= MIN_SCREEN_HEIGHT_FOR_ICON;
+
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.accentSubtle }]}>
-        <Icon source={icon} size={32} color="accent" />
-      </View>
+      {hasIcon && (
+        <View style={[styles.iconCircle, { backgroundColor: colors.accentSubtle }]}>
+          <Icon source={icon} size={32} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
