@@ -42,7 +42,7 @@ export function DaySummary({ date }: { date: string }): ReactElement {
           <Statistic testID="unrecorded" value={unrecordedText} label={t('common.unrecorded')} />
         </View>
         <Touchable
-          aria-label={`${t('day.score')} ${score}`}
+          aria-label={`${score} ${t('day.score')}`}
           disabled={isFuture}
           hitSlop={SPACING.sm}
           onPress={() => navigation.navigate('Tabs', { screen: 'Reports', params: { level: 'day', date } })}
