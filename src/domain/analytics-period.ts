@@ -5,10 +5,10 @@ import {
   DAYS_PER_WEEK,
   getWeekdayIndex,
   listDates,
+  MONTHS_PER_YEAR,
   type DateRange,
 } from './calendar-date';
 import { clamp } from './math';
-import { MONTHS_PER_YEAR } from './report-period';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'custom'] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];

@@ -7,6 +7,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 export type DateRange = { from: string; to: string };
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 /** Monday is 0 and Sunday is 6. */
 export const WEEKDAY_INDEXES: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 

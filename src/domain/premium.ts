@@ -1,3 +1,5 @@
+import { MONTHS_PER_YEAR } from './calendar-date';
+
 export type Entitlement = { premium: boolean; expiresAt: number | null };
 
 export type PremiumFeature =
@@ -6,7 +8,6 @@ export type PremiumFeature =
 export type PlanState = { installedAt: number | null; premium: boolean; premiumExpiresAt: number | null };
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-const MONTHS_PER_YEAR = 12;
 const TRIAL_DAY_COUNT = 14;
 const TRIAL_FEATURES: readonly PremiumFeature[] = ['todo', 'memo'];
 

@@ -5,6 +5,7 @@ import {
   getMonthRange,
   getWeekRange,
   getYearRange,
+  MONTHS_PER_YEAR,
   type DateRange,
 } from './calendar-date';
 import type { DayEvaluation } from './goal-evaluation';
@@ -23,7 +24,6 @@ export type ReportPeriod = {
   days: readonly ReportDay[];
 };
 
-export const MONTHS_PER_YEAR = 12;
 /** The length of a goal's recent history. */
 export const RECENT_DAY_COUNT = 30;
 

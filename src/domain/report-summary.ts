@@ -1,11 +1,18 @@
-import { addMonths, getMonthRange, getWeekRange, isDateInRange, listDates, type DateRange } from './calendar-date';
+import {
+  addMonths,
+  getMonthRange,
+  getWeekRange,
+  isDateInRange,
+  listDates,
+  MONTHS_PER_YEAR,
+  type DateRange,
+} from './calendar-date';
 import type { Goal } from './goal';
 import { calculateGoalStatistics, listGoalHistories, type GoalStatistics } from './goal-history';
 import { MOOD_LEVELS, type MoodLevel } from './mood';
 import {
   calculateAverageScore,
   listRecordedDays,
-  MONTHS_PER_YEAR,
   type PeriodLevel,
   type ReportDay,
   type ReportPeriod,

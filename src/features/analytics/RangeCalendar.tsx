@@ -3,8 +3,7 @@ import NextYearIcon from '@material-symbols/svg-400/rounded/keyboard_double_arro
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addMonths, getMonthRange, isDateInRange, type DateRange } from '@/domain/calendar-date';
-import { MONTHS_PER_YEAR } from '@/domain/report-period';
+import { addMonths, getMonthRange, isDateInRange, MONTHS_PER_YEAR, type DateRange } from '@/domain/calendar-date';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { DateCell } from '@/shared/ui/DateCell';
