@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from './logical-day';
-import { clamp } from './math';
+import { toPercent } from './statistics';
 import type { PeriodTotals } from './time-totals';
 import { getSeriesMinutes } from './trend';
 
@@ -13,9 +13,7 @@ export function rankCategoryIds(current: PeriodTotals, previous: PeriodTotals): 
   );
 }
 
-/** `minutes` as a whole percentage of the period. Only no time gives 0, and only all of it gives 100. */
+/** `minutes` as a whole percentage of the period, and 0 for a period without days. */
 export function getSharePercent(minutes: number, { dayCount }: PeriodTotals): number {
-  const periodMinutes = dayCount * MINUTES_PER_DAY;
-  if (minutes === 0) return 0;
-  return minutes === periodMinutes ? 100 : clamp(Math.round((100 * minutes) / periodMinutes), 1, 99);
+  return dayCount === 0 ? 0 : toPercent(minutes / (dayCount * MINUTES_PER_DAY));
 }

@@ -1,3 +1,4 @@
+import { clamp } from './math';
 import { sumPeriodTotals, type MinutesByCategory, type PeriodTotals } from './time-totals';
 
 type DayMinutes = { date: string; minutesByCategory: MinutesByCategory };
@@ -11,6 +12,11 @@ const MIN_DIFFERENCE_MINUTES = 20;
 /** Null for no `values`. */
 export function calculateMean(values: readonly number[]): number | null {
   return values.length === 0 ? null : values.reduce((total, value) => total + value, 0) / values.length;
+}
+
+/** Rounds `ratio`, from 0 to 1, to a whole percentage. Only 0 gives 0, and only 1 gives 100. */
+export function toPercent(ratio: number): number {
+  return ratio === 0 || ratio === 1 ? 100 * ratio : clamp(Math.round(100 * ratio), 1, 99);
 }
 
 export function sumDayTotals(days: readonly DayMinutes[]): PeriodTotals {

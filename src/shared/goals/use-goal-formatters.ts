@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findDayPreset, toWeekdayIndexes, type GoalRule, type GoalType } from '@/domain/goal';
 import { getTargetDistance, type GoalResult } from '@/domain/goal-evaluation';
 import type { GoalStatistics, GoalStatus } from '@/domain/goal-history';
+import { toPercent } from '@/domain/statistics';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import type { Formatters } from '@/shared/i18n/formatters';
 import type { en } from '@/shared/i18n/messages/goals';
@@ -103,5 +104,5 @@ export function useGoalFormatters(): GoalFormatters {
 
 /** From a ratio: "73%". */
 export function formatPercent(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`;
+  return `${toPercent(ratio)}%`;
 }
