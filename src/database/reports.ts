@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
+import { splitRange } from '@/domain/analytics-period';
 import type { BlockContent } from '@/domain/block';
-import type { DateRange } from '@/domain/calendar-date';
+import { DAYS_PER_WEEK, getWeekRange, type DateRange } from '@/domain/calendar-date';
 import type { Goal } from '@/domain/goal';
 import { evaluateDays, getEvaluationRange, type EvaluationInput } from '@/domain/goal-evaluation';
-import { calculateGoalStatistics, listGoalOutcomes, type GoalStatistics } from '@/domain/goal-history';
+import {
+  calculateGoalStatistics,
+  listGoalOutcomes,
+  type GoalOutcome,
+  type GoalStatistics,
+} from '@/domain/goal-history';
 import { sortByStart } from '@/domain/minute-range';
 import { getCountedRange, type ReportDay, type ReportPeriod } from '@/domain/report-period';
 import { findFirstBlockDate } from './blocks';
@@ -13,6 +19,9 @@ import type { Database, TableName } from './schema';
 
 /** The tables that the functions of this module read. */
 export const REPORT_TABLES: readonly TableName[] = ['blocks', 'moods', 'goalRevisions'];
+
+/** Whole weeks, so that no week of a `weeklyTotal` goal has an outcome in two batches. */
+const HISTORY_BATCH_DAY_COUNT = 26 * DAYS_PER_WEEK;
 
 /** The blocks that evaluating `range` requires, optionally of one category. */
 async function readEvaluationBlocks(
@@ -53,14 +62,21 @@ export async function readReportPeriod(database: Database, range: DateRange, tod
   return { range, days: countedRange ? await readReportDays(database, countedRange) : [] };
 }
 
-/** Covers the goal's whole history. Reads only the blocks of its category, which are all that its results depend on. */
+/**
+ * Covers the goal's whole history. Reads only the blocks of its category, which are all that its results depend on.
+ * Each batch is one asynchronous query, so touches and frames are handled between the batches of a long history.
+ */
 export async function readGoalStatistics(database: Database, goal: Goal, today: string): Promise<GoalStatistics> {
   const revisions = (await listGoalRevisions(database)).filter(({ id }) => id === goal.id);
   const lifetime = { from: revisions[0]?.effectiveFrom ?? today, to: today };
   const range = getCountedRange(lifetime, await findFirstBlockDate(database), today);
   if (!range) return calculateGoalStatistics([]);
 
-  const blocksByDate = await readEvaluationBlocks(database, range, goal.categoryId);
-  const days = evaluateDays(range, { blocksByDate, revisions });
-  return calculateGoalStatistics(listGoalOutcomes(goal, days, today));
+  const outcomes: GoalOutcome[] = [];
+  for (const weeks of splitRange({ from: getWeekRange(range.from).from, to: today }, HISTORY_BATCH_DAY_COUNT)) {
+    const batchRange = getCountedRange(weeks, range.from, today)!;
+    const blocksByDate = await readEvaluationBlocks(database, batchRange, goal.categoryId);
+    outcomes.push(...listGoalOutcomes(goal, evaluateDays(batchRange, { blocksByDate, revisions }), today));
+  }
+  return calculateGoalStatistics(outcomes);
 }

@@ -40,8 +40,8 @@ describe.each([0, 5])('with a day start of %i', (dayStartHour) => {
     expect(reportDay).toMatchObject({ score, goalResults });
   });
 
-  test('the statistics from one category’s blocks equal those from all blocks', async () => {
-    const { databaseStore, goalStore } = await createTestStores({ scenario: 'demo', dayStartHour });
+  test('the statistics from batches of one category’s blocks equal those from all blocks', async () => {
+    const { databaseStore, goalStore } = await createTestStores({ scenario: 'one-year', dayStartHour });
     const { database } = databaseStore.getState();
     const goals = listLatestGoals(goalStore.getState().revisions);
     const { days } = await readReportPeriod(database, { from: '2020-01-01', to: TODAY }, TODAY);
