@@ -32,6 +32,17 @@ test('the charts tap through from a year to a day', async ({ openApp, page }) =>
   await expect(getButton(page, 'Tue, Dec 15, 2026')).toBeVisible();
 });
 
+test('stepping into the current week does not select a future day', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await openReport(page, 'Week');
+  await getButton(page, 'Previous').tap();
+  await getButton(page, /^Sun, Jan 10, score/).tap();
+  await getLevel(page, 'Week').tap();
+  await getButton(page, 'Next').tap();
+  await getLevel(page, 'Day').tap();
+  await expect(getButton(page, 'Wed, Jan 13')).toBeVisible();
+});
+
 test('a week’s average leaves out its planned days', async ({ openApp, page }) => {
   await openApp({ scenario: 'demo', plan: 'free' });
   await openReport(page, 'Week');

@@ -34,8 +34,15 @@ export function ReportControls({ selection: { level, date }, onSelect }: ReportC
     year: formatYear(date),
   };
 
+  const clampToToday = (otherDate: string): string => (otherDate < today ? otherDate : today);
+
+  function stepPeriod(direction: -1 | 1): void {
+    const nextDate = stepReportDate(level, date, direction);
+    onSelect({ level, date: direction === 1 ? clampToToday(nextDate) : nextDate });
+  }
+
   function selectLevel(nextLevel: ReportLevel): void {
-    const select = (): void => onSelect({ level: nextLevel, date });
+    const select = (): void => onSelect({ level: nextLevel, date: clampToToday(date) });
     if (isLongRangeLevel(nextLevel)) requireAccess(select);
     else select();
   }
@@ -59,7 +66,7 @@ export function ReportControls({ selection: { level, date }, onSelect }: ReportC
       <PeriodStepper
         label={labels[level]}
         canStepForward={range.to < today}
-        onStep={(direction) => onSelect({ level, date: stepReportDate(level, date, direction) })}
+        onStep={stepPeriod}
         onPressLabel={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
