@@ -99,5 +99,11 @@ defineScreenshots('analytics', {
     },
   },
   empty: { scenario: 'empty', steps: openAnalytics() },
-  'empty-weekdays': { scenario: 'empty', steps: openAnalytics(keepSunday) },
+  'empty-weekdays': {
+    scenario: 'empty',
+    async steps(context) {
+      await context.app.queryDatabase(createHourlyBlocksSql(1, 1));
+      await openAnalytics(keepSunday)(context);
+    },
+  },
 });

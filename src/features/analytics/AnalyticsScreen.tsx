@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { FREE_PERIOD, getPeriodRange, isFreePeriod } from '@/domain/analytics-period';
-import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { DAYS_PER_WEEK, WEEKDAY_INDEXES } from '@/domain/calendar-date';
 import type { SeriesId } from '@/domain/trend';
 import { AdBanner } from '@/shared/premium/AdBanner';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
@@ -12,6 +12,7 @@ import { AppBar } from '@/shared/ui/AppBar';
 import { Banner } from '@/shared/ui/Banner';
 import { QueryView } from '@/shared/ui/QueryView';
 import { Screen } from '@/shared/ui/Screen';
+import { StaleView } from '@/shared/ui/StaleView';
 import { useToday } from '@/stores/hooks';
 import { AllocationView } from './AllocationView';
 import { ChartTabs, type ChartKind } from './ChartTabs';
@@ -43,13 +44,16 @@ export function AnalyticsScreen(): ReactElement {
   const hasPremiumLapsed = !hasAccess && !isFreePeriod(requestedPeriod);
   const period = hasPremiumLapsed ? FREE_PERIOD : requestedPeriod;
   const range = getPeriodRange(period, useToday());
-  const { query, comparison } = useAnalytics(range, weekdayIndexes);
+  const { query, comparison, isStale, hasNoBlocks } = useAnalytics(range, weekdayIndexes);
   const chartData = comparison && hasChartData(comparison, chartKind) ? comparison : undefined;
   const heatmap = useHeatmap(chartKind === 'timeSlots' ? chartData?.current : undefined);
-  const isLoadingCustomRange = period.kind === 'custom' && query.isFetching;
+  const isLoadingCustomRange = period.kind === 'custom' && isStale;
 
   function renderChart(): ReactElement {
-    if (!chartData) return <EmptyPeriod weekdayIndexes={weekdayIndexes} onWeekdaysChange={setWeekdayIndexes} />;
+    if (!chartData) {
+      const isFiltered = !hasNoBlocks && weekdayIndexes.length < DAYS_PER_WEEK;
+      return <EmptyPeriod isFiltered={isFiltered} onClearFilter={() => setWeekdayIndexes(WEEKDAY_INDEXES)} />;
+    }
     if (heatmap) return <HeatmapHeader heatmap={heatmap} />;
     if (chartKind === 'allocation') return <AllocationView comparison={chartData} />;
     return (
@@ -86,21 +90,25 @@ export function AnalyticsScreen(): ReactElement {
               />
             )}
             <PeriodControls period={period} range={range} onChange={setRequestedPeriod} />
-            <WeekdayFilter value={weekdayIndexes} onChange={setWeekdayIndexes} />
-            <ChartTabs value={chartKind} onChange={setChartKind} />
-            <QueryView query={query}>{renderChart}</QueryView>
+            {!hasNoBlocks && <WeekdayFilter value={weekdayIndexes} onChange={setWeekdayIndexes} />}
+            {!hasNoBlocks && <ChartTabs value={chartKind} onChange={setChartKind} />}
+            <StaleView isStale={isStale} style={styles.fill}>
+              <QueryView query={query}>{renderChart}</QueryView>
+            </StaleView>
           </>
         }
         ListHeaderComponentStyle={!heatmap && styles.fill}
         contentContainerStyle={styles.fill}
         data={heatmap?.sections}
         keyExtractor={(section) => section.range.from}
-        renderItem={({ item }) => (heatmap ? <HeatmapSection section={item} heatmap={heatmap} /> : null)}
+        renderItem={({ item }) => (
+          <StaleView isStale={isStale}>{heatmap && <HeatmapSection section={item} heatmap={heatmap} />}</StaleView>
+        )}
         initialNumToRender={2}
         maxToRenderPerBatch={2}
         windowSize={5}
       />
-      {heatmap && <HeatmapFooter heatmap={heatmap} />}
+      <StaleView isStale={isStale}>{heatmap && <HeatmapFooter heatmap={heatmap} />}</StaleView>
       <AdBanner />
     </Screen>
   );

@@ -2,28 +2,24 @@ import FilterIcon from '@material-symbols/svg-400/rounded/filter_list.svg';
 import AnalyticsIcon from '@material-symbols/svg-400/rounded/monitoring.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAYS_PER_WEEK, WEEKDAY_INDEXES } from '@/domain/calendar-date';
 import { useOpenDay } from '@/shared/navigation/use-open-day';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { useToday } from '@/stores/hooks';
 
-type EmptyPeriodProps = {
-  weekdayIndexes: readonly number[];
-  onWeekdaysChange: (weekdayIndexes: readonly number[]) => void;
-};
+type EmptyPeriodProps = { isFiltered: boolean; onClearFilter: () => void };
 
-export function EmptyPeriod({ weekdayIndexes, onWeekdaysChange }: EmptyPeriodProps): ReactElement {
+export function EmptyPeriod({ isFiltered, onClearFilter }: EmptyPeriodProps): ReactElement {
   const { t } = useTranslation();
   const openDay = useOpenDay();
   const today = useToday();
 
-  if (weekdayIndexes.length < DAYS_PER_WEEK) {
+  if (isFiltered) {
     return (
       <EmptyState
         icon={FilterIcon}
         title={t('analytics.empty.filteredTitle')}
         message={t('analytics.empty.filteredMessage')}
-        action={{ label: t('analytics.empty.filteredAction'), onPress: () => onWeekdaysChange(WEEKDAY_INDEXES) }}
+        action={{ label: t('analytics.empty.filteredAction'), onPress: onClearFilter }}
       />
     );
   }

@@ -12,14 +12,20 @@ export type FilteredPeriod = RangeData & { dates: readonly string[]; totals: Per
 
 export type Comparison = { current: FilteredPeriod; previous: FilteredPeriod };
 
-type Analytics = { query: UseQueryResult<AnalyticsData>; comparison: Comparison | undefined };
+type Analytics = {
+  query: UseQueryResult<AnalyticsData>;
+  comparison: Comparison | undefined;
+  /** True while a new range loads and `comparison` still describes the one before it. */
+  isStale: boolean;
+  /** True when neither period has a block on any weekday. */
+  hasNoBlocks: boolean;
+};
 
 function filterPeriod(data: RangeData, weekdayIndexes: readonly number[]): FilteredPeriod {
   const dates = listDatesOnWeekdays(data.range, weekdayIndexes);
   return { ...data, dates, totals: sumPeriodTotals(data.dailyTotals, dates) };
 }
 
-/** While a new `range` loads, `comparison` still describes the one before it. */
 export function useAnalytics(range: DateRange, weekdayIndexes: readonly number[]): Analytics {
   const query = useDatabaseQuery({
     key: ['analytics', range.from, range.to],
@@ -36,5 +42,7 @@ export function useAnalytics(range: DateRange, weekdayIndexes: readonly number[]
       },
     [data, weekdayIndexes],
   );
-  return { query, comparison };
+  const isStale = data !== undefined && (data.current.range.from !== range.from || data.current.range.to !== range.to);
+  const hasNoBlocks = data?.current.blocks.length === 0 && data.previous.blocks.length === 0;
+  return { query, comparison, isStale, hasNoBlocks };
 }

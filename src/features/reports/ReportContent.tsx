@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { readReportDays, readReportPeriod, REPORT_TABLES } from '@/database/reports';
 import type { Database } from '@/database/schema';
-import { addDays, DAYS_PER_WEEK } from '@/domain/calendar-date';
+import { addDays, DAYS_PER_WEEK, isDateInRange } from '@/domain/calendar-date';
 import { getReportRange, type PeriodLevel, type ReportDay, type ReportPeriod } from '@/domain/report-period';
 import { SPACING } from '@/shared/theme/tokens';
 import { QueryView } from '@/shared/ui/QueryView';
 import { ScreenScrollView } from '@/shared/ui/Screen';
+import { StaleView } from '@/shared/ui/StaleView';
 import { useToday } from '@/stores/hooks';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 import { DayReport } from './DayReport';
@@ -22,6 +23,11 @@ async function readReport(database: Database, { level, date }: ReportSelection, 
   if (level !== 'day') return { level, period: await readReportPeriod(database, getReportRange(level, date), today) };
   const days = await readReportDays(database, { from: addDays(date, -DAYS_PER_WEEK), to: date });
   return { level, day: days.at(-1)!, previousDays: days.slice(0, -1) };
+}
+
+function isReportOf(report: Report, { level, date }: ReportSelection): boolean {
+  if (report.level !== level) return false;
+  return report.level === 'day' ? report.day.date === date : isDateInRange(date, report.period.range);
 }
 
 type ReportContentProps = { selection: ReportSelection; onSelect: (selection: ReportSelection) => void };
@@ -39,14 +45,17 @@ export function ReportContent({ selection, onSelect }: ReportContentProps): Reac
   return (
     <QueryView query={query}>
       {(report) => (
-        <ScreenScrollView key={report.level} contentContainerStyle={styles.content}>
-          {report.level === 'day' ? <DayReport {...report} /> : <PeriodReport {...report} onSelect={onSelect} />}
-        </ScreenScrollView>
+        <StaleView isStale={!isReportOf(report, selection)} style={styles.fill}>
+          <ScreenScrollView key={report.level} contentContainerStyle={styles.content}>
+            {report.level === 'day' ? <DayReport {...report} /> : <PeriodReport {...report} onSelect={onSelect} />}
+          </ScreenScrollView>
+        </StaleView>
       )}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { paddingTop: SPACING.xs },
 });
