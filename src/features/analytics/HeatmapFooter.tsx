@@ -56,11 +56,16 @@ function Summary({ heatmap: { hourlyTotals, shades } }: { heatmap: Heatmap }): R
 
   return (
     <>
-      <Text variant="caption" color="textSecondary" style={styles.text}>
-        {busiestHour === null
-          ? t('analytics.timeSlots.noTime')
-          : t('analytics.timeSlots.busiestHour', { timeRange: formatTimeRange(getHourRange(busiestHour)) })}
-      </Text>
+      <View accessible style={styles.text}>
+        <Text variant="caption" color="textSecondary">
+          {t(busiestHour === null ? 'analytics.timeSlots.noTime' : 'analytics.timeSlots.busiestHour')}
+        </Text>
+        {busiestHour !== null && (
+          <Text variant="captionStrong" isTabular>
+            {formatTimeRange(getHourRange(busiestHour))}
+          </Text>
+        )}
+      </View>
       <View accessible role="img" aria-label={t('analytics.timeSlots.legend')} style={styles.legend}>
         <Text variant="microRegular" color="textSecondary" isCompact>
           0

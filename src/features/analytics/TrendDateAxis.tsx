@@ -7,11 +7,15 @@ import { Text } from '@/shared/ui/Text';
 import { DATE_AXIS_HEIGHT, getPointX, type TrendLayout } from './trend-layout';
 
 const LABEL_WIDTH = 72;
-const MIN_SHORT_LABEL_SPACING = 32;
+const MIN_WEEKDAY_LABEL_SPACING = 32;
+const MIN_MONTH_LABEL_SPACING = 40;
+const MIN_YEAR_LABEL_SPACING = 46;
 const MIN_DATE_LABEL_SPACING = 62;
 const MAX_MONTH_LABEL_POINT_COUNT = 25;
 
 type TrendDateAxisProps = { points: readonly TrendPoint[]; grouping: DateGrouping; layout: TrendLayout };
+
+const isInJanuary = (date: string): boolean => date.slice(5, 7) === '01';
 
 /** The chart library clips each label to the distance between two points, which is too narrow for long ranges. */
 export function TrendDateAxis({ points, grouping, layout }: TrendDateAxisProps): ReactElement {
@@ -20,14 +24,16 @@ export function TrendDateAxis({ points, grouping, layout }: TrendDateAxisProps):
 
   function chooseLabels(): { candidates: typeof ticks; format: (date: string) => string; minSpacing: number } {
     if (grouping === 'month' && ticks.length > MAX_MONTH_LABEL_POINT_COUNT) {
-      const januaryTicks = ticks.filter(({ date }) => date.slice(5, 7) === '01');
-      return { candidates: januaryTicks, format: formatYear, minSpacing: MIN_DATE_LABEL_SPACING };
+      const januaryTicks = ticks.filter(({ date }) => isInJanuary(date));
+      return { candidates: januaryTicks, format: formatYear, minSpacing: MIN_YEAR_LABEL_SPACING };
     }
-    if (grouping === 'month')
-      return { candidates: ticks, format: formatShortMonth, minSpacing: MIN_SHORT_LABEL_SPACING };
+    if (grouping === 'month') {
+      const format = (date: string): string => (isInJanuary(date) ? formatYear(date) : formatShortMonth(date));
+      return { candidates: ticks, format, minSpacing: MIN_MONTH_LABEL_SPACING };
+    }
     if (countDaysBetween(ticks[0]!.date, ticks.at(-1)!.date) < DAYS_PER_WEEK) {
       const format = (date: string): string => formatWeekday(getWeekdayIndex(date), 'short');
-      return { candidates: ticks, format, minSpacing: MIN_SHORT_LABEL_SPACING };
+      return { candidates: ticks, format, minSpacing: MIN_WEEKDAY_LABEL_SPACING };
     }
     return { candidates: ticks, format: formatMonthDay, minSpacing: MIN_DATE_LABEL_SPACING };
   }

@@ -57,6 +57,8 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
         endSpacing={0}
         overflowBottom={MARKER_RADIUS}
         disableScroll
+        // Even without `isAnimated`, LineChart runs JavaScript-driven animations for 800 ms per series, one after another.
+        animationDuration={0}
         maxValue={stepMinutes * stepCount}
         noOfSections={stepCount}
         yAxisLabelTexts={Array.from({ length: stepCount + 1 }, (_, step) =>

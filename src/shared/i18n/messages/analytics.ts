@@ -42,7 +42,7 @@ export const en = {
     rowDescription: '{{name}}, {{total}} in total, {{average}} a day',
   },
   timeSlots: {
-    busiestHour: 'Most often {{timeRange}}',
+    busiestHour: 'Busiest hour',
     noTime: 'No time in this period',
     legend: 'A stronger color means more minutes in the hour, up to 60.',
     total: 'Total',
@@ -97,7 +97,7 @@ export const ja: Translation<typeof en> = {
     rowDescription: '{{name}}、合計{{total}}、1日平均{{average}}',
   },
   timeSlots: {
-    busiestHour: '最多 {{timeRange}}',
+    busiestHour: 'いちばん多い時間帯',
     noTime: 'この期間の記録なし',
     legend: '色が濃いほど、その1時間に占める時間が長いことを表します。',
     total: '合計',
