@@ -80,6 +80,14 @@ defineScreenshots('goals', {
       await context.page.getByText(context.t('goals.detail.pausedMessage')).scrollIntoViewIfNeeded();
     },
   },
+  'detail-archived': {
+    async steps(context) {
+      await context.app.queryDatabase(`UPDATE categories SET archived = 1 WHERE id = 'study'`);
+      await context.app.queryDatabase(`UPDATE goalRevisions SET active = 0 WHERE categoryId = 'study'`);
+      await context.app.relaunch();
+      await openDetail(context);
+    },
+  },
   'detail-new': {
     scenario: 'empty',
     async steps(context) {

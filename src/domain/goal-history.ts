@@ -32,7 +32,7 @@ export function getGoalStatus(result: GoalResult, day: DayMeasurement, today: st
   return isOpen && !isTargetExceeded(result) ? 'pending' : 'missed';
 }
 
-/** An edit of the category or the type starts a new history, since the earlier results measure something else. */
+/** Each category and type of a goal has its own history, since the results of another measure something else. */
 export function getHistoryKey({ id, categoryId, type }: Goal): string {
   return `${id}/${categoryId}/${type}`;
 }

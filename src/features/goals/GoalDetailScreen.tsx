@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readReportPeriod, REPORT_TABLES } from '@/database/reports';
 import type { Goal } from '@/domain/goal';
-import { listGoalOutcomes } from '@/domain/goal-history';
+import { getHistoryKey, listGoalOutcomes } from '@/domain/goal-history';
 import { getRecentRange } from '@/domain/report-period';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useGoals } from '@/shared/goals/use-goals';
@@ -16,7 +16,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { QueryView } from '@/shared/ui/QueryView';
 import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
 import { TextButton } from '@/shared/ui/TextButton';
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useToday } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 import { useDatabaseQuery } from '@/stores/use-database-query';
@@ -51,7 +51,8 @@ function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): R
           return (
             <ScreenScrollView>
               {!goal.active && <PausedBanner goal={goal} />}
-              <GoalSummaryCard goal={goal} outcomes={outcomes} />
+              {/* The key discards the figures of the previous history while those of a new one load. */}
+              <GoalSummaryCard key={getHistoryKey(goal)} goal={goal} outcomes={outcomes} />
               <GoalHistoryCard goal={goal} period={period} />
               <GoalObstaclesCard goal={goal} outcomes={outcomes} />
               <GoalActions goal={goal} onDelete={onDelete} />
@@ -69,7 +70,7 @@ export function GoalDetailScreen(): ReactElement {
   const navigation = useNavigation();
   const { goalId } = useRoute<RouteProp<RootParamList, 'GoalDetail'>>().params;
   const { goalStore, toastStore } = useStores();
-  const runAction = useRunAction();
+  const runExclusiveAction = useExclusiveAction();
   // Keeps the content on screen from the deletion until the screen has closed.
   const [deletedGoal, setDeletedGoal] = useState<Goal>();
   const goal = useGoals().find(({ id }) => id === goalId) ?? deletedGoal;
@@ -81,7 +82,7 @@ export function GoalDetailScreen(): ReactElement {
     toastStore.getState().showToast({ message: t('goals.detail.deleted'), undo });
   }
 
-  if (goal) return <GoalDetail goal={goal} onDelete={() => runAction(deleteGoal)} />;
+  if (goal) return <GoalDetail goal={goal} onDelete={() => runExclusiveAction(deleteGoal)} />;
   return (
     <Screen>
       <AppBar title={t('goals.title')} leading={<BackButton />} />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { DAY_MASKS, getGoalRule, isSameRule, type Goal, type GoalRule, type GoalType } from '@/domain/goal';
 import { findGoalConflict } from '@/domain/goal-conflict';
 import { getInitialGoalValue } from '@/domain/goal-defaults';
@@ -32,6 +33,7 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
   const dayStartHour = useDayStartHour();
   const categories = useCategories();
   const goals = useGoals();
+  const revisions = useStore(goalStore, (state) => state.revisions);
 
   const [initialRule] = useState(() =>
     getGoalRule(
@@ -67,7 +69,8 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
 
   function formatNote(): string {
     if (goal) {
-      const keepsHistory = getHistoryKey(goal) === getHistoryKey({ ...goal, ...rule });
+      const historyKey = getHistoryKey({ ...goal, ...rule });
+      const keepsHistory = revisions.some((revision) => getHistoryKey(revision) === historyKey);
       return t(keepsHistory ? 'goals.editor.keepsPast' : 'goals.editor.restartsHistory');
     }
     if (!earlierStartDate) return t('goals.editor.startsToday');

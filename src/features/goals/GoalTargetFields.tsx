@@ -13,8 +13,10 @@ import { Text } from '@/shared/ui/Text';
 import { useDayStartHour } from '@/stores/hooks';
 
 const WEEKLY_STEP_MINUTES = 30;
-/** The durations fill the first row of chips, and the times of day the second. */
-const TYPES_IN_ROW_ORDER: readonly GoalType[] = ['min', 'max', 'weeklyTotal', 'startBy', 'endBy'];
+const TYPE_ROWS: readonly (readonly GoalType[])[] = [
+  ['min', 'max', 'weeklyTotal'],
+  ['startBy', 'endBy'],
+];
 
 type GoalTargetFieldsProps = {
   rule: GoalRule;
@@ -35,16 +37,20 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
       <Text variant="captionStrong" color="textSecondary">
         {t('goals.editor.type')}
       </Text>
-      <View role="radiogroup" aria-label={t('goals.editor.type')} style={styles.types}>
-        {TYPES_IN_ROW_ORDER.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={t(`goals.types.${type}`)}
-            isSelected={type === rule.type}
-            onPress={() => onTypeChange(type)}
-            style={styles.type}
-          />
+      <View role="radiogroup" aria-label={t('goals.editor.type')}>
+        {TYPE_ROWS.map((types) => (
+          <View key={types[0]} style={styles.types}>
+            {types.map((type) => (
+              <Chip
+                key={type}
+                role="radio"
+                label={t(`goals.types.${type}`)}
+                isSelected={type === rule.type}
+                onPress={() => onTypeChange(type)}
+                style={styles.type}
+              />
+            ))}
+          </View>
         ))}
       </View>
       {/* A native slider clamps its value when the bounds change, so each type has its own instance. */}
@@ -77,6 +83,6 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
   types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  type: { flexGrow: 1, flexBasis: '30%' },
+  type: { flexGrow: 1 },
   values: { flexDirection: 'row', gap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import AddIcon from '@material-symbols/svg-400/rounded/add_circle.svg';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { GoalRule } from '@/domain/goal';
@@ -11,7 +11,7 @@ import { ColorDot } from '@/shared/ui/ColorDot';
 import { Icon } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useCategories, useDayStartHour } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 
@@ -23,19 +23,13 @@ export function StarterGoals(): ReactElement | null {
   const { goalStore, toastStore, services } = useStores();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
   const { formatRule, formatSchedule } = useGoalFormatters();
-  const runAction = useRunAction();
+  const runExclusiveAction = useExclusiveAction();
   const goals = useGoals();
   const starters = listStarterGoals(useCategories(), goals, useDayStartHour());
-  const isAdding = useRef(false);
   if (starters.length === 0 || goals.length >= ESTABLISHED_GOAL_COUNT) return null;
 
   async function addGoal(rule: GoalRule): Promise<void> {
-    if (isAdding.current) return;
-    isAdding.current = true;
-    const undo = await goalStore
-      .getState()
-      .createGoal(rule)
-      .finally(() => (isAdding.current = false));
+    const undo = await goalStore.getState().createGoal(rule);
     services.haptics.trigger('success');
     toastStore.getState().showToast({ message: t('goals.starters.added'), undo });
   }
@@ -54,7 +48,7 @@ export function StarterGoals(): ReactElement | null {
               <Icon source={AddIcon} color="accent" />
             </View>
           }
-          onPress={() => runAction(() => addGoal(rule))}
+          onPress={() => runExclusiveAction(() => addGoal(rule))}
         />
       ))}
     </RowGroup>

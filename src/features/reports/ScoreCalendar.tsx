@@ -10,14 +10,10 @@ import { Text } from '@/shared/ui/Text';
 import { TitledCard } from '@/shared/ui/TitledCard';
 import { useToday } from '@/stores/hooks';
 
+type ScoreCalendarProps = { period: ReportPeriod; onPress: (date: string) => void };
+
 /** A month of small donuts, each above its score. */
-export function ScoreCalendar({
-  period,
-  onPress,
-}: {
-  period: ReportPeriod;
-  onPress: (date: string) => void;
-}): ReactElement {
+export function ScoreCalendar({ period, onPress }: ScoreCalendarProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
 
@@ -27,6 +23,7 @@ export function ScoreCalendar({
       <View style={styles.cell}>
         <DateCell
           date={date}
+          role="button"
           ring={day && <MiniDonut blocks={day.blocks} size={DATE_RING_SIZE} />}
           description={day ? t('reports.chart.score', { score: day.score }) : t('reports.chart.noScore')}
           isDisabled={date > today}
@@ -49,7 +46,7 @@ export function ScoreCalendar({
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginBottom: -SPACING.sm },
+  calendar: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
   cell: { alignSelf: 'stretch', paddingBottom: SPACING.xs },
   score: { minHeight: TYPOGRAPHY.microRegular.lineHeight, marginTop: -2 },
 });
