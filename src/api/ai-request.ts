@@ -29,14 +29,29 @@ export type AiRequestInput = {
 
 /** The server's limit on each list. */
 const MAX_ENTRY_COUNT = 200;
+const MERGED_ENTRY_NAME = 'Other categories';
 
-/** A null `categoryId` selects the unrecorded time. */
-function getMinutes(totals: PeriodTotals, categoryId: string | null): number {
-  return categoryId === null ? totals.unrecordedMinutes : (totals.minutesByCategory.get(categoryId) ?? 0);
+/** The categories that one entry of `minutesByCategory` covers. A null `categoryIds` selects the unrecorded time. */
+type CategoryEntry = { name: string | null; categoryIds: readonly string[] | null };
+
+function getMinutes(totals: PeriodTotals, categoryIds: CategoryEntry['categoryIds']): number {
+  if (categoryIds === null) return totals.unrecordedMinutes;
+  return categoryIds.reduce((minutes, id) => minutes + (totals.minutesByCategory.get(id) ?? 0), 0);
 }
 
-function getMeanMinutes(totals: PeriodTotals, categoryId: string | null, minDayCount = 1): number | undefined {
-  return totals.dayCount < minDayCount ? undefined : Math.round(getMinutes(totals, categoryId) / totals.dayCount);
+function getMeanMinutes(totals: PeriodTotals, categoryIds: CategoryEntry['categoryIds'], minDayCount = 1) {
+  return totals.dayCount < minDayCount ? undefined : Math.round(getMinutes(totals, categoryIds) / totals.dayCount);
+}
+
+/** Merges the categories beyond the limit into one entry, because the server derives the day count from the sum. */
+function listCategoryEntries(categories: readonly Category[]): CategoryEntry[] {
+  const entries = [
+    { name: null, categoryIds: null },
+    ...categories.map(({ id, name }) => ({ name, categoryIds: [id] })),
+  ];
+  if (entries.length <= MAX_ENTRY_COUNT) return entries;
+  const categoryIds = entries.splice(MAX_ENTRY_COUNT - 1).flatMap((entry) => entry.categoryIds ?? []);
+  return [...entries, { name: MERGED_ENTRY_NAME, categoryIds }];
 }
 
 function filterByMood(days: readonly ReportDay[], level: MoodLevel): ReportDay[] {
@@ -65,17 +80,17 @@ function summarizeCategories(input: AiRequestInput): AiRequest['minutesByCategor
     // Independent of the user's order, so that reordering categories does not make a comment outdated.
     .sort(
       (first, second) =>
-        getMinutes(totals, second.id) - getMinutes(totals, first.id) || (first.id < second.id ? -1 : 1),
+        getMinutes(totals, [second.id]) - getMinutes(totals, [first.id]) || (first.id < second.id ? -1 : 1),
     );
 
-  return [{ id: null, name: null }, ...usedCategories].slice(0, MAX_ENTRY_COUNT).map(({ id, name }) => ({
+  return listCategoryEntries(usedCategories).map(({ name, categoryIds }) => ({
     category: name,
-    minutes: getMinutes(totals, id),
-    previousMinutes: previousDays.length === 0 ? undefined : getMinutes(previousTotals, id),
-    averageMinutesOnMetDays: getMeanMinutes(metTotals, id),
-    averageMinutesOnMissedDays: getMeanMinutes(missedTotals, id),
-    averageMinutesOnGoodMoodDays: getMeanMinutes(goodMoodTotals, id, MIN_SAMPLE_SIZE),
-    averageMinutesOnBadMoodDays: getMeanMinutes(badMoodTotals, id, MIN_SAMPLE_SIZE),
+    minutes: getMinutes(totals, categoryIds),
+    previousMinutes: previousDays.length === 0 ? undefined : getMinutes(previousTotals, categoryIds),
+    averageMinutesOnMetDays: getMeanMinutes(metTotals, categoryIds),
+    averageMinutesOnMissedDays: getMeanMinutes(missedTotals, categoryIds),
+    averageMinutesOnGoodMoodDays: getMeanMinutes(goodMoodTotals, categoryIds, MIN_SAMPLE_SIZE),
+    averageMinutesOnBadMoodDays: getMeanMinutes(badMoodTotals, categoryIds, MIN_SAMPLE_SIZE),
   }));
 }
 

@@ -54,6 +54,26 @@ describe('requests', () => {
     expect(bodies.join()).not.toContain('PRIVATE');
   });
 
+  test('cover every minute of 250 categories in 200 entries', async () => {
+    const stores = await createConsentingStores({ scenario: 'empty' });
+    const snapshot = loadSnapshotV1();
+    const ids = Array.from({ length: 250 }, (_, index) => `category-${index}`);
+    snapshot.data.categories.push(...ids.map((id) => ({ id, name: id, colorIndex: 0, archived: false, sortOrder: 0 })));
+    snapshot.data.blocks = ids.map((id, index) => ({
+      ...snapshot.data.blocks[0]!,
+      id,
+      categoryId: id,
+      date: TODAY,
+      startMin: index * 5,
+      endMin: index * 5 + 5,
+    }));
+    await restoreSnapshot(stores, { userId: 'user', etag: '"1"', lastBackupAt: 1, snapshot });
+
+    const { minutesByCategory } = await stores.aiStore.getState().readRequest(DAY);
+    expect(minutesByCategory).toHaveLength(200);
+    expect(minutesByCategory.reduce((total, { minutes }) => total + minutes, 0)).toBe(1440);
+  });
+
   test('describe a day, with goal times on the clock', async () => {
     expect(await (await createFixtureStores()).aiStore.getState().readRequest(DAY)).toEqual({
       kind: 'daily',
