@@ -64,6 +64,18 @@ test('an unverified purchase is checked again without a second payment', async (
   await expect(getRequestedSheet(page)).toBeVisible();
 });
 
+test('a reopened paywall offers no second purchase while the first is unverified', async ({ openApp, page }) => {
+  await openApp({ plan: 'free', purchaseResult: 'unverified' });
+  await openPaywall(page);
+  await tapPaywallButton(page, 'Continue');
+  await expect(getPaywall(page)).toContainText('no need to pay again');
+  await tapPaywallButton(page, 'Close');
+  await expect(getPaywall(page)).toBeHidden();
+
+  await page.getByRole('button', { name: 'Day start' }).tap();
+  await expect(getPaywall(page).getByRole('button', { name: 'Check again' })).toBeVisible();
+});
+
 for (const [purchaseResult, message] of [
   ['cancelled', 'You weren’t charged'],
   ['failed', 'The purchase didn’t go through'],

@@ -2,11 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/api-client';
 import { isApiError } from '@/api/api-error';
 import type { Entitlement } from '@/domain/premium';
-import type { Plan, Receipt } from '@/platform/billing';
+import { BillingError, type Plan, type Receipt } from '@/platform/billing';
 import type { StoreDependencies } from './store-dependencies';
 
 /** The actions store the entitlement in the settings. They reject with a `BillingError`, which changes nothing. */
 export type SubscriptionState = {
+  /** The store holds a purchase that the server has yet to confirm, so the app must not offer another. */
+  hasUnverifiedPurchase: boolean;
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<Entitlement>;
   /** May prompt for the store's credentials. Resolves to the store's answer. */
@@ -58,16 +60,23 @@ export function createSubscriptionStore(
 
   async function saveEntitlement<Result extends Entitlement | null>(entitlement: Result): Promise<Result> {
     await (entitlement?.premium ? grantPremium(entitlement) : recheckStoredReceipt());
+    store.setState({ hasUnverifiedPurchase: false });
     return entitlement;
   }
 
-  return createStore<SubscriptionState>((_set, get) => ({
+  function recordFailure(error: unknown): never {
+    if (error instanceof BillingError && error.code === 'unverified') store.setState({ hasUnverifiedPurchase: true });
+    throw error;
+  }
+
+  const store = createStore<SubscriptionState>((_set, get) => ({
+    hasUnverifiedPurchase: false,
     getPlans: billing.getPlans,
     openSubscriptionSettings: billing.openSubscriptionSettings,
-    purchase: (planId) => billing.purchase(planId).then(saveEntitlement),
-    restore: () => billing.restore().then(saveEntitlement),
+    purchase: (planId) => billing.purchase(planId).then(saveEntitlement, recordFailure),
+    restore: () => billing.restore().then(saveEntitlement, recordFailure),
     // The next launch or foreground repeats a check that failed.
-    refresh: () => billing.refresh().then(saveEntitlement).then(ignoreResult, ignoreResult),
+    refresh: () => billing.refresh().then(saveEntitlement, recordFailure).then(ignoreResult, ignoreResult),
     sendPremiumRequest: (send) =>
       send().catch(async (error: unknown) => {
         if (!isApiError(error, 'premium_required')) throw error;
@@ -76,6 +85,7 @@ export function createSubscriptionStore(
       }),
     observePurchases: () => billing.subscribe((entitlement) => void saveEntitlement(entitlement).catch(ignoreResult)),
   }));
+  return store;
 }
 
 function ignoreResult(): void {}

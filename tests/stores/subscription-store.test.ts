@@ -50,6 +50,29 @@ test('a purchase whose verification failed is granted by the next refresh', asyn
   expect(isPremium(stores)).toBe(true);
 });
 
+describe('hasUnverifiedPurchase', () => {
+  async function relaunchWithUnverifiedPurchase() {
+    const { services, subscriptionStore } = await createTestStores({ plan: 'free' });
+    services.appStore.setPurchaseResult('unverified');
+    await expect(subscriptionStore.getState().purchase('yearly')).rejects.toMatchObject({ code: 'unverified' });
+    const relaunched = await createStores(services);
+    await relaunched.subscriptionStore.getState().refresh();
+    return { appStore: services.appStore, subscriptionStore: relaunched.subscriptionStore };
+  }
+
+  test('is true after a relaunch', async () => {
+    const { subscriptionStore } = await relaunchWithUnverifiedPurchase();
+    expect(subscriptionStore.getState().hasUnverifiedPurchase).toBe(true);
+  });
+
+  test('is false once the server has answered', async () => {
+    const { appStore, subscriptionStore } = await relaunchWithUnverifiedPurchase();
+    appStore.setPurchaseResult('success');
+    await subscriptionStore.getState().refresh();
+    expect(subscriptionStore.getState().hasUnverifiedPurchase).toBe(false);
+  });
+});
+
 test('a pending purchase is granted when the store completes it', async () => {
   const stores = await createTestStores({ plan: 'free' });
   stores.subscriptionStore.getState().observePurchases();

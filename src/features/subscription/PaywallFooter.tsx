@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Plan } from '@/platform/billing';
 import { useOpenLegalPage } from '@/shared/navigation/use-open-legal-page';
 import { isErrorOutcome, type BillingAction, type BillingOutcome } from '@/shared/premium/use-billing-action';
@@ -9,6 +10,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
 import { TextButton } from '@/shared/ui/TextButton';
+import { useStores } from '@/stores/stores-context';
 
 type PaywallFooterProps = {
   /** Undefined until the store has listed its plans. */
@@ -24,13 +26,18 @@ export function PaywallFooter({ plan, outcome, billing, onReloadPlans }: Paywall
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
   const { runningKind, start } = billing;
-  const notice = outcome ?? (onReloadPlans ? 'unavailable' : null);
+  const hasUnverifiedPurchase = useStore(useStores().subscriptionStore, (state) => state.hasUnverifiedPurchase);
+  const notice = hasUnverifiedPurchase ? 'unverified' : (outcome ?? (onReloadPlans ? 'unavailable' : null));
   const restore = (): void => start({ kind: 'restore' });
+  const refresh = (): void => start({ kind: 'refresh' });
 
   function renderMainButton(): ReactElement {
-    if (runningKind) return <Button isLoading label={t(`paywall.running.${runningKind}`)} onPress={restore} />;
+    if (runningKind) {
+      const label = t(runningKind === 'purchase' ? 'paywall.purchasing' : 'paywall.checking');
+      return <Button isLoading label={label} onPress={refresh} />;
+    }
     // The store has taken the payment, so the button must not offer a second one.
-    if (outcome === 'unverified') return <Button label={t('paywall.checkAgain')} onPress={restore} />;
+    if (notice === 'unverified') return <Button label={t('paywall.checkAgain')} onPress={refresh} />;
     if (onReloadPlans) return <Button label={t('common.retry')} onPress={onReloadPlans} />;
     return (
       <Button

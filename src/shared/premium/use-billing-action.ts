@@ -3,7 +3,8 @@ import { isPremiumActive } from '@/domain/premium';
 import { BillingError, type BillingErrorCode } from '@/platform/billing';
 import { useStores } from '@/stores/stores-context';
 
-export type BillingRequest = { kind: 'purchase'; planId: string } | { kind: 'restore' };
+/** `refresh` verifies the current purchase without the credentials prompt of a `restore`. */
+export type BillingRequest = { kind: 'purchase'; planId: string } | { kind: 'restore' | 'refresh' };
 
 export type BillingOutcome = 'success' | 'nothingToRestore' | 'restoreFailed' | BillingErrorCode;
 
@@ -19,23 +20,23 @@ export function isErrorOutcome(outcome: BillingOutcome): boolean {
   return ERROR_OUTCOMES.includes(outcome);
 }
 
-/** Runs a purchase or a restore, and reports how it ended. */
+/** Runs a billing request, and reports how it ended. */
 export function useBillingAction(onOutcome: (outcome: BillingOutcome) => void): BillingAction {
   const { subscriptionStore, settingsStore, services } = useStores();
   const isRunning = useRef(false);
   const [runningKind, setRunningKind] = useState<BillingAction['runningKind']>(null);
 
   async function sendRequest(request: BillingRequest): Promise<BillingOutcome> {
-    const { purchase, restore } = subscriptionStore.getState();
+    const actions = subscriptionStore.getState();
     try {
-      await (request.kind === 'purchase' ? purchase(request.planId) : restore());
+      await (request.kind === 'purchase' ? actions.purchase(request.planId) : actions[request.kind]());
     } catch (error) {
       // Any other error is a failure to store the entitlement, which the next refresh repeats.
       const code = error instanceof BillingError ? error.code : 'unverified';
       return code === 'failed' && request.kind === 'restore' ? 'restoreFailed' : code;
     }
     if (isPremiumActive(settingsStore.getState().settings, services.clock.getNow())) return 'success';
-    return request.kind === 'restore' ? 'nothingToRestore' : 'failed';
+    return request.kind === 'purchase' ? 'failed' : 'nothingToRestore';
   }
 
   async function runRequest(request: BillingRequest): Promise<void> {
