@@ -1,25 +1,34 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACING } from '@/shared/theme/tokens';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { Divider } from '@/shared/ui/Divider';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Screen } from '@/shared/ui/Screen';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
-import notices from './licenses.generated.json';
+import generatedNotices from './licenses.generated.json';
+import { NATIVE_NOTICES } from './native-notices';
+
+const NOTICES = [...NATIVE_NOTICES, ...generatedNotices];
 
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
-  const [openNotice, setOpenNotice] = useState<(typeof notices)[number] | null>(null);
+  const [openNotice, setOpenNotice] = useState<(typeof NOTICES)[number] | null>(null);
 
   return (
     <Screen>
       <AppBar title={t('settings.about.licensesTitle')} leading={<BackButton />} />
       <FlatList
-        data={notices}
+        data={NOTICES}
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
+        ListHeaderComponent={
+          <Text variant="caption" color="textSecondary" style={styles.scope}>
+            {t('settings.about.licensesScope')}
+          </Text>
+        }
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />
@@ -38,3 +47,7 @@ export function LicensesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scope: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

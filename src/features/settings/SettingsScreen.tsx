@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import { useSessionStatus } from '@/shared/account/use-session-status';
 import { PaletteDonut } from '@/shared/appearance/PaletteDonut';
 import { useUpdateSettings } from '@/shared/appearance/use-update-settings';
 import { RestorePurchasesRow } from '@/shared/premium/RestorePurchasesRow';
@@ -23,7 +23,6 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
 import { SwitchRow } from '@/shared/ui/SwitchRow';
 import { useCategories, useSetting } from '@/stores/hooks';
-import { useStores } from '@/stores/stores-context';
 import { DayStartRow } from './DayStartRow';
 import { LanguageRow } from './LanguageRow';
 
@@ -33,7 +32,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
   const { plan, remainingTrialDays } = usePlanStatus();
-  const sessionStatus = useStore(useStores().sessionStore, (state) => state.status);
+  const sessionStatus = useSessionStatus();
   const email = useSetting('email');
   const activeCategoryCount = useCategories().filter(({ archived }) => !archived).length;
 

@@ -72,8 +72,10 @@ export const en = {
     version: 'Version {{version}}',
     terms: 'Terms of use',
     privacy: 'Privacy policy',
-    licenses: 'Open-source licenses',
+    licenses: 'Third-party licenses',
     licensesTitle: 'Licenses',
+    licensesScope:
+      'Hinowa’s main iOS and Android libraries, its font and every JavaScript package. Smaller iOS and Android libraries that these use are not listed.',
     linkFailed: 'Couldn’t open the page. Check that a browser is installed.',
   },
 } as const;
@@ -154,8 +156,10 @@ export const ja: Translation<typeof en> = {
     version: 'バージョン {{version}}',
     terms: '利用規約',
     privacy: 'プライバシーポリシー',
-    licenses: 'オープンソースライセンス',
+    licenses: 'サードパーティのライセンス',
     licensesTitle: 'ライセンス',
+    licensesScope:
+      'Hinowaが使用している主なiOS・Android向けライブラリ、フォント、すべてのJavaScriptパッケージです。これらが内部で使うiOS・Android向けライブラリの一部は含みません。',
     linkFailed: 'ページを開けませんでした。ブラウザが使えるかご確認ください。',
   },
 };
