@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { getButton, openAccountScreen, requestSignInCode, signIn, stubError, stubResponse } from './support/account';
+import {
+  getButton,
+  openAccountScreen,
+  requestSignInCode,
+  signIn,
+  stubError,
+  stubPendingResponse,
+  stubResponse,
+} from './support/account';
 import type { AppDriver } from './support/app-driver';
 import { addBlock } from './support/day';
 import { expect, test } from './support/fixtures';
@@ -40,17 +48,15 @@ test('acceptance 12: after a reinstall, Restore brings back all blocks, goals an
   expect(expectedTables.map((rows) => rows.length)).not.toContain(0);
 
   const reinstalledApp = await openApp({ scenario: 'first-launch' });
-  await getButton(page, 'Continue').tap();
-  await getButton(page, 'Continue').tap();
-  await getButton(page, 'Not now').tap();
-  await openAccountScreen(page);
-  await signIn(page, email);
+  await getButton(page, 'I already have a backup').tap();
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.keyboard.press('Enter');
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(await takeSignInCode(email));
   await expect(page.getByText('We found your backup')).toBeVisible();
   await restoreBackup(page);
 
   await expect(page.getByText('Your backup was restored')).toBeVisible();
   expect(await readUserTables(reinstalledApp)).toEqual(expectedTables);
-  await returnToDay(page);
   const [block] = await reinstalledApp.queryDatabase(`SELECT title FROM blocks WHERE date = '2027-01-13'`);
   await expect(page.getByTestId('block-list')).toContainText(String(block!.title));
   await page.getByRole('tab', { name: 'Memo' }).tap();
@@ -103,6 +109,33 @@ test('a change is backed up on a later minute, without opening the account scree
   const upload = waitForUpload(page);
   await app.advanceMinutes(5);
   expect(await (await upload).json()).toMatchObject({ blockCount: 1 });
+});
+
+test('no automatic backup replaces the copy that the user is about to restore', async ({ openApp, page }) => {
+  const app = await openApp({ plan: 'premium' });
+  await signInAndBackUp(page);
+  await returnToDay(page);
+  await addBlock(page, { hour: 9 });
+  await openAccountScreen(page);
+
+  await page.getByRole('button', { name: 'Restore from backup' }).tap();
+  await app.advanceMinutes(5);
+  await getButton(page, 'Replace and restore').tap();
+  await expect(page.getByText('Your backup was restored')).toBeVisible();
+  expect(await app.queryDatabase('SELECT id FROM blocks')).toEqual([]);
+});
+
+test('a restore covers the app until it is cancelled', async ({ openApp, page }) => {
+  await openApp({ plan: 'premium' });
+  await signInAndBackUp(page);
+  await stubPendingResponse(page, '/backup');
+  await restoreBackup(page);
+  const progressSheet = page.getByRole('dialog', { name: 'Restoring…' });
+  await expect(progressSheet).toBeVisible();
+  await expect(getButton(page, 'Back')).toHaveCount(0);
+
+  await progressSheet.getByRole('button', { name: 'Cancel' }).tap();
+  await expect(getButton(page, 'Back up now')).toBeEnabled();
 });
 
 test('switching accounts asks before it uploads', async ({ openApp, page }) => {
@@ -160,9 +193,9 @@ test('a new code can be requested after the countdown', async ({ openApp, page }
 test('signing in offline shows the error and keeps the address', async ({ openApp, page }) => {
   await openApp({ offline: true });
   await openAccountScreen(page);
-  await requestSignInCode(page, 'aoi@example.com');
+  await requestSignInCode(page, 'user@example.com');
   await expect(page.getByRole('alert')).toHaveText('Check your connection and try again.');
-  await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue('aoi@example.com');
+  await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue('user@example.com');
 });
 
 test('Back up now opens the paywall for a free user', async ({ openApp, page }) => {

@@ -12,7 +12,7 @@ import { defineScreenshots } from '../support/screenshots';
 
 type Context = { page: Page; t: TFunction };
 
-const EMAIL = 'aoi.tanaka.planning@students.example.ac.jp';
+const EMAIL = 'long.account.address@students.example.ac.jp';
 const BACKUP = { etag: '"1"', lastBackupAt: Date.parse('2027-01-13T14:20+09:00'), blockCount: 1284, formatVersion: 1 };
 const EARLIER_BACKUP = { ...BACKUP, etag: '"2"', lastBackupAt: Date.parse('2027-01-11T21:05+09:00') };
 
@@ -57,7 +57,7 @@ defineScreenshots('account', {
   'email-invalid': {
     async steps({ page, t }) {
       await openAccountScreen(page, t);
-      await requestSignInCode(page, 'aoi@example', t);
+      await requestSignInCode(page, 'user@example', t);
     },
   },
   code: { steps: openCodeForm },
@@ -80,6 +80,13 @@ defineScreenshots('account', {
     steps: backUpAgain((page) => stubResponse(page, '/backup/metadata', 200, EARLIER_BACKUP)),
   },
   'restore-confirmation': { steps: openRestoreConfirmation },
+  restoring: {
+    async steps(context) {
+      await openRestoreConfirmation(context);
+      await stubPendingResponse(context.page, '/backup');
+      await getButton(context.page, context.t('backup.restore.confirmLabel')).tap();
+    },
+  },
   'restore-invalid': {
     async steps(context) {
       await openRestoreConfirmation(context);

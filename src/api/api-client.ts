@@ -29,9 +29,9 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
   async function sendRequest<Data>(
     send: (options: RequestOptions) => Promise<RequestResult<Data>>,
     timeoutMilliseconds = REQUEST_TIMEOUT_MILLISECONDS,
+    controller = new AbortController(),
   ): Promise<Data> {
     const token = getToken();
-    const controller = new AbortController();
     const headers: RequestOptions['headers'] = token === null ? {} : { Authorization: `Bearer ${token}` };
     const { data, error, response } = await new Promise<RequestResult<Data>>((resolve, reject) => {
       const timer = setTimeout(() => {
@@ -89,6 +89,8 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
           }),
         TRANSFER_TIMEOUT_MILLISECONDS,
       ),
-    downloadBackup: () => sendRequest((options) => client.GET('/backup', options), TRANSFER_TIMEOUT_MILLISECONDS),
+    /** Aborting `controller` rejects with `network_error`. */
+    downloadBackup: (controller?: AbortController) =>
+      sendRequest((options) => client.GET('/backup', options), TRANSFER_TIMEOUT_MILLISECONDS, controller),
   };
 }

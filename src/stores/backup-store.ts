@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { BackupMetadata } from '@/api/api-client';
+import type { ApiSchemas, BackupMetadata } from '@/api/api-client';
 import { ApiError, isApiError } from '@/api/api-error';
 import {
   createBackupLink,
@@ -24,6 +24,9 @@ export type BackupState = {
   cloudBackup: BackupMetadata | null | undefined;
   /** Suspends uploads until `restoreBackup` or `overwriteBackup` resolves it. */
   conflict: BackupConflict | null;
+  /** Not null while a restore is downloading, which is as long as it can be cancelled. */
+  cancelRestore: (() => void) | null;
+  /** Keeps the `failure` of an upload, which may have been an automatic one that the user has not seen. */
   checkCloudBackup(): Promise<boolean>;
   /** Uploads unless that reveals a `conflict`. */
   uploadBackup(): Promise<boolean>;
@@ -32,6 +35,8 @@ export type BackupState = {
    * met a conflict or an expired session, either of which suspends the later ones.
    */
   uploadBackupIfDue(): Promise<'skipped' | 'attempted' | 'needsUser'>;
+  /** Makes `uploadBackupIfDue` skip until the returned function is called. */
+  suspendAutomaticUploads(): () => void;
   /** Replaces `cloudBackup`, which the user has seen, and no later one. */
   overwriteBackup(): Promise<boolean>;
   restoreBackup(): Promise<boolean>;
@@ -46,6 +51,7 @@ export function createBackupStore(dependencies: OnlineDependencies): BackupStore
   const { updateSettings } = settingsStore.getState();
   let lastOperation: Promise<unknown> = Promise.resolve();
   let nextAutomaticUploadAt = 0;
+  let suspensionCount = 0;
 
   const getUserId = (): string | null => settingsStore.getState().settings.userId;
   const getLink = (userId: string): BackupLink =>
@@ -60,7 +66,10 @@ export function createBackupStore(dependencies: OnlineDependencies): BackupStore
     const userId = getUserId();
     const result = lastOperation.then(async () => {
       if (userId === null || userId !== getUserId()) return false;
-      store.setState({ operation, failure: null });
+      store.setState(({ failure }) => ({
+        operation,
+        failure: operation === 'check' && failure?.operation === 'upload' ? failure : null,
+      }));
       try {
         return await run(userId);
       } catch (error) {
@@ -123,14 +132,29 @@ export function createBackupStore(dependencies: OnlineDependencies): BackupStore
     const dataVersion = await readDataVersion(dependencies);
     const { userId, backupLink } = settingsStore.getState().settings;
     const isBackedUp = backupLink?.userId === userId && backupLink.dataVersion === dataVersion;
-    return (
-      !isBackedUp && store.getState().conflict === null && services.clock.getNow().getTime() >= nextAutomaticUploadAt
-    );
+    const isSuspended = suspensionCount > 0 || store.getState().conflict !== null;
+    return !isBackedUp && !isSuspended && services.clock.getNow().getTime() >= nextAutomaticUploadAt;
+  }
+
+  /** Resolves to null if the user cancels. */
+  async function downloadBackup(): Promise<ApiSchemas['Backup'] | null> {
+    const controller = new AbortController();
+    store.setState({ cancelRestore: () => controller.abort() });
+    try {
+      const backup = await api.downloadBackup(controller);
+      return controller.signal.aborted ? null : backup;
+    } catch (error) {
+      if (controller.signal.aborted && !isApiError(error, 'timeout')) return null;
+      throw error;
+    } finally {
+      store.setState({ cancelRestore: null });
+    }
   }
 
   const store = createStore<BackupState>((_set, get) => ({
     ...INITIAL_STATE,
     operation: null,
+    cancelRestore: null,
 
     checkCloudBackup: () => runOperation('check', loadCloudBackup),
 
@@ -150,6 +174,11 @@ export function createBackupStore(dependencies: OnlineDependencies): BackupStore
       return get().conflict !== null || sessionStore.getState().status === 'expired' ? 'needsUser' : 'attempted';
     },
 
+    suspendAutomaticUploads() {
+      suspensionCount += 1;
+      return () => void (suspensionCount -= 1);
+    },
+
     overwriteBackup() {
       const etag = get().cloudBackup?.etag ?? null;
       return runOperation('upload', (userId) => uploadSnapshot(userId, etag));
@@ -157,7 +186,9 @@ export function createBackupStore(dependencies: OnlineDependencies): BackupStore
 
     restoreBackup: () =>
       runOperation('restore', async (userId) => {
-        const { snapshot, ...cloudBackup } = await api.downloadBackup();
+        const backup = await downloadBackup();
+        if (backup === null) return false;
+        const { snapshot, ...cloudBackup } = backup;
         assertCurrentUser(userId);
         await restoreSnapshot(dependencies, { ...cloudBackup, userId, snapshot });
         publishCloudBackup(userId, cloudBackup);

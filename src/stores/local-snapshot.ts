@@ -39,6 +39,8 @@ export async function restoreSnapshot(dependencies: StoreDependencies, backup: D
   const installTimes = [data.settings, getPreferences(dependencies)].flatMap(({ installedAt }) => installedAt ?? []);
   const preferences = { ...data.settings, installedAt: installTimes.length > 0 ? Math.min(...installTimes) : null };
 
+  // An Undo tapped during the transaction would run after it, on the restored data.
+  dependencies.toastStore.getState().dismissToast();
   await dependencies.databaseStore.getState().write(REPLACED_TABLES, async (transaction) => {
     await replaceStoredData(transaction, data, yieldToUi);
     const dataVersion = getDataVersion((await readPlannerState(transaction)).changeCount, preferences);
@@ -46,7 +48,6 @@ export async function restoreSnapshot(dependencies: StoreDependencies, backup: D
     const settings: Partial<Settings> = { ...preferences, lastBackupAt, backupLink };
     await updatePlannerState(transaction, { stagedSettings: JSON.stringify(settings) });
   });
-  dependencies.toastStore.getState().dismissToast();
   await applyStagedSettings(dependencies);
 }
 

@@ -5,7 +5,9 @@ import type { StoreDependencies } from './store-dependencies';
 
 export type OnboardingState = {
   /** Creates the starter data, then writes `installedAt`. Safe to repeat after a failure between the two. */
-  completeOnboarding(language: Language): Promise<void>;
+  completeOnboarding(language: Language, options?: { requestsRestore: boolean }): Promise<void>;
+  /** Whether the onboarding ended with a request to restore a backup. True only on the first call after it. */
+  takeRestoreRequest(): boolean;
 };
 
 export type OnboardingStore = StoreApi<OnboardingState>;
@@ -15,8 +17,11 @@ export async function createOnboardingStore({
   databaseStore,
   settingsStore,
 }: StoreDependencies): Promise<OnboardingStore> {
+  let hasRestoreRequest = false;
+
   return createStore<OnboardingState>(() => ({
-    async completeOnboarding(language) {
+    async completeOnboarding(language, { requestsRestore } = { requestsRestore: false }) {
+      hasRestoreRequest = requestsRestore;
       const now = services.clock.getNow();
       await databaseStore
         .getState()
@@ -24,6 +29,12 @@ export async function createOnboardingStore({
       await settingsStore
         .getState()
         .updateSettings(({ installedAt }) => ({ installedAt: installedAt ?? now.getTime() }));
+    },
+
+    takeRestoreRequest() {
+      const isRequested = hasRestoreRequest;
+      hasRestoreRequest = false;
+      return isRequested;
     },
   }));
 }

@@ -15,7 +15,7 @@ test('sends the token', async () => {
 });
 
 test('rejects with the code and the details of an error body', async () => {
-  await expect(api.verifyCode({ email: 'aoi@example.com', code: '000000' })).rejects.toMatchObject({
+  await expect(api.verifyCode({ email: 'user@example.com', code: '000000' })).rejects.toMatchObject({
     code: 'code_incorrect',
     details: { remainingAttempts: 4 },
   });

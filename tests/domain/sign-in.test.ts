@@ -1,12 +1,12 @@
 import { parseEmail, parseSignInCode } from '@/domain/sign-in';
 
 test.each([
-  [' Aoi@Example.com\n', 'aoi@example.com'],
-  ['ａｏｉ＠ｅｘａｍｐｌｅ．ｃｏｍ　', 'aoi@example.com'],
-  ['aoi+plan@mail.example.co.jp', 'aoi+plan@mail.example.co.jp'],
+  [' User@Example.com\n', 'user@example.com'],
+  ['ｕｓｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ　', 'user@example.com'],
+  ['user+plan@mail.example.co.jp', 'user+plan@mail.example.co.jp'],
   ['', null],
-  ['aoi@example', null],
-  ['a oi@example.com', null],
+  ['user@example', null],
+  ['us er@example.com', null],
   [`${'a'.repeat(250)}@example.com`, null],
 ])('parseEmail(%j) is %j', (text, expected) => {
   expect(parseEmail(text)).toBe(expected);

@@ -3,7 +3,7 @@ import type { Stores } from '@/stores/create-stores';
 import { createTestStores, type TestOptions } from '../support/test-services';
 import { createHandlers, createMockApiState, SIGN_IN_CODE } from './handlers';
 
-export const EMAIL = 'aoi@example.com';
+export const EMAIL = 'user@example.com';
 
 /** Serves the API for the tests of the calling file, with fresh state for each. An unknown request fails. */
 export function setUpMockApi() {

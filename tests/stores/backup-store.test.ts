@@ -1,11 +1,12 @@
 import { http, HttpResponse } from 'msw';
 import { createStores, type Stores } from '@/stores/create-stores';
 import { readSnapshot } from '../fixtures/snapshots';
+import { createErrorResponse } from '../msw/handlers';
 import { createSignedInStores, EMAIL, setUpMockApi, signIn } from '../msw/mock-api';
 import { createTestStores, TEST_API_URL } from '../support/test-services';
 
 const mockApi = setUpMockApi();
-const OTHER_EMAIL = 'ren@example.com';
+const OTHER_EMAIL = 'other@example.com';
 
 const getBackupState = ({ backupStore }: Stores) => backupStore.getState();
 const getCloudSnapshot = (email = EMAIL) => mockApi.backups.get(email)?.snapshot;
@@ -112,6 +113,27 @@ describe('automatic upload', () => {
     expect(countUploads()).toBe(1);
   });
 
+  test('skips while suspended', async () => {
+    const stores = await createSignedInStores();
+    getBackupState(stores).suspendAutomaticUploads();
+    expect(await getBackupState(stores).uploadBackupIfDue()).toBe('skipped');
+  });
+
+  test('resumes after a suspension', async () => {
+    const stores = await createSignedInStores();
+    const resume = getBackupState(stores).suspendAutomaticUploads();
+    resume();
+    expect(await getBackupState(stores).uploadBackupIfDue()).toBe('attempted');
+  });
+
+  test('keeps its failure through the check that the account screen starts', async () => {
+    const stores = await createSignedInStores();
+    mockApi.overrideHandlers(http.put(`${TEST_API_URL}/backup`, () => createErrorResponse(413, 'payload_too_large')));
+    await getBackupState(stores).uploadBackupIfDue();
+    await getBackupState(stores).checkCloudBackup();
+    expect(getBackupState(stores).failure).toMatchObject({ operation: 'upload', error: { code: 'payload_too_large' } });
+  });
+
   test('makes no request while signed out', async () => {
     await getBackupState(await createTestStores({ plan: 'premium' })).uploadBackupIfDue();
     expect(mockApi.requests).toEqual([]);
@@ -194,6 +216,16 @@ describe('restore', () => {
     const stores = await createSignedInStores({ plan: 'free' });
     await getBackupState(stores).restoreBackup();
     expect(await readSnapshot(stores)).toEqual(await readSnapshot(source));
+  });
+
+  test('that is cancelled during the download changes nothing and is no failure', async () => {
+    await createBackedUpStores();
+    const stores = await createSignedInStores();
+    const earlierSnapshot = await readSnapshot(stores);
+    mockApi.overrideHandlers(http.get(`${TEST_API_URL}/backup`, () => getBackupState(stores).cancelRestore!()));
+    expect(await getBackupState(stores).restoreBackup()).toBe(false);
+    expect(getBackupState(stores).failure).toBeNull();
+    expect(await readSnapshot(stores)).toEqual(earlierSnapshot);
   });
 
   test.each([

@@ -9,6 +9,7 @@ import { ActivityIndicator } from 'react-native';
 import { getRequestErrorMessage } from '@/shared/account/request-error-message';
 import { useSessionStatus } from '@/shared/account/use-session-status';
 import { AiConsentSheet } from '@/shared/ai/AiConsentSheet';
+import { useUpdateSettings } from '@/shared/appearance/use-update-settings';
 import { useTheme } from '@/shared/theme/use-theme';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -72,13 +73,12 @@ export function AccountSection(): ReactElement {
 
 function AiConsentRow(): ReactElement {
   const { t } = useTranslation();
-  const { settingsStore } = useStores();
-  const runAction = useRunAction();
+  const updateSettings = useUpdateSettings();
   const [isAsking, setIsAsking] = useState(false);
 
   function saveConsent(hasAiConsent: boolean): void {
     setIsAsking(false);
-    runAction(() => settingsStore.getState().updateSettings({ hasAiConsent }));
+    updateSettings({ hasAiConsent });
   }
 
   return (

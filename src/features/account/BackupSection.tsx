@@ -17,16 +17,18 @@ import { useBackupActions } from './use-backup-actions';
 export function BackupSection(): ReactElement {
   const { t } = useTranslation();
   const { backupStore } = useStores();
-  const { operation, failure, conflict, cloudBackup, checkCloudBackup, uploadBackupIfDue } = useStore(backupStore);
+  const { operation, failure, conflict, cloudBackup } = useStore(backupStore);
+  const { checkCloudBackup, uploadBackupIfDue, suspendAutomaticUploads } = backupStore.getState();
   const userId = useSetting('userId');
   const actions = useBackupActions();
   const cloudSummary = actions.summaries.cloud;
 
   useEffect(() => void checkCloudBackup(), [checkCloudBackup, userId]);
-  // Only the first backup starts from this screen: a user who comes to restore must find the backup as it was.
+  // Only the first backup is automatic on this screen: a user who comes to restore must find the backup as it was.
   useEffect(() => {
-    if (cloudBackup === null && operation === null) void uploadBackupIfDue();
-  }, [cloudBackup, operation, uploadBackupIfDue]);
+    if (cloudBackup !== null) return suspendAutomaticUploads();
+    if (operation === null) void uploadBackupIfDue();
+  }, [cloudBackup, operation, suspendAutomaticUploads, uploadBackupIfDue]);
 
   return (
     <View style={styles.section}>

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { readPlannerState } from '@/database/planner-state';
@@ -20,6 +20,7 @@ export type BackupActions = {
 /** The backup store's operations, behind their paywall and confirmations. */
 export function useBackupActions(): BackupActions {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { backupStore, services, settingsStore, toastStore } = useStores();
   const { uploadBackup, overwriteBackup, restoreBackup, cloudBackup } = useStore(backupStore);
   const { requireAccess } = useFeatureAccess('backupUpload');
@@ -45,11 +46,7 @@ export function useBackupActions(): BackupActions {
     device: deviceData ? summarizeCopy(deviceData.blockCount, deviceData.savedAt) : '',
   };
 
-  async function announceSuccess(
-    operation: Promise<boolean>,
-    messageKey: 'backup.uploaded' | 'backup.restored',
-  ): Promise<void> {
-    if (!(await operation)) return;
+  function announceSuccess(messageKey: 'backup.uploaded' | 'backup.restored'): void {
     services.haptics.trigger('success');
     // A restore can change the language, which `t` of this render would not follow.
     const { language } = settingsStore.getState().settings;
@@ -57,19 +54,26 @@ export function useBackupActions(): BackupActions {
     toastStore.getState().showToast({ message: t(messageKey, { lng }) });
   }
 
+  async function runUpload(upload: () => Promise<boolean>): Promise<void> {
+    if (await upload()) announceSuccess('backup.uploaded');
+  }
+
   async function confirmOverwrite(): Promise<void> {
     const confirmation = { ...t('backup.overwrite', { ...summaries, returnObjects: true }), isDestructive: true };
-    if (!cloudBackup || (await confirm(confirmation))) await announceSuccess(overwriteBackup(), 'backup.uploaded');
+    if (!cloudBackup || (await confirm(confirmation))) await runUpload(overwriteBackup);
   }
 
   async function confirmRestore(): Promise<void> {
     const confirmation = { ...t('backup.restore', { ...summaries, returnObjects: true }), isDestructive: true };
-    if (await confirm(confirmation)) await announceSuccess(restoreBackup(), 'backup.restored');
+    if (!(await confirm(confirmation)) || !(await restoreBackup())) return;
+    // Remounts the tabs, whose filters and drafts refer to the replaced records.
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    announceSuccess('backup.restored');
   }
 
   return {
     summaries,
-    upload: () => requireAccess(() => void announceSuccess(uploadBackup(), 'backup.uploaded')),
+    upload: () => requireAccess(() => void runUpload(uploadBackup)),
     overwrite: () => requireAccess(() => void confirmOverwrite()),
     restore: () => void confirmRestore(),
   };

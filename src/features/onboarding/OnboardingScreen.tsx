@@ -33,7 +33,10 @@ export function OnboardingScreen(): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex]!;
 
-  const completion = useSubmit(() => onboardingStore.getState().completeOnboarding(language));
+  // The first step ends the onboarding only through its restore button.
+  const completion = useSubmit(() =>
+    onboardingStore.getState().completeOnboarding(language, { requestsRestore: step === 'format' }),
+  );
   // The planner works without notifications, so a refused or failed request must not stop the onboarding.
   const requestPermission = (): void =>
     void services.notifier.requestPermission().then(completion.submit, completion.submit);
@@ -65,15 +68,16 @@ export function OnboardingScreen(): ReactElement {
         {step === 'notifications' && !completion.errorMessage && <SampleNotification />}
       </ScreenScrollView>
       <View style={styles.footer}>
+        {completion.errorMessage && <Banner isError message={completion.errorMessage} />}
         {step === 'notifications' ? (
           <>
-            {completion.errorMessage && <Banner isError message={completion.errorMessage} />}
             <Button label={t('onboarding.notifications.allow')} onPress={requestPermission} />
             <TextButton label={t('onboarding.notifications.skip')} color="textSecondary" onPress={completion.submit} />
           </>
         ) : (
           <Button label={t('onboarding.continue')} onPress={() => setStepIndex(stepIndex + 1)} />
         )}
+        {step === 'format' && <TextButton label={t('onboarding.restore')} onPress={completion.submit} />}
       </View>
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { Translation } from '@/shared/i18n/translation';
 export const en = {
   progress: 'Step {{step}} of {{stepCount}}',
   continue: 'Continue',
+  restore: 'I already have a backup',
   format: {
     title: 'Your whole day in one ring',
     message: 'Welcome to Hinowa. Choose your language and how times are shown.',
@@ -25,6 +26,7 @@ export const en = {
 export const ja: Translation<typeof en> = {
   progress: 'ステップ {{step}} / {{stepCount}}',
   continue: '次へ',
+  restore: 'バックアップから引き継ぐ',
   format: {
     title: '1日を、ひとつの輪に',
     message: 'Hinowaへようこそ。\n言語と時刻の表示を選びましょう。',
