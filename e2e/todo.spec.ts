@@ -170,6 +170,17 @@ test('dragging reorders a ToDo', async ({ openApp, page }) => {
   await expect(page.getByRole('group').nth(1)).toContainText(FIRST_TODO);
 });
 
+test('the dragged ToDo follows the finger', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await openTodoTab(page);
+  const rowBox = await page.getByRole('group').first().boundingBox();
+  const touch = await startTouch(page, page.getByTestId('drag-handle').first());
+  await touch.moveBy({ y: 40 });
+  await expect
+    .poll(async () => (await page.getByTestId('drag-overlay').boundingBox())?.y)
+    .toBeCloseTo(rowBox!.y + 40, 0);
+});
+
 test('dragging past a heading moves a ToDo to that group', async ({ openApp, page }) => {
   await openApp({ scenario: 'demo' });
   await openTodoTab(page);

@@ -2,9 +2,9 @@ import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
 import TodoIcon from '@material-symbols/svg-400/rounded/checklist.svg';
 import CollapsedIcon from '@material-symbols/svg-400/rounded/chevron_right.svg';
 import ExpandedIcon from '@material-symbols/svg-400/rounded/keyboard_arrow_down.svg';
-import { useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
+import { useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import type { TodoCollection } from '@/domain/todo';
 import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
@@ -17,6 +17,7 @@ import { createTodoRows, type TodoListRow } from './todo-rows';
 import { TodoComposer } from './TodoComposer';
 import { TodoRow } from './TodoRow';
 import type { TodoSheet } from './TodoSheets';
+import { useComposerScroll } from './use-composer-scroll';
 import { useRowActions } from './use-row-actions';
 import type { TodoViewState } from './use-todo-view';
 
@@ -38,18 +39,10 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
   const rows = useMemo(() => createTodoRows(collection, { ...view, date }), [collection, view, date]);
   const { handleTodoAction, handleGroupAction, moveRow } = useRowActions(rows, view, onOpenSheet);
   const composerIndex = rows.findIndex((row) => row.kind === 'composer');
+  const scrollToComposer = useComposerScroll(listRef, composerIndex);
   const addAction = { label: t('todo.add'), onPress: () => requireAccess(() => onOpenSheet({ kind: 'todo' })) };
 
-  // Brings the composer's heading to the top, so that the field and the new ToDos below it clear the keyboard.
-  useEffect(() => {
-    if (composerIndex < 0) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      listRef.current?.scrollToIndex({ index: composerIndex - 1 }),
-    );
-    return () => subscription.remove();
-  }, [composerIndex, listRef]);
-
-  function renderRow({ item: row, index }: ListRenderItemInfo<TodoListRow>): ReactElement {
+  function renderRow(row: TodoListRow, index: number): ReactElement {
     const { group } = row;
     switch (row.kind) {
       case 'header':
@@ -99,7 +92,8 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
       <DraggableList
         listRef={listRef}
         data={rows}
-        renderItem={renderRow}
+        renderRow={renderRow}
+        onLayout={scrollToComposer}
         onDrop={moveRow}
         initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"

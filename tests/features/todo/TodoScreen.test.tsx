@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, Keyboard } from 'react-native';
 import { TodoScreen } from '@/features/todo/TodoScreen';
 import type { TabParamList } from '@/shared/navigation/routes';
 import { renderWithProviders } from '../../support/render-with-providers';
@@ -42,4 +43,29 @@ test('the inline input never receives its text back or a native length limit', a
   fireEvent.changeText(screen.getByLabelText('New ToDo'), 'べんきょう');
   const { value, defaultValue, maxLength } = screen.getByLabelText('New ToDo').props;
   expect({ value, defaultValue, maxLength }).toEqual({ defaultValue: '' });
+});
+
+describe('while the keyboard is open', () => {
+  /** The header row of Study follows Work's header, three open ToDos and completed toggle. */
+  const STUDY_HEADER_INDEX = 5;
+
+  async function openStudyComposer() {
+    await renderTodoScreen();
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockImplementation(() => {});
+    fireEvent.press(screen.getByRole('button', { name: 'Add a ToDo to Study' }));
+    return scrollToIndex;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('opening the inline input scrolls its group to the top', async () => {
+    expect(await openStudyComposer()).toHaveBeenCalledWith({ index: STUDY_HEADER_INDEX });
+  });
+
+  test('the list scrolls to the inline input again after it shrinks', async () => {
+    const scrollToIndex = (await openStudyComposer()).mockClear();
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'layout');
+    expect(scrollToIndex).toHaveBeenCalledWith({ index: STUDY_HEADER_INDEX });
+  });
 });

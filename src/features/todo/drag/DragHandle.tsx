@@ -6,14 +6,14 @@ import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
 import { useDragController } from './drag-context';
 
-/** Hidden from screen readers: the row offers them its own move actions. */
+/** Must start at the top of its row. Hidden from screen readers: the row offers them its own move actions. */
 export function DragHandle({ rowKey }: { rowKey: string }): ReactElement {
   const { startDrag, updateDrag, endDrag } = useDragController();
   const gesture = usePanGesture({
     runOnJS: true,
     // Smaller than the distance at which the list would claim the touch for scrolling.
     minDistance: 2,
-    onActivate: (event) => startDrag(rowKey, event.absoluteY),
+    onActivate: (event) => startDrag(rowKey, event.absoluteY, event.absoluteY - event.y),
     onUpdate: (event) => updateDrag(event.absoluteY),
     onDeactivate: (event) => endDrag(event.canceled),
   });

@@ -6,9 +6,11 @@ import { useStableCallback } from '@/features/todo/use-stable-callback';
 import { createDragController, MOUNTED_VIEWPORT_COUNT, type Viewport } from './create-drag-controller';
 import { DragControllerContext, DraggedKeyContext, type Drag } from './drag-context';
 import { DraggableCell } from './DraggableCell';
+import { DragOverlay } from './DragOverlay';
 
-type DraggableListProps<Row> = Omit<FlatListProps<Row>, 'data'> & {
+type DraggableListProps<Row> = Omit<FlatListProps<Row>, 'data' | 'renderItem'> & {
   data: readonly Row[];
+  renderRow: (row: Row, index: number) => ReactElement;
   listRef: RefObject<FlatList<Row> | null>;
   /** Must not reject. */
   onDrop: (fromIndex: number, toIndex: number) => Promise<void>;
@@ -17,6 +19,7 @@ type DraggableListProps<Row> = Omit<FlatListProps<Row>, 'data'> & {
 /** A virtualized list whose rows can be dragged by a `DragHandle`. react-native-sortables would mount every row. */
 export function DraggableList<Row extends { key: string }>({
   listRef,
+  renderRow,
   onDrop,
   ...listProps
 }: DraggableListProps<Row>): ReactElement {
@@ -27,11 +30,11 @@ export function DraggableList<Row extends { key: string }>({
   const [draggedKey, setDraggedKey] = useState<string | null>(null);
   const [viewport] = useState<Viewport>({ top: 0, height: 0, scrollOffset: 0, contentHeight: 0 });
   const drag = useSharedValue<Drag | null>(null);
-  const distance = useSharedValue(0);
+  const overlayTop = useSharedValue(0);
   const [controller] = useState(() =>
     createDragController({
       drag,
-      distance,
+      overlayTop,
       viewport,
       getRowKeys,
       scrollTo: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
@@ -44,6 +47,8 @@ export function DraggableList<Row extends { key: string }>({
     }),
   );
 
+  const draggedRow = draggedKey === null ? undefined : listProps.data.find((row) => row.key === draggedKey);
+
   function measureViewport(): void {
     containerRef.current?.measureInWindow((_left, top, _width, height) => Object.assign(viewport, { top, height }));
   }
@@ -55,9 +60,10 @@ export function DraggableList<Row extends { key: string }>({
           <FlatList
             {...listProps}
             ref={listRef}
+            renderItem={({ item, index }) => renderRow(item, index)}
             CellRendererComponent={DraggableCell}
             windowSize={2 * MOUNTED_VIEWPORT_COUNT + 1}
-            // Android would detach a dragged row when its original place scrolls out of view.
+            // Android would detach a dragged row when its cell scrolls out of view, which cancels the gesture.
             removeClippedSubviews={false}
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => {
@@ -67,6 +73,9 @@ export function DraggableList<Row extends { key: string }>({
             onContentSizeChange={(_width, height) => (viewport.contentHeight = height)}
           />
         </DraggedKeyContext>
+        {draggedRow && (
+          <DragOverlay top={overlayTop}>{renderRow(draggedRow, listProps.data.indexOf(draggedRow))}</DragOverlay>
+        )}
       </DragControllerContext>
     </View>
   );

@@ -12,7 +12,8 @@ export type Viewport = { top: number; height: number; scrollOffset: number; cont
 
 export type DragHost = {
   drag: SharedValue<Drag | null>;
-  distance: SharedValue<number>;
+  /** The dragged row's distance from the top of the viewport. */
+  overlayTop: SharedValue<number>;
   viewport: Viewport;
   getRowKeys(): string[];
   scrollTo(offset: number): void;
@@ -22,7 +23,14 @@ export type DragHost = {
   onDrop(fromIndex: number, toIndex: number): Promise<void>;
 };
 
-type Session = { drag: Drag; rowKeys: string[]; startY: number; pointerY: number; startScrollOffset: number };
+type Session = {
+  drag: Drag;
+  rowKeys: string[];
+  startY: number;
+  startRowTop: number;
+  pointerY: number;
+  startScrollOffset: number;
+};
 
 export function createDragController(host: DragHost): DragController {
   const { viewport } = host;
@@ -31,8 +39,9 @@ export function createDragController(host: DragHost): DragController {
   let session: Session | null = null;
 
   function moveRow(current: Session): void {
-    const distance = current.pointerY - current.startY + viewport.scrollOffset - current.startScrollOffset;
-    host.distance.set(distance);
+    const pointerDistance = current.pointerY - current.startY;
+    host.overlayTop.set(current.startRowTop + pointerDistance - viewport.top);
+    const distance = pointerDistance + viewport.scrollOffset - current.startScrollOffset;
     // Row 0 is the first heading, which nothing can go above.
     const toIndex = Math.max(1, findDropIndex(current.rowKeys.map(getHeight), current.drag.fromIndex, distance));
     if (toIndex === current.drag.toIndex) return;
@@ -71,15 +80,14 @@ export function createDragController(host: DragHost): DragController {
 
   return {
     drag: host.drag,
-    distance: host.distance,
     setRowHeight: (key, height) => heightsByKey.set(key, height),
 
-    startDrag(key, pointerY) {
+    startDrag(key, pointerY, startRowTop) {
       const rowKeys = host.getRowKeys();
       const fromIndex = rowKeys.indexOf(key);
       const drag = { fromIndex, toIndex: fromIndex, rowHeight: getHeight(key) };
-      session = { drag, rowKeys, startY: pointerY, pointerY, startScrollOffset: viewport.scrollOffset };
-      host.distance.set(0);
+      session = { drag, rowKeys, startY: pointerY, startRowTop, pointerY, startScrollOffset: viewport.scrollOffset };
+      host.overlayTop.set(startRowTop - viewport.top);
       host.drag.set(drag);
       host.onDraggedKeyChange(key);
       scrollNearEdge(session);

@@ -8,13 +8,11 @@ export type Drag = {
   rowHeight: number;
 };
 
-/** What the cells and handles of a `DraggableList` share. Pointer positions are in window coordinates. */
+/** What the cells and handles of a `DraggableList` share. Positions are in window coordinates. */
 export type DragController = {
   drag: SharedValue<Drag | null>;
-  /** The dragged row's offset from its place in the list. */
-  distance: SharedValue<number>;
   setRowHeight(key: string, height: number): void;
-  startDrag(key: string, pointerY: number): void;
+  startDrag(key: string, pointerY: number, rowTop: number): void;
   updateDrag(pointerY: number): void;
   endDrag(isCanceled: boolean): void;
 };
