@@ -122,6 +122,29 @@ test('Undo brings back an entry deleted in the editor', async ({ openApp, page }
   await expect(page.getByRole('button', { name: 'A quiet day.' })).toBeVisible();
 });
 
+test('Undo fills an editor that is already open on that date', async ({ openApp, page }) => {
+  await openApp();
+  await (await openTodayEntry(page)).fill('A quiet day.');
+  await tapButton(page, 'Delete journal entry');
+  await tapButton(page, 'Write about today');
+  await tapButton(page, 'Undo');
+  await expect(page.getByRole('textbox')).toHaveValue('A quiet day.');
+});
+
+test('a notification press saves the open entry before it leaves the editor', async ({ openApp, page }) => {
+  const app = await openApp();
+  await (await openTodayEntry(page)).fill('A quiet day.');
+  await app.pressNotification('evening:2027-01-13:0');
+  await expect(page.getByRole('button', { name: 'Journal A quiet day.' })).toBeVisible();
+});
+
+test('Hide keyboard ends the editing', async ({ openApp, page }) => {
+  await openApp();
+  const input = await openTodayEntry(page);
+  await tapButton(page, 'Hide keyboard');
+  await expect(input).not.toBeFocused();
+});
+
 test('a long press deletes a memo from the list', async ({ openApp, page }) => {
   await openApp();
   await writeFreeMemo(page, 'Trip');

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { findLatestMemo } from '@/database/memos';
 import { isMemoTooLong, type LatestMemo } from '@/domain/memo';
+import { createId } from './create-id';
 import type { MemoStore } from './memo-store';
 import { hasFeatureAccess, type StoreDependencies } from './store-dependencies';
 
@@ -12,9 +14,14 @@ export type MemoEditorState = {
   storedBody: string;
   isDraft: boolean;
   hasSaveFailed: boolean;
+  /** Grows when `body` is replaced by a text that Undo or a restore stored. */
+  reloadCount: number;
   /** Saves within `AUTOSAVE_DELAY_MS`, however long the typing goes on. */
   setBody(body: string): void;
-  /** Saves now, and turns a draft into the memo if it can. Resolves to whether the database has the text. */
+  /**
+   * Saves now, turns a draft into the memo if it can, and loads an external change. Resolves to whether the database
+   * has the text.
+   */
   flush(): Promise<boolean>;
 };
 
@@ -26,23 +33,51 @@ export function createMemoEditorStore(
   stores: StoreDependencies & { memoStore: MemoStore },
 ): MemoEditorStore {
   const { saveMemo, saveDraft } = stores.memoStore.getState();
+  const { database } = stores.databaseStore.getState();
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   let lastSave = Promise.resolve(true);
 
-  async function saveBody(): Promise<boolean> {
+  function needsDraft(body: string): boolean {
+    return isMemoTooLong(body) || !hasFeatureAccess('memo', stores);
+  }
+
+  /** Undo or a restore can replace the stored text. If there is unsaved text too, the stored one becomes a free memo. */
+  async function mergeExternalChange(): Promise<void> {
+    const latest = (await findLatestMemo(database, { id, date })) ?? { body: '', isDraft: false };
+    const { body, storedBody, reloadCount } = store.getState();
+    // A blank text has no row.
+    if (latest.body.trim() === storedBody.trim()) return;
+    if (body === storedBody) {
+      store.setState({
+        body: latest.body,
+        storedBody: latest.body,
+        isDraft: latest.isDraft,
+        reloadCount: reloadCount + 1,
+      });
+      return;
+    }
+    await (needsDraft(latest.body) ? saveDraft : saveMemo)({ id: createId(), date: null, body: latest.body });
+    store.setState({ storedBody: latest.body });
+  }
+
+  async function saveBody(): Promise<void> {
     const { body, storedBody, isDraft: wasDraft } = store.getState();
-    const isDraft = isMemoTooLong(body) || !hasFeatureAccess('memo', stores);
-    const isStored = body === storedBody;
+    const isDraft = needsDraft(body);
+    if (body === storedBody && (isDraft || !wasDraft)) return;
+    await (isDraft ? saveDraft : saveMemo)({ id, date, body });
+    store.setState({ storedBody: body, isDraft });
+  }
+
+  async function syncBody(): Promise<boolean> {
     try {
-      if (!isStored || (wasDraft && !isDraft)) {
-        await (isDraft ? saveDraft : saveMemo)({ id, date, body });
-        store.setState({ storedBody: body, isDraft });
-      }
+      await mergeExternalChange();
+      await saveBody();
       store.setState({ hasSaveFailed: false });
       return true;
     } catch {
       store.setState({ hasSaveFailed: true });
-      return isStored;
+      const { body, storedBody } = store.getState();
+      return body === storedBody;
     }
   }
 
@@ -51,6 +86,7 @@ export function createMemoEditorStore(
     storedBody: initialBody,
     isDraft: isInitiallyDraft,
     hasSaveFailed: false,
+    reloadCount: 0,
 
     setBody(body) {
       set({ body });
@@ -60,7 +96,7 @@ export function createMemoEditorStore(
     flush() {
       clearTimeout(autosaveTimer);
       autosaveTimer = undefined;
-      lastSave = lastSave.then(saveBody);
+      lastSave = lastSave.then(syncBody);
       return lastSave;
     },
   }));

@@ -97,3 +97,35 @@ test('a retry stores the text of a failed save', async () => {
   expect(await readLatest()).toMatchObject({ body: 'New text' });
   expect(editorStore.getState().hasSaveFailed).toBe(false);
 });
+
+test('leading line breaks in a blank memo do not reload the editor', async () => {
+  const { editorStore, saveBody, flush } = await openEditor();
+  await saveBody('\n');
+  await flush();
+  expect(editorStore.getState()).toMatchObject({ body: '\n', reloadCount: 0 });
+});
+
+describe('when the stored text changes while the editor is open', () => {
+  const EXTERNAL_MEMO = { id: MEMO.id, date: null, body: 'Restored text' };
+
+  test('an editor without unsaved text loads it', async () => {
+    const { editorStore, memoStore, flush } = await openEditor();
+    await memoStore.getState().saveMemo(EXTERNAL_MEMO);
+    await flush();
+    expect(editorStore.getState()).toMatchObject({ body: EXTERNAL_MEMO.body, reloadCount: 1 });
+  });
+
+  test('saving keeps both texts', async () => {
+    const { memoStore, saveBody, readMemoRows } = await openEditor();
+    await memoStore.getState().saveMemo(EXTERNAL_MEMO);
+    await saveBody('Typed text');
+    expect(await readMemoRows()).toEqual([{ body: EXTERNAL_MEMO.body }, { body: 'Typed text' }]);
+  });
+
+  test('unsaved text survives the removal of the memo', async () => {
+    const { memoStore, saveBody, readMemoRows } = await openEditor();
+    await memoStore.getState().deleteMemo(MEMO);
+    await saveBody('Typed text');
+    expect(await readMemoRows()).toEqual([{ body: 'Typed text' }]);
+  });
+});

@@ -42,6 +42,6 @@ export function JournalSummary({ entry, date }: { entry: MemoListItem; date: str
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  date: { minWidth: 32, alignItems: 'center' },
+  date: { minWidth: 38, alignItems: 'center' },
   preview: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
+import HideKeyboardIcon from '@material-symbols/svg-400/rounded/keyboard_hide.svg';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { LatestMemo } from '@/domain/memo';
 import { PlainTextInput } from '@/shared/notes/PlainTextInput';
@@ -30,6 +31,8 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
   const { hasAccess, requireAccess } = useFeatureAccess('memo');
   const [editorStore] = useState(() => createMemoEditorStore(memo, stores));
   const isBlank = useStore(editorStore, ({ body }) => body.trim() === '');
+  const reloadCount = useStore(editorStore, (state) => state.reloadCount);
+  const [isInputFocused, setIsInputFocused] = useState(false);
   // Not subscribed: the input holds the text while it is typed, so a keystroke renders only the status line.
   const { body, setBody, flush } = editorStore.getState();
   const isJournal = memo.date !== null;
@@ -51,18 +54,25 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
         title={title}
         leading={<BackButton />}
         trailing={
-          !isBlank && (
-            <IconButton
-              icon={DeleteIcon}
-              label={t(isJournal ? 'memo.deleteEntry' : 'memo.deleteMemo')}
-              onPress={() => requireAccess(() => runAction(deleteAndLeave))}
-            />
-          )
+          <>
+            {/* A multiline input has no key that closes the iOS keyboard. */}
+            {hasAccess && isInputFocused && (
+              <IconButton icon={HideKeyboardIcon} label={t('memo.editor.hideKeyboard')} onPress={Keyboard.dismiss} />
+            )}
+            {!isBlank && (
+              <IconButton
+                icon={DeleteIcon}
+                label={t(isJournal ? 'memo.deleteEntry' : 'memo.deleteMemo')}
+                onPress={() => requireAccess(() => runAction(deleteAndLeave))}
+              />
+            )}
+          </>
         }
       />
       {memo.date !== null && <JournalDayStrip date={memo.date} />}
       {hasAccess ? (
         <PlainTextInput
+          key={reloadCount}
           label={t(isJournal ? 'memo.editor.journalLabel' : 'memo.editor.memoLabel')}
           placeholder={t(isJournal ? 'memo.editor.journalPlaceholder' : 'memo.editor.memoPlaceholder')}
           defaultValue={body}
@@ -70,6 +80,8 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
           multiline
           textAlignVertical="top"
           onChangeText={setBody}
+          onFocus={() => setIsInputFocused(true)}
+          onBlur={() => setIsInputFocused(false)}
           style={[styles.page, styles.text]}
         />
       ) : (

@@ -27,7 +27,7 @@ function MemoLoader({ date: journalDate, memoId }: RootParamList['MemoEditor']):
   const today = useToday();
   const [key] = useState(() => ({ id: memoId ?? createId(), date: journalDate ?? null }));
   const title = key.date === null ? t('memo.title') : formatDateNear(key.date, today);
-  // Read once: from then on the editor has the newest text.
+  // Read once: from then on the editor store follows the database.
   const query = useDatabaseQuery({
     key: ['memo', key],
     tables: [],

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FONTS, MAX_FONT_SCALE } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 
@@ -18,6 +18,8 @@ export function PlainTextInput({ label, defaultValue, style, ...props }: PlainTe
       defaultValue={initialText}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS ignores `cursorColor`, and Android would paint an opaque selection with this one.
+      selectionColor={Platform.select({ ios: colors.accent })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, { color: colors.text }, style]}
