@@ -78,6 +78,22 @@ test('a restore at 12:00 cancels A, schedules B once and skips C', async () => {
   ]);
 });
 
+test('a block deleted while a sync is scheduling it is cancelled by the next sync', async () => {
+  const { dayStore, notifier, readBlocks, saveBlock, syncPending } = await createPlanner();
+  await saveBlock('11:00-11:30');
+  const { schedule } = notifier;
+  let nextSync: ReturnType<typeof syncPending> | undefined;
+  jest.spyOn(notifier, 'schedule').mockImplementationOnce(async (...parameters) => {
+    await dayStore.getState().deleteBlocks(await readBlocks());
+    nextSync = syncPending('block');
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    await schedule(...parameters);
+  });
+  await syncPending();
+  await nextSync;
+  expect(await notifier.getPending()).not.toContainEqual(expect.objectContaining({ title: 'Work starts in 10 min' }));
+});
+
 test('an overnight block names the end of its second part', async () => {
   const { saveBlock, syncPending } = await createPlanner();
   await saveBlock('22:00-31:00');

@@ -1,6 +1,10 @@
+import fc from 'fast-check';
 import { addTemplateTodos, readTodoCollection, TODO_TABLES } from '@/database/todos';
+import type { TodoCollection } from '@/domain/todo';
 import { createId } from '@/stores/create-id';
 import { createStores } from '@/stores/create-stores';
+import { restoreSnapshot } from '@/stores/local-snapshot';
+import { readSnapshot } from '../fixtures/snapshots';
 import { createTestServices, createTestStores, type TestOptions } from '../support/test-services';
 
 /** The demo has the groups `work` (four ToDos, the third done), `study` (three) and `home` (two). */
@@ -130,6 +134,53 @@ describe('the cached collection', () => {
     ]);
     const { todos } = await readTodoCollection(database);
     expect(listTodos('home')).toEqual(todos.filter(({ groupId }) => groupId === 'home'));
+  });
+
+  test('a ToDo added after a restore joins the restored ones', async () => {
+    const planner = await openTodos();
+    const { actions, listTodos } = planner;
+    const restoredTodos = listTodos('home');
+    const snapshot = await readSnapshot(planner);
+    await actions.deleteGroup('home');
+    await restoreSnapshot(planner, { userId: 'user', etag: '"1"', lastBackupAt: 1, snapshot });
+    await actions.addTodo({ groupId: 'home', text: 'Sweep', date: null });
+    expect(listTodos('home')).toMatchObject([{ text: 'Sweep' }, ...restoredTodos]);
+  });
+
+  test('shows the same order as the database after any burst of writes', async () => {
+    const { actions, databaseStore, getCollection } = await openTodos();
+    const id = fc.constantFrom('todo-work-0', 'todo-work-1', 'todo-home-0', 'missing');
+    const groupId = fc.constantFrom('work', 'home', 'missing');
+    const write = fc.oneof(
+      groupId.map((groupId) => () => actions.addTodo({ groupId, text: 'Sweep', date: null })),
+      fc.tuple(id, fc.boolean()).map(
+        ([id, done]) =>
+          () =>
+            actions.updateTodo(id, { done }),
+      ),
+      fc.tuple(id, groupId).map(
+        ([id, groupId]) =>
+          () =>
+            actions.updateTodo(id, { groupId }),
+      ),
+      fc.tuple(id, groupId, id).map(
+        ([id, groupId, previousId]) =>
+          () =>
+            actions.moveTodo(id, { groupId, previousId }),
+      ),
+      id.map((id) => async () => (await actions.deleteTodo(id))()),
+    );
+    const groupTodos = ({ groups, todos }: TodoCollection) =>
+      groups.map((group) => todos.filter((todo) => todo.groupId === group.id));
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(write, { minLength: 2, maxLength: 5 }), async (writes) => {
+        await Promise.allSettled(writes.map((runWrite) => runWrite()));
+        const stored = await readTodoCollection(databaseStore.getState().database);
+        expect(groupTodos(getCollection())).toEqual(groupTodos(stored));
+      }),
+      { seed: 1, numRuns: 60 },
+    );
   });
 
   test('a failed write changes nothing', async () => {
