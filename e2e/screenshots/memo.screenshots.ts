@@ -1,30 +1,27 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type StepContext } from '../support/screenshots';
+import { startTouch } from '../support/touch';
 
-type Context = { page: Page; t: TFunction };
-
-function openTab({ page, t }: Context) {
+function openTab({ page, t }: StepContext) {
   return page.getByRole('tab', { name: t('common.tabs.Memo') }).tap();
 }
 
-async function openFreeMemos(context: Context) {
+async function openFreeMemos(context: StepContext) {
   await openTab(context);
   await context.page.getByRole('radio', { name: context.t('memo.freeMemos') }).tap();
 }
 
-async function searchMemos(context: Context, query: string) {
+async function searchMemos(context: StepContext, query: string) {
   await openTab(context);
   await context.page.getByRole('button', { name: context.t('memo.search.label') }).tap();
   await context.page.getByRole('searchbox').fill(query);
 }
 
-async function openTodayEntry(context: Context) {
+async function openTodayEntry(context: StepContext) {
   await openTab(context);
   await context.page.getByRole('button', { name: context.t('memo.writeToday') }).tap();
 }
 
-async function openNewestEntry(context: Context) {
+async function openNewestEntry(context: StepContext) {
   await openTab(context);
   await context.page.getByRole('img', { name: /2027/ }).first().tap();
 }
@@ -42,6 +39,25 @@ defineScreenshots('memo', {
   'memos-empty': { scenario: 'empty', steps: openFreeMemos },
   search: { steps: (context) => searchMemos(context, context.language === 'ja' ? 'た' : 'the') },
   'search-empty': { steps: (context) => searchMemos(context, 'zzz') },
+  calendar: {
+    async steps(context) {
+      await openTab(context);
+      await context.page.getByRole('button', { name: context.t('memo.chooseDate') }).tap();
+    },
+  },
+  menu: {
+    async steps(context) {
+      await openTab(context);
+      const entry = context.page.getByRole('img', { name: /2027/ }).first();
+      await (await startTouch(context.page, entry, { longPress: true })).release();
+    },
+  },
+  'editor-free': {
+    async steps(context) {
+      await openFreeMemos(context);
+      await context.page.getByRole('button', { name: context.t('memo.addMemo') }).tap();
+    },
+  },
   editor: { steps: openNewestEntry },
   'editor-new': { steps: openTodayEntry },
   'editor-locked': { plan: 'free', steps: openNewestEntry },

@@ -1,35 +1,31 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 import { startTouch } from '../support/touch';
 
-type Context = { page: Page; t: TFunction };
-
-function openTab({ page, t }: Context) {
+function openTab({ page, t }: StepContext) {
   return page.getByRole('tab', { name: t('common.tabs.Todo') }).tap();
 }
 
-async function tapButton(context: Context, name: string | RegExp) {
+async function tapButton(context: StepContext, name: string | RegExp) {
   await openTab(context);
   await context.page.getByRole('button', { name }).first().tap();
 }
 
 /** Matches the label of that button in any group. */
-function matchGroupLabel({ t }: Context, key: 'todo.addToGroup' | 'todo.group.menu') {
+function matchGroupLabel({ t }: StepContext, key: 'todo.addToGroup' | 'todo.group.menu') {
   return new RegExp(t(key, { name: '.+' }));
 }
 
-async function composeTodo(context: Context, text: string) {
+async function composeTodo(context: StepContext, text: string) {
   await tapButton(context, matchGroupLabel(context, 'todo.addToGroup'));
   await context.page.getByRole('textbox').fill(text);
 }
 
-async function openDateView(context: Context) {
+async function openDateView(context: StepContext) {
   await openTab(context);
   await context.page.getByRole('radio', { name: context.t('todo.byDate') }).tap();
 }
 
-async function openEditor(context: Context) {
+async function openEditor(context: StepContext) {
   await openTab(context);
   await context.page.getByRole('group').getByRole('button').first().tap();
 }
@@ -57,6 +53,19 @@ defineScreenshots('todo', {
   },
   editor: { steps: openEditor },
   'editor-crowded': { scenario: 'crowded', steps: openEditor },
+  'editor-new-blank': {
+    scenario: 'empty',
+    async steps(context) {
+      await tapButton(context, context.t('todo.add'));
+      await context.page.getByRole('button', { name: context.t('common.save') }).tap();
+    },
+  },
+  deleted: {
+    async steps(context) {
+      await openEditor(context);
+      await context.page.getByRole('button', { name: context.t('common.delete'), exact: true }).tap();
+    },
+  },
   'group-menu': { steps: (context) => tapButton(context, matchGroupLabel(context, 'todo.group.menu')) },
   'new-group': { steps: (context) => tapButton(context, context.t('todo.group.add')) },
 });

@@ -69,7 +69,7 @@ function toRegExpSource(spelling: Spelling): string {
 function getExcerptLead(text: string): string {
   const line = text.slice(text.lastIndexOf('\n') + 1);
   if (line.length <= EXCERPT_LEAD_LENGTH) return line.trimStart();
-  return `…${line.slice(-EXCERPT_LEAD_LENGTH).replace(/^([\uDC00-\uDFFF]|\w*\s+)/, '')}`;
+  return `…${line.slice(-EXCERPT_LEAD_LENGTH).replace(/^([\uDC00-\uDFFF]|[!-~]*\s+)/, '')}`;
 }
 
 /** The earliest match of any of `terms` in `text`, with a little context. Null when there is none. */

@@ -10,6 +10,7 @@ test('an excerpt starts at the line of the match, which it shows as written', ()
 
 test.each([
   ['a word', 'Two hours of listening practice, then some tea', '…practice, then some '],
+  ['the last word of a sentence', 'Listening practice. Later I had some tea', '…Later I had some '],
   ['an emoji', `${'😀'.repeat(100)}tea`, `…${'😀'.repeat(12)}`],
 ])('an excerpt shortens a long line without splitting %s', (_, text, expected) => {
   expect(findExcerpt(text, parseSearchQuery('tea'))?.before).toBe(expected);

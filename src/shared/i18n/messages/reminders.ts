@@ -28,7 +28,7 @@ export const en = {
     weeklyReport: 'See where your time went over the week.',
   },
   schedule: {
-    block: 'At the time set on each block',
+    block: 'As set on each block',
     daily: 'Every day at {{time}}',
     dailyAboutPreviousDay: 'Every day at {{time}}, for the day before',
     weekly: 'Every {{weekday}} at {{time}}',
@@ -104,7 +104,7 @@ export const ja: Translation<typeof en> = {
   banner: {
     denied: '通知がオフのため、リマインダーは届きません。',
     openSettings: '設定を開く',
-    undetermined: 'リマインダーを受け取るには、通知を許可してください。',
+    undetermined: 'リマインダーには通知の許可が必要です。',
     allow: '許可する',
     blocksOff: '予定の通知がオフになっています。',
     turnOn: 'オンにする',

@@ -93,5 +93,5 @@ export const ja: Translation<typeof en> = {
   },
   day: { progress: '{{doneCount}}/{{count}} 完了', allDone: 'すべて完了しました', none: 'この日のToDoはありません' },
   trial: { daysLeft_other: '無料体験は残り{{count}}日', seePlans: 'プランを見る' },
-  locked: '閲覧のみ可能です。編集はプレミアム限定です。',
+  locked: '閲覧のみ。編集はプレミアム限定です。',
 };
