@@ -1,5 +1,5 @@
 import DragIcon from '@material-symbols/svg-400/rounded/drag_indicator.svg';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
@@ -9,11 +9,15 @@ import { useDragController } from './drag-context';
 /** Must start at the top of its row. Hidden from screen readers: the row offers them its own move actions. */
 export function DragHandle({ rowKey }: { rowKey: string }): ReactElement {
   const { startDrag, updateDrag, endDrag } = useDragController();
+  const touchStartY = useRef(0);
   const gesture = usePanGesture({
     runOnJS: true,
     // Smaller than the distance at which the list would claim the touch for scrolling.
     minDistance: 2,
-    onActivate: (event) => startDrag(rowKey, event.absoluteY, event.absoluteY - event.y),
+    onBegin: (event) => {
+      touchStartY.current = event.absoluteY;
+    },
+    onActivate: (event) => startDrag(rowKey, touchStartY.current, event.absoluteY - event.y),
     onUpdate: (event) => updateDrag(event.absoluteY),
     onDeactivate: (event) => endDrag(event.canceled),
   });
