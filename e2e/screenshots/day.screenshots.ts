@@ -1,20 +1,15 @@
 import { startRingDrag, tapRing } from '../support/day';
 import { defineScreenshots, type StepContext } from '../support/screenshots';
+import { openSettings } from '../support/settings';
 
 async function setCustomBackground({ page, t }: StepContext, hexColor: string) {
-  const tapButton = (name: string) => page.getByRole('button', { name }).tap();
-  for (const name of [
-    t('day.menu'),
-    t('day.settings'),
-    t('settings.background.title'),
-    t('settings.background.customColor'),
-  ]) {
-    await tapButton(name);
-  }
+  await openSettings(page, { menu: t('day.menu'), settings: t('day.settings') });
+  await page.getByRole('button', { name: t('settings.background.title') }).tap();
+  await page.getByRole('button', { name: t('settings.background.customColor') }).tap();
   await page.getByRole('textbox').fill(hexColor);
-  await tapButton(t('common.save'));
-  await tapButton(t('common.back'));
-  await tapButton(t('common.back'));
+  for (const name of [t('common.save'), t('common.back'), t('common.back')]) {
+    await page.getByRole('button', { name, exact: true }).tap();
+  }
 }
 
 defineScreenshots('day', {

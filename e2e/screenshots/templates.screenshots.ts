@@ -42,9 +42,14 @@ async function openPresets(context: Context) {
 }
 
 defineScreenshots('templates', {
-  'shortcuts-crowded': {
-    scenario: 'crowded',
-    async steps({ page, t }) {
+  'shortcuts-more': {
+    async steps(context) {
+      const { page, t } = context;
+      for (const name of ['Remote', 'Night shift', 'Exam week', 'Travel']) {
+        await chooseFromMenu(context, t('day.saveTemplate'));
+        await page.getByRole('textbox').fill(name);
+        await tapButton(page, t('common.save'));
+      }
       await page.getByRole('radiogroup').first().getByRole('radio').nth(4).tap();
       await page.getByText(t('day.emptyMessage')).evaluate((message) => message.scrollIntoView({ block: 'center' }));
     },

@@ -12,6 +12,8 @@ export type BlockDraft = {
   isEndPinned: boolean;
 };
 
+export type DraftUpdate = (draft: BlockDraft) => BlockDraft;
+
 export const DURATION_CHOICES: readonly number[] = [15, 30, 60, 120, 180, 240, 360, 480];
 export const MAX_END_MINUTE = 2 * MINUTES_PER_DAY;
 

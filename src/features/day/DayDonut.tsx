@@ -53,12 +53,12 @@ export const DayDonut = memo(function DayDonut({ date, dimensions, isSelected }:
 });
 
 /** Re-renders on a minute tick only while the hand is inside its block. */
-function LiveBlockLabel({ block }: { block: Block }): ReactElement {
+const LiveBlockLabel = memo(function LiveBlockLabel({ block }: { block: Block }) {
   const handMinute = useStore(useStores().clockStore, ({ today, minute }) =>
     block.date === today && containsMinute(block, minute) ? minute : null,
   );
   return <BlockLabel block={block} handMinute={handMinute} />;
-}
+});
 
 function LiveHand(): ReactElement {
   const minute = useStore(useStores().clockStore, (state) => state.minute);

@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -23,11 +23,18 @@ export function DonutPager({ date, pageIndex, position }: DatePages & { date: st
   );
   const dimensions = useMemo(() => ({ size: ringDiameter + 2 * margin, margin }), [ringDiameter, margin]);
 
+  // The neighbours are out of view, so they follow the selected date in a later render.
+  const deferredDate = useDeferredValue(date);
+  const deferredPageIndex = useDeferredValue(pageIndex);
+  const dateByPageIndex = new Map(
+    PAGE_OFFSETS.map((offset) => [deferredPageIndex + offset, addDays(deferredDate, offset)]),
+  ).set(pageIndex, date);
+
   return (
     <View style={[styles.pager, { height: ringDiameter + 2 * HOUR_MARK_MARGIN }]}>
-      {PAGE_OFFSETS.map((offset) => (
-        <Page key={pageIndex + offset} pageIndex={pageIndex + offset} position={position} isSelected={offset === 0}>
-          <DayDonut date={addDays(date, offset)} dimensions={dimensions} isSelected={offset === 0} />
+      {[...dateByPageIndex].map(([index, pageDate]) => (
+        <Page key={index} pageIndex={index} position={position} isSelected={index === pageIndex}>
+          <DayDonut date={pageDate} dimensions={dimensions} isSelected={index === pageIndex} />
         </Page>
       ))}
     </View>

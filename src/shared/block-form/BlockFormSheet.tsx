@@ -1,31 +1,29 @@
 import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BlockContent } from '@/domain/block';
 import {
   applyPreset,
   createDraft,
   isOvernight,
   needsNextDayConsent,
-  setEndsNextDay,
   updateContent,
-  type BlockDraft,
+  type DraftUpdate,
 } from '@/domain/block-draft';
 import { findEarliestOverlap } from '@/domain/minute-range';
+import type { Preset } from '@/domain/preset';
 import { MAX_TITLE_LENGTH } from '@/domain/text';
 import { CategoryPicker } from '@/shared/category/CategoryPicker';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
-import { Divider } from '@/shared/ui/Divider';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Sheet } from '@/shared/ui/Sheet';
-import { SwitchRow } from '@/shared/ui/SwitchRow';
 import { TextField } from '@/shared/ui/TextField';
 import { useSubmit } from '@/shared/ui/use-submit';
 import { DraftStatus } from './DraftStatus';
-import { NotifyOffsetRow } from './NotifyOffsetRow';
+import { OptionRows } from './OptionRows';
 import { PresetChips } from './PresetChips';
 import { TimeFields } from './TimeFields';
 
@@ -65,12 +63,29 @@ export function BlockFormSheet({
 
   const saving = useSubmit(() => onSave(content, savesPreset).then(onClose));
   const deletion = useSubmit(async () => onDelete?.().then(onClose));
+  const { clearError: clearSaveError } = saving;
+  const { clearError: clearDeleteError } = deletion;
 
-  function changeDraft(nextDraft: BlockDraft): void {
-    setDraft(nextDraft);
-    saving.clearError();
-    deletion.clearError();
-  }
+  // These keep their identity, so that a moving slider re-renders only the fields that show the time.
+  const changeDraft = useCallback(
+    (update: DraftUpdate) => {
+      setDraft(update);
+      clearSaveError();
+      clearDeleteError();
+    },
+    [clearSaveError, clearDeleteError],
+  );
+  const selectPreset = useCallback(
+    (preset: Preset) => {
+      changeDraft((current) => applyPreset(current, preset));
+      setTitleField(({ key }) => ({ key: key + 1, defaultValue: preset.title }));
+    },
+    [changeDraft],
+  );
+  const selectCategory = useCallback(
+    (categoryId: string) => changeDraft((current) => updateContent(current, { categoryId })),
+    [changeDraft],
+  );
 
   return (
     <Sheet
@@ -100,12 +115,7 @@ export function BlockFormSheet({
         </>
       }
     >
-      <PresetChips
-        onSelect={(preset) => {
-          changeDraft(applyPreset(draft, preset));
-          setTitleField({ key: titleField.key + 1, defaultValue: preset.title });
-        }}
-      />
+      <PresetChips onSelect={selectPreset} />
       <TextField
         key={titleField.key}
         label={t('blockEditor.title')}
@@ -114,39 +124,21 @@ export function BlockFormSheet({
         placeholder={t('blockEditor.titlePlaceholder', { category: getCategoryName(content.categoryId) })}
         lengthLimit={MAX_TITLE_LENGTH}
         returnKeyType="done"
-        onChangeText={(title) => changeDraft(updateContent(draft, { title }))}
+        onChangeText={(title) => changeDraft((current) => updateContent(current, { title }))}
       />
-      <CategoryPicker
-        value={content.categoryId}
-        onChange={(categoryId) => changeDraft(updateContent(draft, { categoryId }))}
-      />
+      <CategoryPicker value={content.categoryId} onChange={selectCategory} />
       <TimeFields draft={draft} occupied={occupied} onChange={changeDraft} />
-      <View>
-        <SwitchRow
-          title={t('blockEditor.endsNextDay')}
-          isOn={isOvernight(draft)}
-          onChange={(endsNextDay) => changeDraft(setEndsNextDay(draft, endsNextDay))}
-          style={styles.row}
-        />
-        <Divider />
-        <NotifyOffsetRow
-          value={content.notifyOffset}
-          onChange={(notifyOffset) => changeDraft(updateContent(draft, { notifyOffset }))}
-          style={styles.row}
-        />
-        <Divider />
-        <SwitchRow
-          title={t('blockEditor.saveAsPreset')}
-          isOn={savesPreset}
-          onChange={setSavesPreset}
-          style={styles.row}
-        />
-      </View>
+      <OptionRows
+        endsNextDay={isOvernight(draft)}
+        notifyOffset={content.notifyOffset}
+        savesPreset={savesPreset}
+        onChangeDraft={changeDraft}
+        onChangeSavesPreset={setSavesPreset}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingBottom: 0 },
-  row: { minHeight: 44, paddingHorizontal: 0 },
 });

@@ -2,7 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
-import { isOvernight, needsNextDayConsent, setEndsNextDay, updateContent, type BlockDraft } from '@/domain/block-draft';
+import {
+  isOvernight,
+  needsNextDayConsent,
+  setEndsNextDay,
+  updateContent,
+  type BlockDraft,
+  type DraftUpdate,
+} from '@/domain/block-draft';
 import { findNearestFreeRange } from '@/domain/free-range';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
@@ -16,7 +23,7 @@ type DraftStatusProps = {
   errorMessage: string | null;
   contextLabel: string;
   note: ReactNode;
-  onChange: (draft: BlockDraft) => void;
+  onChange: (update: DraftUpdate) => void;
 };
 
 /** What prevents saving, with its fix, or else a summary. All share one slot, so the sliders above do not move. */
@@ -33,7 +40,10 @@ export function DraftStatus({
   const { formatTimeRange } = useFormatters();
 
   if (needsNextDayConsent(draft)) {
-    const action = { label: t('blockEditor.acceptNextDay'), onPress: () => onChange(setEndsNextDay(draft, true)) };
+    const action = {
+      label: t('blockEditor.acceptNextDay'),
+      onPress: () => onChange((current) => setEndsNextDay(current, true)),
+    };
     return <Banner message={t('blockEditor.runsPastDayEnd')} action={action} />;
   }
 
@@ -41,7 +51,7 @@ export function DraftStatus({
     const freeRange = findNearestFreeRange(draft.content, occupied);
     const action = freeRange && {
       label: t('blockEditor.useRange', { range: formatTimeRange(freeRange) }),
-      onPress: () => onChange(updateContent(draft, freeRange)),
+      onPress: () => onChange((current) => updateContent(current, freeRange)),
     };
     return <Banner isError message={t('common.errors.overlap', { title: overlapping.title })} action={action} />;
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ const MIN_SINGLE_ROW_WIDTH = 375;
 
 type DurationChipsProps = { value: number; onChange: (durationMin: number) => void };
 
-export function DurationChips({ value, onChange }: DurationChipsProps): ReactElement {
+export const DurationChips = memo(function DurationChips({ value, onChange }: DurationChipsProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -32,7 +32,7 @@ export function DurationChips({ value, onChange }: DurationChipsProps): ReactEle
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Preset } from '@/domain/preset';
@@ -10,7 +10,7 @@ import { useCategories } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 
 /** Leaves out the presets of archived categories. */
-export function PresetChips({ onSelect }: { onSelect: (preset: Preset) => void }): ReactElement | null {
+export const PresetChips = memo(function PresetChips({ onSelect }: { onSelect: (preset: Preset) => void }) {
   const { formatDuration } = useFormatters();
   const { getCategoryColor } = useCategoryLookup();
   const categories = useCategories();
@@ -38,7 +38,7 @@ export function PresetChips({ onSelect }: { onSelect: (preset: Preset) => void }
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroll: { marginHorizontal: -SCREEN_MARGIN },

@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
-import { isOvernight, MAX_END_MINUTE, setDuration, setEnd, setStart, type BlockDraft } from '@/domain/block-draft';
+import {
+  isOvernight,
+  MAX_END_MINUTE,
+  setDuration,
+  setEnd,
+  setStart,
+  type BlockDraft,
+  type DraftUpdate,
+} from '@/domain/block-draft';
 import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import { getDuration, STEP_MINUTES } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -13,7 +21,11 @@ import { Text } from '@/shared/ui/Text';
 import { DayStrip } from './DayStrip';
 import { DurationChips } from './DurationChips';
 
-type TimeFieldsProps = { draft: BlockDraft; occupied: readonly BlockContent[]; onChange: (draft: BlockDraft) => void };
+type TimeFieldsProps = {
+  draft: BlockDraft;
+  occupied: readonly BlockContent[];
+  onChange: (update: DraftUpdate) => void;
+};
 
 export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +33,10 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
   const { content } = draft;
   const color = useCategoryLookup().getCategoryColor(content.categoryId);
   const [endTrackMin, endTrackMax] = isOvernight(draft) ? [MINUTES_PER_DAY, MAX_END_MINUTE] : [0, MINUTES_PER_DAY];
+  const changeDuration = useCallback(
+    (duration: number) => onChange((current) => setDuration(current, duration)),
+    [onChange],
+  );
 
   return (
     <View style={styles.fields}>
@@ -40,7 +56,7 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
         min={0}
         max={MINUTES_PER_DAY - STEP_MINUTES}
         color={color}
-        onChange={(startMin) => onChange(setStart(draft, startMin))}
+        onChange={(startMin) => onChange((current) => setStart(current, startMin))}
       />
       <MinuteSlider
         label={t('blockEditor.end')}
@@ -50,9 +66,9 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
         max={endTrackMax}
         lowerLimit={Math.max(content.startMin, endTrackMin) + STEP_MINUTES}
         color={color}
-        onChange={(endMin) => onChange(setEnd(draft, endMin))}
+        onChange={(endMin) => onChange((current) => setEnd(current, endMin))}
       />
-      <DurationChips value={getDuration(content)} onChange={(duration) => onChange(setDuration(draft, duration))} />
+      <DurationChips value={getDuration(content)} onChange={changeDuration} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/shared/theme/tokens';
@@ -13,7 +13,7 @@ type CategoryPickerProps = { value: string; onChange: (categoryId: string) => vo
 const MAX_COLLAPSED_COUNT = 9;
 
 /** Offers the active categories, and an archived one only when the edited item already has it. */
-export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactElement {
+export const CategoryPicker = memo(function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   const { t } = useTranslation();
   const { getCategoryColor } = useCategoryLookup();
   const [initialValue] = useState(value);
@@ -44,7 +44,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactE
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: SPACING.xs },

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/shared/i18n/error-message';
 import { useStores } from '@/stores/stores-context';
@@ -31,5 +31,6 @@ export function useSubmit(save: () => Promise<void>): Submission {
     }
   }
 
-  return { submit: () => void runSave(), errorMessage, clearError: () => setErrorMessage(null) };
+  const clearError = useCallback(() => setErrorMessage(null), []);
+  return { submit: () => void runSave(), errorMessage, clearError };
 }
