@@ -9,7 +9,7 @@ const selectContents = (date: string) =>
   `SELECT startMin, endMin, categoryId, title, notifyOffset FROM blocks WHERE date = '${date}' ORDER BY startMin`;
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getCard = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name} .*block`) });
-const getDate = (page: Page, name: string) => page.getByRole('checkbox', { name });
+const getDate = (page: Page, name: string) => page.getByRole('radio', { name });
 
 async function chooseFromMenu(page: Page, item: string) {
   await getButton(page, 'Menu').tap();
