@@ -88,6 +88,19 @@ test.describe('changing the date', () => {
     await expect(getDonut(page)).toBeInViewport({ ratio: 0.95 });
   });
 
+  test('a swipe on the ring changes the date while a block has handles', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await (await startRingDrag(page, '18:30', '18:30')).release();
+    await dragBy(page, await getRingPoint(page, '05:00'), { x: -180 });
+    await expect(getDateHeading(page)).toHaveText('Thu, Jan 14');
+  });
+
+  test('a swipe on an empty ring shows the next day', async ({ openApp, page }) => {
+    await openApp();
+    await dragBy(page, await getRingPoint(page, '05:00'), { x: -180 });
+    await expect(getDateHeading(page)).toHaveText('Thu, Jan 14');
+  });
+
   test('a swipe on the week strip shows the previous week', async ({ openApp, page }) => {
     await openApp();
     await dragBy(page, page.getByRole('radio', { name: 'Tue, Jan 12' }), { x: 180 });

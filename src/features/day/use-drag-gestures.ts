@@ -1,10 +1,5 @@
 import { useEffect } from 'react';
-import {
-  GestureStateManager,
-  usePanGesture,
-  type GestureTouchEvent,
-  type PanGesture,
-} from 'react-native-gesture-handler';
+import { GestureStateManager, usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getDraggedRange, getDragMode, getMinuteOffset, type DragMode, type DragTarget } from '@/domain/block-drag';
@@ -66,11 +61,10 @@ export function useDragGestures(options: Options): DragGestures {
     }
   }, [liveRange, selectedTarget, isDragging]);
 
-  function prepareDrag(event: GestureTouchEvent, gestureKind: 'longPress' | 'handle'): void {
+  /** Runs in `onBegin`: `onTouchesDown` precedes the BEGAN state, before which a gesture cannot be failed everywhere. */
+  function prepareDrag(event: Point & { handlerTag: number }, gestureKind: 'longPress' | 'handle'): void {
     'worklet';
-    const touch = event.allTouches[0];
-    if (!touch || event.numberOfTouches > 1) return;
-    const point = { x: touch.x - radius, y: touch.y - radius };
+    const point = { x: event.x - radius, y: event.y - radius };
     const handleDrag = selectedTarget ? findHandleDrag(point, ring, selectedTarget) : null;
     const nextDrag = handleDrag ?? findArcDrag(point, ring, targets);
     drag.set(nextDrag);
@@ -109,14 +103,15 @@ export function useDragGestures(options: Options): DragGestures {
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     // With the default, a swipe whose first step equals the touch slop activates the pan without a long press.
     minDistance: radius,
-    onTouchesDown: (event) => prepareDrag(event, 'longPress'),
+    onBegin: (event) => prepareDrag(event, 'longPress'),
     onActivate: startDrag,
     onUpdate: updateDrag,
     onDeactivate: finishDrag,
   });
   const handleDrag = usePanGesture({
+    enabled: selectedTarget !== undefined,
     minDistance: 2,
-    onTouchesDown: (event) => prepareDrag(event, 'handle'),
+    onBegin: (event) => prepareDrag(event, 'handle'),
     onActivate: startDrag,
     onUpdate: updateDrag,
     onDeactivate: finishDrag,
