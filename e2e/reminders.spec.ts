@@ -76,6 +76,16 @@ test('the weekly reminder opens the report of its week', async ({ openApp, page 
   await expect(page.getByText('Jan 11 – 17')).toBeVisible();
 });
 
+test('a report press closes an open sheet', async ({ openApp, page }) => {
+  const app = await openApp();
+  const { id } = await waitForFirstPending(app, 'weeklyReport');
+  await page.getByRole('tab', { name: 'ToDo' }).tap();
+  await page.getByRole('button', { name: 'New group' }).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await app.pressNotification(id);
+  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
+});
+
 test('a denied permission links to the system settings', async ({ openApp, page }) => {
   const app = await openApp({ permission: 'denied' });
   await openNotificationPicker(page);

@@ -12,6 +12,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/use-announcement';
 import { useStores } from '@/stores/stores-context';
 import { MARKER_SIZE, rowLayout } from './row-layout';
 
@@ -35,6 +36,8 @@ export function TodoComposer({ groupId, date, textRef, onClose }: TodoComposerPr
   const length = countCodePoints(normalizeLine(text));
   const isTooLong = length > MAX_TODO_LENGTH;
   const errorMessage = isTooLong ? t('common.errors.textTooLong', { maxLength: MAX_TODO_LENGTH }) : failure.message;
+
+  useAnnouncement(errorMessage);
 
   function changeText(nextText: string): void {
     textRef.current = nextText;
