@@ -37,7 +37,7 @@ async function openMorningEditor(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
 }
 
-test('acceptance check 6: moving a block an hour later reschedules its notification', async ({ openApp, page }) => {
+test('acceptance 6: moving a block an hour later reschedules its notification', async ({ openApp, page }) => {
   const app = await openApp();
   await addNotifiedBlock(page);
   const original = await waitForFirstPending(app, 'block');

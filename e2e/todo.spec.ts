@@ -27,7 +27,7 @@ async function openComposer(page: Page) {
   return page.getByRole('textbox', { name: 'New ToDo' });
 }
 
-test('acceptance check 7: 15 days after install, ToDos are readable and adding opens the paywall', async ({
+test('acceptance 7: 15 days after install, ToDos are readable and adding opens the paywall', async ({
   openApp,
   page,
 }) => {

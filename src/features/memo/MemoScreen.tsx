@@ -1,9 +1,9 @@
 import CalendarIcon from '@material-symbols/svg-400/rounded/calendar_month.svg';
 import SearchIcon from '@material-symbols/svg-400/rounded/search.svg';
-import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { countCodePoints } from '@/domain/text';
 import { MAX_SEARCH_LENGTH } from '@/domain/text-search';
 import { SPACING } from '@/shared/theme/tokens';
@@ -26,6 +26,16 @@ export function MemoScreen(): ReactElement {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const query = useDeferredValue(searchText?.trim() ?? '');
+  const closesSearchOnBack = useIsFocused() && searchText !== null;
+
+  useEffect(() => {
+    if (!closesSearchOnBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setSearchText(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [closesSearchOnBack]);
 
   return (
     <Screen>
