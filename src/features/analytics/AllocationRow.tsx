@@ -52,6 +52,7 @@ export function AllocationRow({
           color="textSecondary"
           align="right"
           isTabular
+          isCompact
           style={styles.percent}
         >{`${percent}%`}</Text>
       </SeriesRow>

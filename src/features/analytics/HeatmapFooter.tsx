@@ -61,7 +61,7 @@ function Summary({ heatmap: { hourlyTotals, shades } }: { heatmap: Heatmap }): R
           {t(busiestHour === null ? 'analytics.timeSlots.noTime' : 'analytics.timeSlots.busiestHour')}
         </Text>
         {busiestHour !== null && (
-          <Text variant="captionStrong" isTabular>
+          <Text variant="captionStrong" isTabular isCompact>
             {formatTimeRange(getHourRange(busiestHour))}
           </Text>
         )}
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   minutes: { minWidth: 44 },

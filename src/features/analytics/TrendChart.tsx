@@ -75,6 +75,7 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
           style={styles.plot}
         >
           <TrendLines points={points} seriesList={seriesList} width={width} />
+          <TrendDateAxis points={points} grouping={grouping} layout={layout} />
           {selectedPoint && (
             <TrendTooltip
               title={formatPointTitle(selectedPoint)}
@@ -84,7 +85,6 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
               chartWidth={width}
             />
           )}
-          <TrendDateAxis points={points} grouping={grouping} layout={layout} />
         </ScrubArea>
       )}
     </View>

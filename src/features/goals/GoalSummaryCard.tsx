@@ -20,7 +20,7 @@ const NO_VALUE = '–';
 function Statistic({ label, value }: { label: string; value: string | undefined }): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value ?? NO_VALUE}`} style={styles.statistic}>
-      <Text variant="bodyStrong" align="center">
+      <Text variant="bodyStrong" align="center" isCompact>
         {value ?? NO_VALUE}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">

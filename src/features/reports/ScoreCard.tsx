@@ -43,7 +43,8 @@ export function ScoreCard({ score, isAverage, goals, recordedMinutes, children }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDuration } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.max(1, fontScale) < NARROW_WINDOW_WIDTH;
 
   return (
     <Card style={styles.card}>
