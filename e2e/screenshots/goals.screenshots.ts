@@ -83,7 +83,10 @@ defineScreenshots('goals', {
   'detail-archived': {
     async steps(context) {
       await context.app.queryDatabase(`UPDATE categories SET archived = 1 WHERE id = 'study'`);
-      await context.app.queryDatabase(`UPDATE goalRevisions SET active = 0 WHERE categoryId = 'study'`);
+      await context.app.queryDatabase(`
+        INSERT OR REPLACE INTO goalRevisions (id, effectiveFrom, categoryId, type, valueMin, days, active, deleted)
+        SELECT id, '2027-01-13', categoryId, type, valueMin, days, 0, 0
+        FROM goalRevisions WHERE categoryId = 'study' ORDER BY effectiveFrom`);
       await context.app.relaunch();
       await openDetail(context);
     },

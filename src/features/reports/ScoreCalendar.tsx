@@ -46,7 +46,7 @@ export function ScoreCalendar({ period, onPress }: ScoreCalendarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  calendar: { marginBottom: -SPACING.sm },
   cell: { alignSelf: 'stretch', paddingBottom: SPACING.xs },
   score: { minHeight: TYPOGRAPHY.microRegular.lineHeight, marginTop: -2 },
 });

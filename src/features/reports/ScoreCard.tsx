@@ -85,5 +85,11 @@ const styles = StyleSheet.create({
   narrowScore: { fontSize: 32, lineHeight: 34 },
   parts: { flex: 1, gap: 10 },
   part: { gap: SPACING.xs },
-  partTexts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  partTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
 });
