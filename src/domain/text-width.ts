@@ -21,20 +21,25 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return (text.match(GRAPHEME) ?? []).reduce((width, grapheme) => width + estimateWidthInEm(grapheme) * fontSize, 0);
 }
 
-/** Breaks at the last space or full-width character that fits. Null when `text` fits on one line or has no such break. */
+/**
+ * Breaks before a space or a full-width character: the first one past the middle, or else the last one that fits.
+ * Null when no such break fits in `maxWidth`.
+ */
 export function wrapText(text: string, fontSize: number, maxWidth: number): [string, string] | null {
+  const halfWidth = estimateTextWidth(text, fontSize) / 2;
   let prefix = '';
   let width = 0;
   let firstLine = '';
   for (const grapheme of text.match(GRAPHEME) ?? []) {
-    if (grapheme === ' ' || grapheme.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT) firstLine = prefix;
-    width += estimateWidthInEm(grapheme) * fontSize;
-    if (width > maxWidth) {
-      return firstLine ? [firstLine, ellipsizeText(text.slice(firstLine.length).trim(), fontSize, maxWidth)] : null;
+    if (width > maxWidth) break;
+    if (grapheme === ' ' || grapheme.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE_POINT) {
+      firstLine = prefix;
+      if (Math.round(width) >= Math.round(halfWidth)) break;
     }
+    width += estimateWidthInEm(grapheme) * fontSize;
     prefix += grapheme;
   }
-  return null;
+  return firstLine ? [firstLine, ellipsizeText(text.slice(firstLine.length).trim(), fontSize, maxWidth)] : null;
 }
 
 /** Returns the empty string when not even one character and the ellipsis fit in `maxWidth`. */

@@ -36,7 +36,7 @@ test('a long title is ellipsised', () => {
 
 test.each([
   ['Quarterly planning', ['Quarterly', 'planning']],
-  ['資格試験の過去問演習', ['資格試験の過', '去問演習']],
+  ['資格試験の過去問演習', ['資格試験の', '過去問演習']],
 ])('%s wraps in an arc with room for two lines', (title, expectedLines) => {
   expect(layoutLabel('09:00-11:00', title)?.wrappedTitle).toEqual(expectedLines);
 });

@@ -29,6 +29,7 @@ type MinuteSliderProps = {
  * along with its value, it clamps the new value to the old range.
  */
 const MAX_POSITION = 288;
+const MIN_VALUE_WIDTH = 60;
 
 /** A slider for coarse changes to a time or a duration, beside steppers for exact ones. */
 export function MinuteSlider({
@@ -46,6 +47,8 @@ export function MinuteSlider({
   const { colors } = useTheme();
   // The native slider moves only when its `value` changes, so returning the thumb to `lowerLimit` takes a remount.
   const [resetCount, setResetCount] = useState(0);
+  // The value's box never narrows: resizing the track under the finger would make the value oscillate.
+  const [valueWidth, setValueWidth] = useState(MIN_VALUE_WIDTH);
   const getValueAt = (position: number): number => min + ((max - min) * position) / MAX_POSITION;
   const changeValue = (nextValue: number): void =>
     onChange(clamp(Math.round(nextValue / step) * step, lowerLimit, max));
@@ -84,7 +87,14 @@ export function MinuteSlider({
           isDisabled={value <= lowerLimit}
           onPress={() => changeValue(value - step)}
         />
-        <Text variant="bodyStrong" align="center" isTabular isCompact style={styles.value}>
+        <Text
+          variant="bodyStrong"
+          align="center"
+          isTabular
+          isCompact
+          onLayout={({ nativeEvent }) => setValueWidth(Math.max(valueWidth, Math.floor(nativeEvent.layout.width)))}
+          style={[styles.value, { minWidth: valueWidth }]}
+        >
           {valueText}
         </Text>
         <IconButton
@@ -105,5 +115,5 @@ const styles = StyleSheet.create({
   label: { minWidth: 32 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
-  value: { minWidth: 60, marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
+  value: { marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
 });

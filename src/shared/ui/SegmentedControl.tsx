@@ -54,7 +54,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', paddingHorizontal: 3 },
   track: { position: 'absolute', top: 3, bottom: 3, left: 0, right: 0, borderRadius: RADIUS.field },
-  target: { flex: 1, height: MIN_TOUCH_SIZE, paddingVertical: 6 },
+  target: { flexGrow: 1, flexShrink: 1, height: MIN_TOUCH_SIZE, paddingVertical: 6 },
   segment: {
     flex: 1,
     flexDirection: 'row',
