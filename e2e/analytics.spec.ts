@@ -25,7 +25,7 @@ test.describe('a free user', () => {
     await selectTab(page, 'Analytics');
   });
 
-  test('acceptance check 8: gets the paywall on Month', async ({ page }) => {
+  test('acceptance 8: gets the paywall on Month', async ({ page }) => {
     await selectPeriod(page, 'Month, Premium');
 
     await expect(page.getByRole('dialog', { name: /Premium/ })).toBeVisible();
@@ -44,7 +44,7 @@ test.describe('a free user', () => {
   });
 });
 
-test('acceptance check 8: Month shows a premium user 30 days', async ({ openApp, page }) => {
+test('acceptance 8: Month shows a premium user 30 days', async ({ openApp, page }) => {
   await openApp({ scenario: 'demo', plan: 'premium' });
   await selectTab(page, 'Analytics');
 

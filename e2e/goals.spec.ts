@@ -38,7 +38,7 @@ async function openStudyGoal(page: Page) {
     .tap();
 }
 
-test('acceptance check 4: 1h of Study against a 2h goal is unmet and scores 1', async ({ openApp, page }) => {
+test('acceptance 4: 1h of Study against a 2h goal is unmet and scores 1', async ({ openApp, page }) => {
   await openApp();
   await addGoal(page, { category: 'Study', type: 'At least', value: '2h' });
   await addBlock(page, { hour: 9, duration: '1h', category: 'Study' });
