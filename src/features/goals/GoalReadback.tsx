@@ -10,6 +10,7 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/use-announcement';
 
 /** Two lines each for the sentence and the note, so that a changing text does not move the slider above it. */
 const TEXT_HEIGHT = 2 * TYPOGRAPHY.bodyStrong.lineHeight + 2 * TYPOGRAPHY.caption.lineHeight;
@@ -44,6 +45,8 @@ export function GoalReadback({ rule, conflict, note }: GoalReadbackProps): React
         return t('goals.conflicts.duplicate');
     }
   }
+
+  useAnnouncement(rule.days === 0 ? t('common.errors.weekdayRequired') : conflict && formatConflict(conflict));
 
   const minHeight = TEXT_HEIGHT * fontScale + GAP + 2 * PADDING;
   return (
