@@ -39,7 +39,8 @@ export function BenefitList({ leadingFeature }: { leadingFeature: PremiumFeature
   const benefits = leadingBenefit ? [...new Set([leadingBenefit, ...BENEFITS])] : BENEFITS;
 
   return (
-    <View role="list" style={styles.list}>
+    // Focusable, so that a hardware keyboard can scroll the paywall while it lists no plans.
+    <View role="list" tabIndex={0} style={styles.list}>
       {benefits.map((benefit) => (
         <View key={benefit} role="listitem" style={styles.row}>
           <Icon source={BENEFIT_ICONS[benefit]} size={22} color="accent" />

@@ -6,7 +6,7 @@ export const en = {
   new: 'New category',
   edit: 'Edit category',
   name: 'Name',
-  namePlaceholder: 'Commute, Chores, Family…',
+  namePlaceholder: 'Commute, Chores…',
   color: 'Color',
   colorLabel: 'Color {{number}}',
   footnote: 'Tap a category to rename it or change its color. Drag the handle to reorder.',
