@@ -12,6 +12,8 @@ export type FakeAppStore = {
   createBilling(verifyReceipt: VerifyReceipt): Billing;
   /** Sets the result of later purchases. `unavailable` also fails `getPlans`, `restore` and `refresh`. */
   setPurchaseResult(result: PurchaseResult): void;
+  /** Leaves every later `getPlans` unresolved. */
+  suspendPlans(): void;
   /** Gives the store account a subscription without telling the app, as a purchase on another device does. */
   addSubscription(planId?: string): Promise<Entitlement>;
   /** Approves a `pending` purchase and reports it to the subscribers of `Billing`. */
@@ -26,6 +28,7 @@ const YEARLY_PLAN: Plan = { id: 'yearly', period: 'yearly', price: 23.99, displa
 export function createFakeAppStore(clock: Clock, subscriptionStorage: TextStorage): FakeAppStore {
   const listeners = new Set<(entitlement: Entitlement) => void>();
   let purchaseResult: PurchaseResult = 'success';
+  let arePlansSuspended = false;
   let completePendingPurchase = async (): Promise<void> => {};
 
   function getEntitlement({ expiresAt }: Subscription): Entitlement {
@@ -63,6 +66,7 @@ export function createFakeAppStore(clock: Clock, subscriptionStorage: TextStorag
 
     return {
       async getPlans() {
+        if (arePlansSuspended) await new Promise(() => {});
         assertAvailable();
         return [MONTHLY_PLAN, YEARLY_PLAN];
       },
@@ -90,6 +94,9 @@ export function createFakeAppStore(clock: Clock, subscriptionStorage: TextStorag
     createBilling,
     setPurchaseResult(result) {
       purchaseResult = result;
+    },
+    suspendPlans() {
+      arePlansSuspended = true;
     },
     addSubscription: async (planId = YEARLY_PLAN.id) => getEntitlement(await createSubscription(planId)),
     completePendingPurchase: () => completePendingPurchase(),

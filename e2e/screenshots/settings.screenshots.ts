@@ -77,6 +77,12 @@ defineScreenshots('subscription', {
   free: { plan: 'free', steps: subscriptionSteps },
   premium: { plan: 'premium', steps: subscriptionSteps },
   paywall: { steps: (context) => openPaywall(context) },
+  'paywall-loading': {
+    async steps(context) {
+      await context.app.suspendPlans();
+      await openPaywall(context);
+    },
+  },
   'paywall-unavailable': { purchaseResult: 'unavailable', steps: (context) => openPaywall(context) },
   'paywall-purchasing': {
     async steps(context) {

@@ -46,6 +46,7 @@ function createAppDriver(page: Page, parameters: PreviewParameters) {
       page.evaluate((value) => void (window.previewControls.network.isOffline = value), isOffline),
     setPurchaseResult: (result: PurchaseResult) =>
       page.evaluate((value) => window.previewControls.appStore.setPurchaseResult(value), result),
+    suspendPlans: () => page.evaluate(() => window.previewControls.appStore.suspendPlans()),
     addSubscription: () => page.evaluate(() => window.previewControls.appStore.addSubscription()),
     completePendingPurchase: () => page.evaluate(() => window.previewControls.appStore.completePendingPurchase()),
     setPermission: (permission: NotificationPermission) =>
