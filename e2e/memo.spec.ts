@@ -171,3 +171,12 @@ test('scrolling loads older entries of a ten-year journal', async ({ openApp, pa
     await expect(page.getByRole('heading', { name: 'October 2026' })).toBeAttached({ timeout: 200 });
   }).toPass();
 });
+
+test('the back button closes the search', async ({ openApp, page }) => {
+  await openApp();
+  await page.getByRole('tab', { name: 'Memo' }).tap();
+  await page.getByRole('button', { name: /^Search/ }).tap();
+  await expect(page.getByRole('radio', { name: 'Journal' })).toBeHidden();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('radio', { name: 'Journal' })).toBeVisible();
+});

@@ -61,3 +61,10 @@ test('a failed write is shown, and a second attempt completes the onboarding', a
   await expect(page.getByRole('tab', { name: 'Day' })).toBeVisible();
   expect(await app.queryDatabase(CATEGORY_NAMES_QUERY)).toHaveLength(7);
 });
+
+test('the back button returns to the previous step', async ({ openApp, page }) => {
+  await openApp({ scenario: 'first-launch' });
+  await goToLastStep(page);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('heading', { name: 'Pick your colors' })).toBeVisible();
+});

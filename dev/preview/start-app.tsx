@@ -8,6 +8,7 @@ import { loadScenario } from '../scenarios/load-scenario';
 import { createFakeClock } from '../stand-ins/fake-clock';
 import { createFakeServices } from '../stand-ins/fake-services';
 import { createSqlJsDriver } from '../stand-ins/sql-js-driver';
+import { simulateBackButton } from './back-button';
 import { openPreviewStorage } from './browser-storage';
 import { simulateFontScale } from './font-scale';
 import { LAUNCH_MEASURE_NAME, type PreviewControls } from './preview-controls';
@@ -39,6 +40,7 @@ export async function startApp(rootElement: HTMLElement, options: PreviewOptions
   if (!storage.databaseFile) await loadScenario(services, options);
   services.appStore.setPurchaseResult(options.purchaseResult);
   window.previewControls = { ...services, network: interceptFetch(options.offline) };
+  simulateBackButton();
   if (options.fontScale) simulateFontScale(options.fontScale);
 
   const start = performance.now();

@@ -15,8 +15,6 @@ const EXTERNAL_ERROR_PATTERNS = [
   /^Failed to load resource/,
   // Development builds of react-native-web log this for the backdrop of react-native-modal.
   /^Accessing element\.ref was removed/,
-  // react-native-web logs this when a screen registers a handler for Android's back button.
-  /^BackHandler is not supported on web/,
 ];
 
 export const test = baseTest.extend<FixtureOptions & Fixtures>({
