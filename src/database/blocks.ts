@@ -42,7 +42,7 @@ export async function listActiveDates(database: Database, lastDate: string): Pro
   // One concatenated value crosses the native bridge much faster than one row per date.
   const { rows } = await sql<{ dates: string | null }>`
     SELECT group_concat(date) AS dates FROM (
-      SELECT DISTINCT date FROM blocks WHERE date <= ${lastDate}
+      SELECT date FROM blockDates WHERE date <= ${lastDate}
       UNION ALL SELECT date FROM moods WHERE date <= ${lastDate}
     )`.execute(database);
   return rows[0]?.dates?.split(',') ?? [];

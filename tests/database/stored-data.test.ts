@@ -28,9 +28,9 @@ test('version 1 settings open with all of their values', async () => {
   expect((await openVersion1()).settingsStore.getState().settings).toMatchObject(settingsV1);
 });
 
-test('a snapshot holds every table but the AI cache and the planner state', async () => {
+test('a snapshot holds every table but the derived ones and the planner state', async () => {
   expect(await listNames(`SELECT name FROM sqlite_master WHERE type = 'table'`)).toEqual(
-    [...SNAPSHOT_TABLES, 'aiComments', 'plannerState'].sort(),
+    [...SNAPSHOT_TABLES, 'aiComments', 'blockDates', 'plannerState'].sort(),
   );
 });
 

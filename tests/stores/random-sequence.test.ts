@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { listActiveDates } from '@/database/blocks';
 import { countDaysBetween } from '@/domain/calendar-date';
 import { listLatestGoals } from '@/domain/goal';
 import { RuleError } from '@/domain/rule-error';
@@ -57,6 +58,12 @@ async function expectCacheMatchesReload(stores: Stores) {
   expect(getCachedState(stores)).toEqual(getCachedState(reloaded));
 }
 
+async function expectActiveDatesMatchRecords(stores: Stores) {
+  const { database } = stores.databaseStore.getState();
+  const records = [...(await readAllBlocks(stores)), ...(await database.selectFrom('moods').select('date').execute())];
+  expect(new Set(await listActiveDates(database, '2100-01-01'))).toEqual(new Set(records.map(({ date }) => date)));
+}
+
 function expectArchivedGoalsPaused({ categoryStore, goalStore }: Stores) {
   const archivedIds = categoryStore.getState().categories.flatMap(({ id, archived }) => (archived ? [id] : []));
   const goals = listLatestGoals(goalStore.getState().revisions);
@@ -96,6 +103,7 @@ test(
       else if (name === 'restore') expect(data).toEqual(backup.data);
       if (timeline) expect(await readTimeline(stores)).toEqual(timeline);
       expectArchivedGoalsPaused(stores);
+      await expectActiveDatesMatchRecords(stores);
     }
 
     const steps = fc.sample(stepArbitrary, { seed: SEED, numRuns: ACTION_COUNT, unbiased: true });

@@ -41,6 +41,16 @@ export const initialSchema: readonly string[] = [
   ) WITHOUT ROWID`,
   'CREATE INDEX blocksByCategory ON blocks (categoryId)',
 
+  // Lets the streak read one row a date. A block changes its date by a delete and an insert, never by an update.
+  'CREATE TABLE blockDates (date TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
+  `CREATE TRIGGER addBlockDate AFTER INSERT ON blocks BEGIN
+    INSERT OR IGNORE INTO blockDates VALUES (NEW.date);
+  END`,
+  `CREATE TRIGGER removeBlockDate AFTER DELETE ON blocks
+  WHEN NOT EXISTS (SELECT 1 FROM blocks WHERE date = OLD.date) BEGIN
+    DELETE FROM blockDates WHERE date = OLD.date;
+  END`,
+
   `CREATE TABLE moods (
     date TEXT NOT NULL PRIMARY KEY CHECK (date GLOB ${DATE_PATTERN}),
     level INTEGER NOT NULL CHECK (level BETWEEN 1 AND 3)
