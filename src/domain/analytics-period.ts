@@ -1,13 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getWeekdayIndex,
-  listDates,
-  MONTHS_PER_YEAR,
-  type DateRange,
-} from './calendar-date';
+import { addDays, addMonths, countDaysBetween, MONTHS_PER_YEAR, type DateRange } from './calendar-date';
 import { clamp } from './math';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'custom'] as const;
@@ -60,11 +51,6 @@ export function stepPeriod(period: AnalyticsPeriod, direction: -1 | 1, today: st
 /** The first date of the longest custom range that ends on `to`. */
 export function getEarliestCustomStart(to: string): string {
   return addDays(addMonths(to, -MAX_CUSTOM_YEAR_COUNT * MONTHS_PER_YEAR), 1);
-}
-
-export function listDatesOnWeekdays(range: DateRange, weekdayIndexes: readonly number[]): string[] {
-  const firstWeekdayIndex = getWeekdayIndex(range.from);
-  return listDates(range).filter((_, index) => weekdayIndexes.includes((firstWeekdayIndex + index) % DAYS_PER_WEEK));
 }
 
 /** Consecutive ranges of at most `maxDayCount` days that cover `range`. */

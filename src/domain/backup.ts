@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 /** Ties the data on this device to one account, and records what that account's backup is known to hold. */
@@ -22,7 +23,6 @@ export type BackupConflict =
   /** Another device has replaced the backup that this device knows. */
   | 'changedBackup';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MIN_INTERVAL_MINUTES = 5;
 const MAX_INTERVAL_MINUTES = 24 * 60;
 const INTERVAL_MINUTES_PER_MEGABYTE = 60;
@@ -47,5 +47,5 @@ export function findBackupConflict(link: BackupLink, userId: string, cloudEtag: 
 /** The pause after an automatic backup of `jsonLength` characters. It bounds the data use at about 1 MB an hour. */
 export function getBackupIntervalMilliseconds(jsonLength: number): number {
   const minutes = (jsonLength / 1_000_000) * INTERVAL_MINUTES_PER_MEGABYTE;
-  return Math.min(MAX_INTERVAL_MINUTES, Math.max(MIN_INTERVAL_MINUTES, minutes)) * MILLISECONDS_PER_MINUTE;
+  return Math.min(MAX_INTERVAL_MINUTES, Math.max(MIN_INTERVAL_MINUTES, minutes)) * millisecondsInMinute;
 }

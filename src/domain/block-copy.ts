@@ -1,5 +1,5 @@
 import { groupBlocksByDate, NO_BLOCKS, type Block, type BlockContent } from './block';
-import { addDays, DAYS_PER_WEEK, getWeekdayIndex, listDates, type DateRange } from './calendar-date';
+import { addDays, DAYS_PER_WEEK, type DateRange } from './calendar-date';
 import { findEarliestOverlap } from './minute-range';
 import { getBlockParts } from './overnight';
 
@@ -67,8 +67,4 @@ export function listMissingCopies(
 /** The `weekCount` × 7 dates that follow `today`. */
 export function getUpcomingWeeks(today: string, weekCount: number): DateRange {
   return { from: addDays(today, 1), to: addDays(today, weekCount * DAYS_PER_WEEK) };
-}
-
-export function listDatesOnWeekdays(range: DateRange, weekdayIndexes: readonly number[]): string[] {
-  return listDates(range).filter((date) => weekdayIndexes.includes(getWeekdayIndex(date)));
 }

@@ -70,3 +70,8 @@ export function listDates({ from, to }: DateRange): string[] {
   }
   return dates;
 }
+
+export function listDatesOnWeekdays(range: DateRange, weekdayIndexes: readonly number[]): string[] {
+  const firstWeekdayIndex = getWeekdayIndex(range.from);
+  return listDates(range).filter((_, index) => weekdayIndexes.includes((firstWeekdayIndex + index) % DAYS_PER_WEEK));
+}

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { MONTHS_PER_YEAR } from './calendar-date';
 
 export type Entitlement = { premium: boolean; expiresAt: number | null };
@@ -7,7 +8,6 @@ export type PremiumFeature =
 
 export type PlanState = { installedAt: number | null; premium: boolean; premiumExpiresAt: number | null };
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const TRIAL_DAY_COUNT = 14;
 const TRIAL_FEATURES: readonly PremiumFeature[] = ['todo', 'memo'];
 
@@ -17,7 +17,7 @@ export function isPremiumActive({ premium, premiumExpiresAt }: PlanState, now: D
 
 /** Rounds up, so the result is 0 only from the instant `installedAt` + 14 days. */
 export function getRemainingTrialDays({ installedAt }: PlanState, now: Date): number {
-  const elapsedDays = installedAt === null ? 0 : (now.getTime() - installedAt) / MILLISECONDS_PER_DAY;
+  const elapsedDays = installedAt === null ? 0 : (now.getTime() - installedAt) / millisecondsInDay;
   return Math.min(TRIAL_DAY_COUNT, Math.max(0, Math.ceil(TRIAL_DAY_COUNT - elapsedDays)));
 }
 

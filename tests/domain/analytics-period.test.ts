@@ -3,11 +3,11 @@ import {
   getPeriodRange,
   getPreviousRange,
   isFreePeriod,
-  listDatesOnWeekdays,
   splitRange,
   stepPeriod,
   type AnalyticsPeriod,
 } from '@/domain/analytics-period';
+import { listDatesOnWeekdays } from '@/domain/calendar-date';
 import { describeInTimeZones } from '../support/time-zones';
 
 const TODAY = '2027-01-13';

@@ -1,4 +1,5 @@
-import { findCopyConflicts, getUpcomingWeeks, listDatesOnWeekdays } from '@/domain/block-copy';
+import { findCopyConflicts, getUpcomingWeeks } from '@/domain/block-copy';
+import { listDatesOnWeekdays } from '@/domain/calendar-date';
 import { createBlock } from '../support/block-factory';
 import { describeInTimeZones } from '../support/time-zones';
 

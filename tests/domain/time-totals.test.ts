@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { listDatesOnWeekdays } from '@/domain/analytics-period';
-import { listDates, WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { listDates, listDatesOnWeekdays, WEEKDAY_INDEXES } from '@/domain/calendar-date';
 import { sumMinutesByCategory, sumMinutesByDateAndCategory, sumPeriodTotals } from '@/domain/time-totals';
 import { getSeriesMinutes } from '@/domain/trend';
 import { CATEGORY_IDS, createBlocksArbitrary, listMinuteCategories } from '../support/block-arbitraries';

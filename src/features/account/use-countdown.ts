@@ -1,6 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-
-const MILLISECONDS_PER_SECOND = 1000;
 
 /** Starts on mount. Counts toward a deadline, because timers pause while the user is in the mail app. */
 export function useCountdown(durationSeconds: number): { remainingSeconds: number; restart: () => void } {
@@ -12,8 +11,8 @@ export function useCountdown(durationSeconds: number): { remainingSeconds: numbe
   useEffect(() => {
     if (!isRunning) return;
     const timer = setInterval(
-      () => setElapsedSeconds(Math.round((Date.now() - startedAt) / MILLISECONDS_PER_SECOND)),
-      MILLISECONDS_PER_SECOND,
+      () => setElapsedSeconds(Math.round((Date.now() - startedAt) / millisecondsInSecond)),
+      millisecondsInSecond,
     );
     return () => clearInterval(timer);
   }, [startedAt, isRunning]);

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { readAnalyticsData, type AnalyticsData, type RangeData } from '@/database/analytics';
-import { listDatesOnWeekdays } from '@/domain/analytics-period';
+import { listDatesOnWeekdays } from '@/domain/calendar-date';
 import type { DateRange } from '@/domain/calendar-date';
 import { sumPeriodTotals, type PeriodTotals } from '@/domain/time-totals';
 import { useDatabaseQuery } from '@/stores/use-database-query';

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getUpcomingWeeks, listDatesOnWeekdays, MAX_TARGET_DATE_COUNT } from '@/domain/block-copy';
+import { getUpcomingWeeks, MAX_TARGET_DATE_COUNT } from '@/domain/block-copy';
+import { listDatesOnWeekdays } from '@/domain/calendar-date';
 import { DonutCalendar } from '@/shared/donut-chart/DonutCalendar';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Banner } from '@/shared/ui/Banner';
