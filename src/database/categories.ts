@@ -1,26 +1,30 @@
 import type { Category } from '@/domain/category';
 import { insertRows } from './insert-rows';
-import type { Database } from './schema';
+import type { Database, Row } from './schema';
 
 const REFERENCING_TABLES = ['blocks', 'presets', 'templateBlocks', 'goalRevisions'] as const;
+
+export function toCategoryRow(category: Category): Row<Category> {
+  return { ...category, archived: Number(category.archived) };
+}
+
+export function toCategory(row: Row<Category>): Category {
+  return { ...row, archived: row.archived === 1 };
+}
 
 /** Includes the archived categories. */
 export async function listCategories(database: Database): Promise<Category[]> {
   const rows = await database.selectFrom('categories').selectAll().orderBy('sortOrder').execute();
-  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+  return rows.map(toCategory);
 }
 
 export function insertCategories(database: Database, categories: readonly Category[]): Promise<void> {
-  const rows = categories.map((category) => ({ ...category, archived: Number(category.archived) }));
-  return insertRows(database, 'categories', rows);
+  return insertRows(database, 'categories', categories.map(toCategoryRow));
 }
 
-export async function updateCategory(database: Database, { id, archived, ...fields }: Category): Promise<void> {
-  await database
-    .updateTable('categories')
-    .set({ ...fields, archived: Number(archived) })
-    .where('id', '=', id)
-    .execute();
+export async function updateCategory(database: Database, category: Category): Promise<void> {
+  const { id, ...columns } = toCategoryRow(category);
+  await database.updateTable('categories').set(columns).where('id', '=', id).execute();
 }
 
 export async function deleteCategory(database: Database, categoryId: string): Promise<void> {

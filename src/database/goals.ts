@@ -2,14 +2,18 @@ import { listLatestGoals, type GoalRevision } from '@/domain/goal';
 import { insertRows } from './insert-rows';
 import type { Database, Row } from './schema';
 
-function toRow(revision: GoalRevision): Row<GoalRevision> {
+export function toGoalRevisionRow(revision: GoalRevision): Row<GoalRevision> {
   return { ...revision, active: Number(revision.active), deleted: Number(revision.deleted) };
+}
+
+export function toGoalRevision(row: Row<GoalRevision>): GoalRevision {
+  return { ...row, active: row.active === 1, deleted: row.deleted === 1 };
 }
 
 /** Ordered by `effectiveFrom`. */
 export async function listGoalRevisions(database: Database): Promise<GoalRevision[]> {
   const rows = await database.selectFrom('goalRevisions').selectAll().orderBy('effectiveFrom').execute();
-  return rows.map((row) => ({ ...row, active: row.active === 1, deleted: row.deleted === 1 }));
+  return rows.map(toGoalRevision);
 }
 
 /**
@@ -22,7 +26,7 @@ export async function writeGoalRevision(transaction: Database, revision: GoalRev
     .where('id', '=', revision.id)
     .where('effectiveFrom', '>=', revision.effectiveFrom)
     .execute();
-  await insertRows(transaction, 'goalRevisions', [toRow(revision)]);
+  await insertRows(transaction, 'goalRevisions', [toGoalRevisionRow(revision)]);
 }
 
 /** Replaces the whole history of `goalId` with `revisions`, which may be empty. */
@@ -32,7 +36,7 @@ export async function replaceGoalRevisions(
   revisions: readonly GoalRevision[],
 ): Promise<void> {
   await transaction.deleteFrom('goalRevisions').where('id', '=', goalId).execute();
-  await insertRows(transaction, 'goalRevisions', revisions.map(toRow));
+  await insertRows(transaction, 'goalRevisions', revisions.map(toGoalRevisionRow));
 }
 
 /** Pauses the active goals of `categoryId` from `date`. The caller's `write` must list `goalRevisions`. */

@@ -7,9 +7,13 @@ import {
   type SnapshotTable,
   type SnapshotTables,
 } from '@/domain/snapshot-schema';
+import { toCategory, toCategoryRow } from './categories';
+import { toGoalRevision, toGoalRevisionRow } from './goals';
 import { insertRows } from './insert-rows';
 import { readPlannerState, updatePlannerState } from './planner-state';
 import type { Database, Schema, TableName } from './schema';
+import { toTemplateRecord, toTemplateRow } from './templates';
+import { toTodo, toTodoRow } from './todos';
 
 type Codec<Table extends SnapshotTable> = {
   toRecord(row: Schema[Table]): SnapshotRecord<Table>;
@@ -25,28 +29,16 @@ export const REPLACED_TABLES: readonly TableName[] = [...SNAPSHOT_TABLES, 'aiCom
 const IDENTITY_CODEC = { toRecord: <Value>(row: Value) => row, toRow: <Value>(record: Value) => record };
 
 const CODECS: { [Table in SnapshotTable]: Codec<Table> } = {
-  categories: {
-    toRecord: (row) => ({ ...row, archived: row.archived === 1 }),
-    toRow: (record) => ({ ...record, archived: Number(record.archived) }),
-  },
+  categories: { toRecord: toCategory, toRow: toCategoryRow },
   blocks: IDENTITY_CODEC,
   moods: IDENTITY_CODEC,
   presets: IDENTITY_CODEC,
-  templates: {
-    toRecord: (row) => ({ ...row, defaultTodos: JSON.parse(row.defaultTodos) }),
-    toRow: (record) => ({ ...record, defaultTodos: JSON.stringify(record.defaultTodos) }),
-  },
+  templates: { toRecord: toTemplateRecord, toRow: toTemplateRow },
   templateBlocks: IDENTITY_CODEC,
   templateUses: IDENTITY_CODEC,
-  goalRevisions: {
-    toRecord: (row) => ({ ...row, active: row.active === 1, deleted: row.deleted === 1 }),
-    toRow: (record) => ({ ...record, active: Number(record.active), deleted: Number(record.deleted) }),
-  },
+  goalRevisions: { toRecord: toGoalRevision, toRow: toGoalRevisionRow },
   todoGroups: IDENTITY_CODEC,
-  todos: {
-    toRecord: (row) => ({ ...row, done: row.done === 1 }),
-    toRow: (record) => ({ ...record, done: Number(record.done) }),
-  },
+  todos: { toRecord: toTodo, toRow: toTodoRow },
   memos: IDENTITY_CODEC,
   memoDrafts: IDENTITY_CODEC,
 };

@@ -2,9 +2,20 @@ import { getBlockContent } from '@/domain/block';
 import { RuleError } from '@/domain/rule-error';
 import type { Template, TemplateUse } from '@/domain/template';
 import { insertRows } from './insert-rows';
-import type { Database, TableName } from './schema';
+import type { Database, Schema, TableName } from './schema';
 
 export const TEMPLATE_TABLES: readonly TableName[] = ['templates', 'templateBlocks'];
+
+/** A template without its blocks, which have their own table. */
+type TemplateRecord = Omit<Template, 'blocks'>;
+
+export function toTemplateRow(record: TemplateRecord): Schema['templates'] {
+  return { ...record, defaultTodos: JSON.stringify(record.defaultTodos) };
+}
+
+export function toTemplateRecord(row: Schema['templates']): TemplateRecord {
+  return { ...row, defaultTodos: JSON.parse(row.defaultTodos) as string[] };
+}
 
 /** In creation order. */
 export async function listTemplates(database: Database): Promise<Template[]> {
@@ -14,9 +25,8 @@ export async function listTemplates(database: Database): Promise<Template[]> {
     database.selectFrom('templateBlocks').selectAll().orderBy('startMin').execute(),
   ]);
   return rows.map((row) => ({
-    ...row,
+    ...toTemplateRecord(row),
     blocks: blocks.filter(({ templateId }) => templateId === row.id).map(getBlockContent),
-    defaultTodos: JSON.parse(row.defaultTodos) as string[],
   }));
 }
 
@@ -29,7 +39,7 @@ export async function readTemplate(database: Database, id: string): Promise<Temp
 
 /** Inserts or updates the template and its blocks, and keeps its uses. */
 export async function writeTemplate(transaction: Database, { blocks, ...template }: Template): Promise<void> {
-  const row = { ...template, defaultTodos: JSON.stringify(template.defaultTodos) };
+  const row = toTemplateRow(template);
   await transaction
     .insertInto('templates')
     .values(row)

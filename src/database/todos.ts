@@ -17,11 +17,11 @@ export type TemplateTodosInput = {
 /** `groupId` is null when no group had to be created. */
 export type CreatedTodos = { groupId: string | null; todoIds: readonly string[] };
 
-function toRow(todo: Todo): Row<Todo> {
+export function toTodoRow(todo: Todo): Row<Todo> {
   return { ...todo, done: Number(todo.done) };
 }
 
-function toTodo(row: Row<Todo>): Todo {
+export function toTodo(row: Row<Todo>): Todo {
   return { ...row, done: row.done === 1 };
 }
 
@@ -77,11 +77,11 @@ export async function getTopSortOrder(database: Database, groupId: string): Prom
 }
 
 export async function writeTodo(database: Database, todo: Todo): Promise<void> {
-  await database.replaceInto('todos').values(toRow(todo)).execute();
+  await database.replaceInto('todos').values(toTodoRow(todo)).execute();
 }
 
 export function insertTodos(database: Database, todos: readonly Todo[]): Promise<void> {
-  return insertRows(database, 'todos', todos.map(toRow));
+  return insertRows(database, 'todos', todos.map(toTodoRow));
 }
 
 /** Resolves to the deleted ToDos. */
