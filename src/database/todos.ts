@@ -1,11 +1,12 @@
-import { sql } from 'kysely';
 import { RuleError } from '@/domain/rule-error';
 import { MAX_NAME_LENGTH, MAX_TODO_LENGTH, parseLine } from '@/domain/text';
-import { insertIdAfter, type Todo, type TodoCollection, type TodoGroup, type TodoPosition } from '@/domain/todo';
+import { toTodoItem, type Todo, type TodoCollection, type TodoGroup, type TodoItem } from '@/domain/todo';
 import { insertRows } from './insert-rows';
 import type { Database, Row, TableName } from './schema';
 
 export const TODO_TABLES: readonly TableName[] = ['todoGroups', 'todos'];
+
+export type TodoFilter = Partial<Pick<Row<Todo>, 'id' | 'groupId' | 'done'>>;
 
 export type TemplateTodosInput = {
   groupName: string;
@@ -35,7 +36,7 @@ export async function readTodoCollection(database: Database): Promise<TodoCollec
     listTodoGroups(database),
     database.selectFrom('todos').selectAll().orderBy('sortOrder').orderBy('id').execute(),
   ]);
-  return { groups, todos: rows.map(toTodo) };
+  return { groups, todos: rows.map((row) => toTodoItem(toTodo(row))) };
 }
 
 /** In display order. */
@@ -47,6 +48,7 @@ export async function listTodosOnDate(database: Database, date: string): Promise
     .where('date', '=', date)
     .orderBy('todoGroups.sortOrder')
     .orderBy('todos.sortOrder')
+    .orderBy('todos.id')
     .execute();
   return rows.map(toTodo);
 }
@@ -65,15 +67,25 @@ export async function readTodoGroup(database: Database, id: string): Promise<Tod
   return group;
 }
 
-/** The `sortOrder` that puts a ToDo above all others of the group. */
-export async function getTopSortOrder(database: Database, groupId: string): Promise<number> {
-  await readTodoGroup(database, groupId);
+async function readTopSortOrder(database: Database, groupId: string): Promise<number> {
   const { firstSortOrder } = await database
     .selectFrom('todos')
     .select(({ fn }) => fn.min<number | null>('sortOrder').as('firstSortOrder'))
     .where('groupId', '=', groupId)
     .executeTakeFirstOrThrow();
   return (firstSortOrder ?? 1) - 1;
+}
+
+/** Shifts `previous` and the ToDos above it, and resolves to the `sortOrder` that this frees directly below it. */
+async function allocateSortOrderAfter(transaction: Database, previous: Todo): Promise<number> {
+  await transaction
+    .updateTable('todos')
+    // 2 rather than 1, since Undo can restore a ToDo with the `sortOrder` of `previous`.
+    .set((expression) => ({ sortOrder: expression('sortOrder', '-', 2) }))
+    .where('groupId', '=', previous.groupId)
+    .where(({ eb, refTuple, tuple }) => eb(refTuple('sortOrder', 'id'), '<=', tuple(previous.sortOrder, previous.id)))
+    .execute();
+  return previous.sortOrder - 1;
 }
 
 export async function writeTodo(database: Database, todo: Todo): Promise<void> {
@@ -85,10 +97,7 @@ export function insertTodos(database: Database, todos: readonly Todo[]): Promise
 }
 
 /** Resolves to the deleted ToDos. */
-export async function deleteTodos(
-  database: Database,
-  filter: Partial<Pick<Row<Todo>, 'id' | 'groupId' | 'done'>>,
-): Promise<Todo[]> {
+export async function deleteTodos(database: Database, filter: TodoFilter): Promise<Todo[]> {
   const rows = await database
     .deleteFrom('todos')
     .where(({ and }) => and(filter))
@@ -110,32 +119,19 @@ export async function deleteTodoGroup(database: Database, id: string): Promise<v
   await database.deleteFrom('todoGroups').where('id', '=', id).execute();
 }
 
-/** Sets each row's `sortOrder` to the index of its id in `ids`, in one statement. */
-export async function writeSortOrder(
-  database: Database,
-  table: 'todos' | 'todoGroups',
-  ids: readonly string[],
-): Promise<void> {
-  await sql`UPDATE ${sql.table(table)} AS target SET sortOrder = ordered.key
-    FROM json_each(${JSON.stringify(ids)}) AS ordered WHERE target.id = ordered.value`.execute(database);
-}
-
-export async function writeTodoPosition(
-  transaction: Database,
-  id: string,
-  { groupId, previousId }: TodoPosition,
-): Promise<void> {
-  await readTodoGroup(transaction, groupId);
-  await writeTodo(transaction, { ...(await readTodo(transaction, id)), groupId });
-  const siblings = await transaction
-    .selectFrom('todos')
-    .select('id')
-    .where('groupId', '=', groupId)
-    .orderBy('sortOrder')
-    .orderBy('id')
-    .execute();
-  const siblingIds = siblings.map((sibling) => sibling.id);
-  await writeSortOrder(transaction, 'todos', insertIdAfter(siblingIds, id, previousId));
+/**
+ * Inserts or replaces `todo` directly below `previousId`, or at the top of its group when that is null. Throws a
+ * `RuleError` when `previousId` is not another ToDo of that group.
+ */
+export async function writeTodoAfter(transaction: Database, todo: TodoItem, previousId: string | null): Promise<void> {
+  await readTodoGroup(transaction, todo.groupId);
+  const previous = previousId === null ? null : await readTodo(transaction, previousId);
+  if (previous && (previous.id === todo.id || previous.groupId !== todo.groupId))
+    throw new RuleError({ code: 'notFound' });
+  const sortOrder = await (previous
+    ? allocateSortOrderAfter(transaction, previous)
+    : readTopSortOrder(transaction, todo.groupId));
+  await writeTodo(transaction, { ...todo, sortOrder });
 }
 
 /**

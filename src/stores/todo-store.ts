@@ -3,26 +3,27 @@ import type { Database } from '@/database/schema';
 import {
   deleteTodoGroup,
   deleteTodos,
-  getTopSortOrder,
   insertTodos,
   listTodoGroups,
   readTodo,
   readTodoCollection,
   readTodoGroup,
   TODO_TABLES,
-  writeSortOrder,
   writeTodo,
+  writeTodoAfter,
   writeTodoGroup,
-  writeTodoPosition,
+  type TodoFilter,
 } from '@/database/todos';
 import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
 import {
-  insertIdAfter,
+  insertAfter,
   parseGroupName,
-  upsertTodo,
+  toTodoItem,
   type Todo,
   type TodoCollection,
   type TodoContent,
+  type TodoGroup,
+  type TodoItem,
   type TodoPosition,
 } from '@/domain/todo';
 import { createId } from './create-id';
@@ -50,10 +51,22 @@ export type TodoState = {
 
 export type TodoStore = StoreApi<TodoState>;
 
+/** Applies a write's change to the loaded collection. */
+type CollectionPatch = (collection: TodoCollection) => Partial<TodoCollection>;
+
+async function positionTodo(
+  transaction: Database,
+  todo: TodoItem,
+  previousId: string | null,
+): Promise<CollectionPatch> {
+  await writeTodoAfter(transaction, todo, previousId);
+  return ({ todos }) => ({ todos: insertAfter(todos, todo, previousId) });
+}
+
 export async function createTodoStore(dependencies: StoreDependencies): Promise<TodoStore> {
   const { database, write, watchTables } = dependencies.databaseStore.getState();
-  /** Set while a write of one ToDo commits, so that the table watcher patches `collection` instead of reloading it. */
-  let committingTodo: Todo | null = null;
+  /** Set while a write commits, so that the table watcher patches `collection` instead of reading every ToDo again. */
+  let pendingPatch: CollectionPatch | null = null;
   let isCollectionRequested = false;
 
   async function loadCollection(): Promise<TodoCollection> {
@@ -65,39 +78,45 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
 
   async function refreshCollection(): Promise<void> {
     const { collection } = store.getState();
-    const savedTodo = committingTodo;
-    committingTodo = null;
-    if (collection && savedTodo) {
-      store.setState({ collection: { ...collection, todos: upsertTodo(collection.todos, savedTodo) } });
-    } else if (isCollectionRequested) {
-      await loadCollection();
-    }
+    const patch = pendingPatch;
+    pendingPatch = null;
+    if (collection && patch) store.setState({ collection: { ...collection, ...patch(collection) } });
+    else if (isCollectionRequested) await loadCollection();
   }
 
-  async function writeWithAccess<Result>(mutate: (transaction: Database) => Promise<Result>): Promise<Result> {
+  /** Refuses the write while ToDo is locked. `mutate` resolves to the patch that mirrors its change. */
+  async function writeAndPatch(mutate: (transaction: Database) => Promise<CollectionPatch>): Promise<void> {
     assertFeatureAccess('todo', dependencies);
-    return write(TODO_TABLES, mutate);
-  }
-
-  async function saveTodo(createTodo: (transaction: Database) => Promise<Todo>): Promise<void> {
     try {
-      await writeWithAccess(async (transaction) => {
-        const todo = await createTodo(transaction);
-        await writeTodo(transaction, todo);
-        committingTodo = todo;
+      await write(TODO_TABLES, async (transaction) => {
+        pendingPatch = await mutate(transaction);
       });
     } catch (error) {
-      committingTodo = null;
+      pendingPatch = null;
       throw error;
     }
   }
 
+  function writeGroups(mutate: (transaction: Database, groups: TodoGroup[]) => Promise<void>): Promise<void> {
+    return writeAndPatch(async (transaction) => {
+      await mutate(transaction, await listTodoGroups(transaction));
+      const groups = await listTodoGroups(transaction);
+      return () => ({ groups });
+    });
+  }
+
   /** Undo needs no access: it only returns data that the user already had. */
-  function createRestoreUndo(todos: readonly Todo[]): Undo {
+  async function deleteWithUndo(filter: TodoFilter): Promise<Undo> {
+    let deletedTodos: Todo[] = [];
+    await writeAndPatch(async (transaction) => {
+      deletedTodos = await deleteTodos(transaction, filter);
+      const deletedIds = new Set(deletedTodos.map(({ id }) => id));
+      return ({ todos }) => ({ todos: todos.filter(({ id }) => !deletedIds.has(id)) });
+    });
     return () =>
       write(TODO_TABLES, async (transaction) => {
-        if (todos[0]) await readTodoGroup(transaction, todos[0].groupId);
-        await insertTodos(transaction, todos);
+        if (deletedTodos[0]) await readTodoGroup(transaction, deletedTodos[0].groupId);
+        await insertTodos(transaction, deletedTodos);
       });
   }
 
@@ -106,58 +125,59 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
     loadCollection,
 
     addTodo: ({ groupId, text, date }) =>
-      saveTodo(async (transaction) => ({
-        id: createId(),
-        groupId,
-        text: parseLine(text, MAX_TODO_LENGTH),
-        done: false,
-        date,
-        sortOrder: await getTopSortOrder(transaction, groupId),
-      })),
+      writeAndPatch((transaction) => {
+        const todo = { id: createId(), groupId, text: parseLine(text, MAX_TODO_LENGTH), done: false, date };
+        return positionTodo(transaction, todo, null);
+      }),
 
     updateTodo: (id, changes) =>
-      saveTodo(async (transaction) => {
+      writeAndPatch(async (transaction) => {
         const stored = await readTodo(transaction, id);
-        const todo = { ...stored, ...changes };
-        if (todo.groupId !== stored.groupId) todo.sortOrder = await getTopSortOrder(transaction, todo.groupId);
-        return { ...todo, text: parseLine(todo.text, MAX_TODO_LENGTH) };
+        const todo = { ...stored, ...changes, text: parseLine(changes.text ?? stored.text, MAX_TODO_LENGTH) };
+        if (todo.groupId !== stored.groupId) return positionTodo(transaction, toTodoItem(todo), null);
+        await writeTodo(transaction, todo);
+        return ({ todos }) => ({ todos: todos.map((other) => (other.id === id ? toTodoItem(todo) : other)) });
       }),
 
-    moveTodo: (id, position) => writeWithAccess((transaction) => writeTodoPosition(transaction, id, position)),
+    moveTodo: (id, { groupId, previousId }) =>
+      writeAndPatch(async (transaction) => {
+        const todo = toTodoItem(await readTodo(transaction, id));
+        return positionTodo(transaction, { ...todo, groupId }, previousId);
+      }),
 
-    deleteTodo: async (id) =>
-      createRestoreUndo(await writeWithAccess((transaction) => deleteTodos(transaction, { id }))),
+    deleteTodo: (id) => deleteWithUndo({ id }),
+    deleteCompletedTodos: (groupId) => deleteWithUndo({ groupId, done: 1 }),
 
-    deleteCompletedTodos: async (groupId) =>
-      createRestoreUndo(await writeWithAccess((transaction) => deleteTodos(transaction, { groupId, done: 1 }))),
-
-    addGroup: (name) =>
-      writeWithAccess(async (transaction) => {
-        const groups = await listTodoGroups(transaction);
-        const group = {
-          id: createId(),
+    async addGroup(name) {
+      const id = createId();
+      await writeGroups((transaction, groups) =>
+        writeTodoGroup(transaction, {
+          id,
           name: parseGroupName(name, groups),
           sortOrder: (groups[0]?.sortOrder ?? 1) - 1,
-        };
-        await writeTodoGroup(transaction, group);
-        return group.id;
-      }),
+        }),
+      );
+      return id;
+    },
 
     renameGroup: (id, name) =>
-      writeWithAccess(async (transaction) => {
+      writeGroups(async (transaction, groups) => {
         const group = await readTodoGroup(transaction, id);
-        const otherGroups = (await listTodoGroups(transaction)).filter((other) => other.id !== id);
+        const otherGroups = groups.filter((other) => other.id !== id);
         await writeTodoGroup(transaction, { ...group, name: parseGroupName(name, otherGroups) });
       }),
 
     moveGroup: (id, previousId) =>
-      writeWithAccess(async (transaction) => {
-        const ids = (await listTodoGroups(transaction)).map((group) => group.id);
-        await writeSortOrder(transaction, 'todoGroups', insertIdAfter(ids, id, previousId));
+      writeGroups(async (transaction, groups) => {
+        const orderedGroups = insertAfter(groups, await readTodoGroup(transaction, id), previousId);
+        for (const [sortOrder, group] of orderedGroups.entries()) {
+          if (group.sortOrder !== sortOrder) await writeTodoGroup(transaction, { ...group, sortOrder });
+        }
       }),
 
-    deleteGroup: (id) =>
-      writeWithAccess(async (transaction) => {
+    async deleteGroup(id) {
+      assertFeatureAccess('todo', dependencies);
+      return write(TODO_TABLES, async (transaction) => {
         const group = await readTodoGroup(transaction, id);
         const todos = await deleteTodos(transaction, { groupId: id });
         await deleteTodoGroup(transaction, id);
@@ -166,7 +186,8 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
             await writeTodoGroup(undoTransaction, group);
             await insertTodos(undoTransaction, todos);
           });
-      }),
+      });
+    },
   }));
 
   await watchTables(TODO_TABLES, refreshCollection);

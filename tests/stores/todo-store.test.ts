@@ -4,6 +4,7 @@ import type { TodoCollection } from '@/domain/todo';
 import { createId } from '@/stores/create-id';
 import { createStores } from '@/stores/create-stores';
 import { restoreSnapshot } from '@/stores/local-snapshot';
+import type { TodoState } from '@/stores/todo-store';
 import { readSnapshot } from '../fixtures/snapshots';
 import { createTestServices, createTestStores, type TestOptions } from '../support/test-services';
 
@@ -57,6 +58,24 @@ describe('ToDos', () => {
     const { actions, listIds } = await openTodos();
     await actions.moveTodo(id, { groupId: 'study', previousId });
     expect(listIds('study')).toEqual(expected);
+  });
+
+  test('a ToDo moves between two that share a sortOrder', async () => {
+    const { actions, databaseStore, listIds } = await openTodos();
+    await databaseStore.getState().database.updateTable('todos').set({ sortOrder: 0 }).execute();
+    await actions.moveTodo('todo-study-2', { groupId: 'study', previousId: 'todo-study-0' });
+    await actions.loadCollection();
+    expect(listIds('study')).toEqual(['todo-study-0', 'todo-study-2', 'todo-study-1']);
+  });
+
+  test.each([
+    ['itself', 'todo-study-2'],
+    ['one of another group', 'todo-home-0'],
+  ])('a ToDo cannot move after %s', async (_, previousId) => {
+    const { actions } = await openTodos();
+    await expect(actions.moveTodo('todo-study-2', { groupId: 'study', previousId })).rejects.toMatchObject({
+      violation: { code: 'notFound' },
+    });
   });
 
   test('deleting completed ToDos keeps the open ones and the other groups', async () => {
@@ -123,6 +142,17 @@ describe('the cached collection', () => {
     ]);
   });
 
+  test.each<[string, (actions: TodoState) => Promise<unknown>]>([
+    ['moving a ToDo', ({ moveTodo }) => moveTodo('todo-work-0', { groupId: 'work', previousId: 'todo-work-1' })],
+    ['deleting a ToDo', ({ deleteTodo }) => deleteTodo('todo-work-0')],
+    ['renaming a group', ({ renameGroup }) => renameGroup('work', 'Office')],
+  ])('%s does not read the other ToDos again', async (_, runWrite) => {
+    const { actions, listTodos } = await openTodos();
+    const [expected] = listTodos('home');
+    await runWrite(actions);
+    expect(listTodos('home')[0]).toBe(expected);
+  });
+
   test("equals the database after concurrent writes, including another store's", async () => {
     const { actions, databaseStore, listTodos } = await openTodos();
     const { database, write } = databaseStore.getState();
@@ -151,25 +181,18 @@ describe('the cached collection', () => {
     const { actions, databaseStore, getCollection } = await openTodos();
     const id = fc.constantFrom('todo-work-0', 'todo-work-1', 'todo-home-0', 'missing');
     const groupId = fc.constantFrom('work', 'home', 'missing');
-    const write = fc.oneof(
-      groupId.map((groupId) => () => actions.addTodo({ groupId, text: 'Sweep', date: null })),
-      fc.tuple(id, fc.boolean()).map(
-        ([id, done]) =>
-          () =>
-            actions.updateTodo(id, { done }),
-      ),
-      fc.tuple(id, groupId).map(
-        ([id, groupId]) =>
-          () =>
-            actions.updateTodo(id, { groupId }),
-      ),
-      fc.tuple(id, groupId, id).map(
-        ([id, groupId, previousId]) =>
-          () =>
-            actions.moveTodo(id, { groupId, previousId }),
-      ),
-      id.map((id) => async () => (await actions.deleteTodo(id))()),
-    );
+    const write = fc
+      .record({ id, previousId: id, groupId, done: fc.boolean() })
+      .chain(({ id, previousId, groupId, done }) =>
+        fc.constantFrom(
+          () => actions.addTodo({ groupId, text: 'Sweep', date: null }),
+          () => actions.updateTodo(id, { done }),
+          () => actions.updateTodo(id, { groupId }),
+          () => actions.moveTodo(id, { groupId, previousId }),
+          () => actions.moveGroup(groupId, null),
+          async () => (await actions.deleteTodo(id))(),
+        ),
+      );
     const groupTodos = ({ groups, todos }: TodoCollection) =>
       groups.map((group) => todos.filter((todo) => todo.groupId === group.id));
 
@@ -179,7 +202,7 @@ describe('the cached collection', () => {
         const stored = await readTodoCollection(databaseStore.getState().database);
         expect(groupTodos(getCollection())).toEqual(groupTodos(stored));
       }),
-      { seed: 1, numRuns: 60 },
+      { seed: 1, numRuns: 200 },
     );
   });
 

@@ -5,20 +5,21 @@ import DeleteCompletedIcon from '@material-symbols/svg-400/rounded/delete_sweep.
 import RenameIcon from '@material-symbols/svg-400/rounded/edit.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TodoCollection, TodoGroup } from '@/domain/todo';
-import { useUndoableAction } from '@/shared/ui/use-undoable-action';
+import type { TodoGroup } from '@/domain/todo';
 import { MenuSheet, type MenuItem } from '@/shared/ui/MenuSheet';
 import { useRunAction } from '@/shared/ui/use-run-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useStores } from '@/stores/stores-context';
+import { useTodoCollection } from './use-todo-collection';
 
-type GroupMenuSheetProps = { group: TodoGroup; collection: TodoCollection; onRename: () => void; onClose: () => void };
+type GroupMenuSheetProps = { group: TodoGroup; onRename: () => void; onClose: () => void };
 
-export function GroupMenuSheet({ group, collection, onRename, onClose }: GroupMenuSheetProps): ReactElement {
+export function GroupMenuSheet({ group, onRename, onClose }: GroupMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const runUndoableAction = useUndoableAction();
   const { moveGroup, deleteCompletedTodos, deleteGroup } = useStores().todoStore.getState();
-  const { groups, todos } = collection;
+  const { groups, todos } = useTodoCollection();
   const index = groups.findIndex(({ id }) => id === group.id);
   const moveAfter = (previous: TodoGroup | undefined): void =>
     runAction(() => moveGroup(group.id, previous?.id ?? null));

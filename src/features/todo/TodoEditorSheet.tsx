@@ -3,8 +3,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
-import type { Todo, TodoGroup } from '@/domain/todo';
-import { useUndoableAction } from '@/shared/ui/use-undoable-action';
+import type { TodoItem } from '@/domain/todo';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
@@ -15,22 +14,25 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { useSubmit } from '@/shared/ui/use-submit';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useStores } from '@/stores/stores-context';
 import { DateChips } from './DateChips';
+import { useTodoCollection } from './use-todo-collection';
 
 type TodoEditorSheetProps = {
   /** Without it the sheet creates a ToDo. */
-  todo?: Todo;
-  groups: readonly TodoGroup[];
+  todo?: TodoItem;
   defaultDate: string | null;
+  onSaved: (groupId: string) => void;
   onClose: () => void;
 };
 
-export function TodoEditorSheet({ todo, groups, defaultDate, onClose }: TodoEditorSheetProps): ReactElement {
+export function TodoEditorSheet({ todo, defaultDate, onSaved, onClose }: TodoEditorSheetProps): ReactElement {
   const { t } = useTranslation();
   const { requireAccess } = useFeatureAccess('todo');
   const runUndoableAction = useUndoableAction();
   const { addTodo, updateTodo, deleteTodo, addGroup } = useStores().todoStore.getState();
+  const { groups } = useTodoCollection();
   const initial = todo ?? { text: '', date: defaultDate, groupId: groups[0]?.id };
   const [text, setText] = useState(initial.text);
   const [date, setDate] = useState(initial.date);
@@ -43,11 +45,12 @@ export function TodoEditorSheet({ todo, groups, defaultDate, onClose }: TodoEdit
     const line = parseLine(text, MAX_TODO_LENGTH);
     const content = { text: line, date, groupId: groupId ?? (await addGroup(t('todo.group.defaultName'))) };
     await (todo ? updateTodo(todo.id, content) : addTodo(content));
+    onSaved(content.groupId);
     onClose();
   });
   const save = (): void => requireAccess(submit);
 
-  function remove({ id }: Todo): void {
+  function deleteAndClose({ id }: TodoItem): void {
     onClose();
     runUndoableAction(t('todo.deleted'), () => deleteTodo(id));
   }
@@ -64,7 +67,7 @@ export function TodoEditorSheet({ todo, groups, defaultDate, onClose }: TodoEdit
               icon={DeleteIcon}
               color="danger"
               label={t('common.delete')}
-              onPress={() => requireAccess(() => remove(todo))}
+              onPress={() => requireAccess(() => deleteAndClose(todo))}
             />
           )
         }

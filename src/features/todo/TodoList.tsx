@@ -2,16 +2,16 @@ import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
 import TodoIcon from '@material-symbols/svg-400/rounded/checklist.svg';
 import CollapsedIcon from '@material-symbols/svg-400/rounded/chevron_right.svg';
 import ExpandedIcon from '@material-symbols/svg-400/rounded/keyboard_arrow_down.svg';
-import { useMemo, useRef, type ReactElement, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
-import type { TodoCollection } from '@/domain/todo';
+import { useStore } from 'zustand';
 import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
-import { ActionRow } from './ActionRow';
 import { DraggableList } from './drag/DraggableList';
+import { GroupActionRow } from './GroupActionRow';
 import { GroupHeader } from './GroupHeader';
 import { createTodoRows, type TodoListRow } from './todo-rows';
 import { TodoComposer } from './TodoComposer';
@@ -19,27 +19,35 @@ import { TodoRow } from './TodoRow';
 import type { TodoSheet } from './TodoSheets';
 import { useComposerScroll } from './use-composer-scroll';
 import { useRowActions } from './use-row-actions';
-import type { TodoViewState } from './use-todo-view';
+import { useTodoCollection } from './use-todo-collection';
+import type { TodoViewStore } from './use-todo-view-store';
 
 type TodoListProps = {
-  collection: TodoCollection;
   date: string | null;
-  view: TodoViewState;
-  listRef: RefObject<FlatList<TodoListRow> | null>;
+  viewStore: TodoViewStore;
+  listRef: RefObject<FlatList<string> | null>;
   onOpenSheet: (sheet: TodoSheet) => void;
 };
 
 /** Enough rows to fill the tallest phone. */
 const INITIAL_ROW_COUNT = 16;
+const PLAN_NOTICE = <PlanNotice feature="todo" />;
 
-export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoListProps): ReactElement {
+export function TodoList({ date, viewStore, listRef, onOpenSheet }: TodoListProps): ReactElement {
   const { t } = useTranslation();
   const { hasAccess, requireAccess } = useFeatureAccess('todo');
+  const collection = useTodoCollection();
+  const view = useStore(viewStore);
   const composerTextRef = useRef('');
   const rows = useMemo(() => createTodoRows(collection, { ...view, date }), [collection, view, date]);
   const { handleTodoAction, handleGroupAction, moveRow } = useRowActions(rows, view, onOpenSheet);
   const composerIndex = rows.findIndex((row) => row.kind === 'composer');
   const scrollToComposer = useComposerScroll(listRef, composerIndex);
+  const scrollToEstimatedOffset = useCallback(
+    ({ index, averageItemLength }: { index: number; averageItemLength: number }) =>
+      listRef.current?.scrollToOffset({ offset: index * averageItemLength }),
+    [listRef],
+  );
   const addAction = { label: t('todo.add'), onPress: () => requireAccess(() => onOpenSheet({ kind: 'todo' })) };
 
   function renderRow(row: TodoListRow, index: number): ReactElement {
@@ -65,7 +73,15 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
           />
         );
       case 'addButton':
-        return <ActionRow icon={AddIcon} label={t('todo.add')} onPress={() => handleGroupAction('compose', group)} />;
+        return (
+          <GroupActionRow
+            group={group}
+            action="compose"
+            icon={AddIcon}
+            label={t('todo.add')}
+            onAction={handleGroupAction}
+          />
+        );
       case 'todo':
         return (
           <TodoRow
@@ -77,11 +93,13 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
         );
       case 'completedToggle':
         return (
-          <ActionRow
+          <GroupActionRow
+            group={group}
+            action="toggleCompleted"
             icon={row.isExpanded ? ExpandedIcon : CollapsedIcon}
             label={t('todo.completed', { count: row.completedCount })}
             isExpanded={row.isExpanded}
-            onPress={() => handleGroupAction('toggleCompleted', group)}
+            onAction={handleGroupAction}
           />
         );
     }
@@ -91,24 +109,24 @@ export function TodoList({ collection, date, view, listRef, onOpenSheet }: TodoL
     <>
       <DraggableList
         listRef={listRef}
-        data={rows}
+        rows={rows}
         renderRow={renderRow}
         onLayout={scrollToComposer}
         onDrop={moveRow}
         initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
+        onScrollToIndexFailed={scrollToEstimatedOffset}
         contentContainerStyle={rows.length > 0 ? styles.content : styles.emptyContent}
-        ListHeaderComponent={<PlanNotice feature="todo" />}
+        ListHeaderComponent={PLAN_NOTICE}
         ListEmptyComponent={
-          <EmptyState
-            icon={TodoIcon}
-            title={t(date === null ? 'todo.empty.title' : 'todo.empty.dateTitle')}
-            message={t(date === null ? 'todo.empty.message' : 'todo.empty.dateMessage')}
-            action={addAction}
-          />
+          rows.length > 0 ? null : (
+            <EmptyState
+              icon={TodoIcon}
+              title={t(date === null ? 'todo.empty.title' : 'todo.empty.dateTitle')}
+              message={t(date === null ? 'todo.empty.message' : 'todo.empty.dateMessage')}
+              action={addAction}
+            />
+          )
         }
       />
       {rows.length > 0 && composerIndex < 0 && <FloatingAddButton {...addAction} />}

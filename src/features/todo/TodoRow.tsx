@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '@/domain/calendar-date';
-import type { Todo } from '@/domain/todo';
+import type { TodoItem } from '@/domain/todo';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
@@ -16,10 +16,10 @@ import { MARKER_SIZE, rowLayout } from './row-layout';
 export type TodoRowAction = 'toggle' | 'edit' | 'moveUp' | 'moveDown';
 
 type TodoRowProps = {
-  todo: Todo;
+  todo: TodoItem;
   isMovable: boolean;
   showsDate: boolean;
-  onAction: (action: TodoRowAction, todo: Todo) => void;
+  onAction: (action: TodoRowAction, todo: TodoItem) => void;
 };
 
 const MOVE_ACTIONS = ['moveUp', 'moveDown'] as const;

@@ -4,7 +4,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { useStore } from 'zustand';
 import type { TabParamList } from '@/shared/navigation/routes';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { AppBar } from '@/shared/ui/AppBar';
@@ -14,31 +13,29 @@ import { Screen } from '@/shared/ui/Screen';
 import { useStores } from '@/stores/stores-context';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 import { DateFilter } from './DateFilter';
-import type { TodoListRow } from './todo-rows';
 import { TodoList } from './TodoList';
 import { TodoSheets, type TodoSheet } from './TodoSheets';
-import { useTodoView } from './use-todo-view';
+import { useTodoViewStore } from './use-todo-view-store';
 
 export function TodoScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Todo'>): ReactElement {
   const { t } = useTranslation();
   const { todoStore } = useStores();
   const { requireAccess } = useFeatureAccess('todo');
   const date = route.params?.date ?? null;
-  const view = useTodoView();
-  const listRef = useRef<FlatList<TodoListRow>>(null);
+  const viewStore = useTodoViewStore();
+  const listRef = useRef<FlatList<string>>(null);
   const [sheet, setSheet] = useState<TodoSheet | null>(null);
-  const collection = useStore(todoStore, (state) => state.collection);
   // The query gives the first load its states. The store keeps the collection current after that.
   const firstLoad = useDatabaseQuery({ key: ['todos'], tables: [], read: todoStore.getState().loadCollection });
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [date]);
 
-  function startGroup(groupId: string): void {
+  function composeInNewGroup(groupId: string): void {
     // A closing sheet dismisses the keyboard, so it has to close before the composer takes the focus.
     setSheet(null);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    view.openComposer(groupId);
+    viewStore.getState().openComposer(groupId);
   }
 
   return (
@@ -55,14 +52,16 @@ export function TodoScreen({ route, navigation }: BottomTabScreenProps<TabParamL
       />
       <DateFilter date={date} onChange={(nextDate) => navigation.setParams({ date: nextDate ?? undefined })} />
       <QueryView query={firstLoad}>
-        {() =>
-          collection && (
-            <TodoList collection={collection} date={date} view={view} listRef={listRef} onOpenSheet={setSheet} />
-          )
-        }
+        {() => <TodoList date={date} viewStore={viewStore} listRef={listRef} onOpenSheet={setSheet} />}
       </QueryView>
-      {sheet && collection && (
-        <TodoSheets sheet={sheet} collection={collection} date={date} onChange={setSheet} onGroupAdded={startGroup} />
+      {sheet && firstLoad.isSuccess && (
+        <TodoSheets
+          sheet={sheet}
+          date={date}
+          onChange={setSheet}
+          onTodoSaved={viewStore.getState().expandGroup}
+          onGroupAdded={composeInNewGroup}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '@/domain/text';
-import type { Todo, TodoCollection, TodoGroup } from '@/domain/todo';
+import type { TodoItem, TodoGroup } from '@/domain/todo';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { TextPromptSheet } from '@/shared/ui/TextPromptSheet';
 import { useStores } from '@/stores/stores-context';
@@ -10,21 +10,21 @@ import { TodoEditorSheet } from './TodoEditorSheet';
 
 /** A `todo` sheet without a ToDo creates one. */
 export type TodoSheet =
-  | { kind: 'todo'; todo?: Todo }
+  | { kind: 'todo'; todo?: TodoItem }
   | { kind: 'newGroup' }
   | { kind: 'groupMenu'; group: TodoGroup }
   | { kind: 'renameGroup'; group: TodoGroup };
 
 type TodoSheetsProps = {
   sheet: TodoSheet;
-  collection: TodoCollection;
   /** The date that the list shows, which a new ToDo starts with. */
   date: string | null;
   onChange: (sheet: TodoSheet | null) => void;
+  onTodoSaved: (groupId: string) => void;
   onGroupAdded: (groupId: string) => void;
 };
 
-export function TodoSheets({ sheet, collection, date, onChange, onGroupAdded }: TodoSheetsProps): ReactElement {
+export function TodoSheets({ sheet, date, onChange, onTodoSaved, onGroupAdded }: TodoSheetsProps): ReactElement {
   const { t } = useTranslation();
   const { todoStore } = useStores();
   const { requireAccess } = useFeatureAccess('todo');
@@ -32,12 +32,12 @@ export function TodoSheets({ sheet, collection, date, onChange, onGroupAdded }: 
   const close = (): void => onChange(null);
 
   if (sheet.kind === 'todo') {
-    return <TodoEditorSheet todo={sheet.todo} groups={collection.groups} defaultDate={date} onClose={close} />;
+    return <TodoEditorSheet todo={sheet.todo} defaultDate={date} onSaved={onTodoSaved} onClose={close} />;
   }
   if (sheet.kind === 'groupMenu') {
     const { group } = sheet;
     const openRenameSheet = (): void => onChange({ kind: 'renameGroup', group });
-    return <GroupMenuSheet group={group} collection={collection} onRename={openRenameSheet} onClose={close} />;
+    return <GroupMenuSheet group={group} onRename={openRenameSheet} onClose={close} />;
   }
 
   const renamedGroup = sheet.kind === 'renameGroup' ? sheet.group : null;

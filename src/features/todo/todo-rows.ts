@@ -1,10 +1,10 @@
-import type { Todo, TodoCollection, TodoGroup, TodoPosition } from '@/domain/todo';
+import type { TodoItem, TodoCollection, TodoGroup, TodoPosition } from '@/domain/todo';
 
 export type TodoListRow = { key: string; group: TodoGroup } & (
   | { kind: 'header'; openCount: number; isCollapsed: boolean }
   | { kind: 'composer' }
   | { kind: 'addButton' }
-  | { kind: 'todo'; todo: Todo; isMovable: boolean }
+  | { kind: 'todo'; todo: TodoItem; isMovable: boolean }
   | { kind: 'completedToggle'; completedCount: number; isExpanded: boolean }
 );
 
@@ -13,13 +13,12 @@ export type TodoListView = {
   date: string | null;
   composerGroupId: string | null;
   collapsedGroupIds: ReadonlySet<string>;
-  /** The groups that show their completed ToDos. */
-  expandedGroupIds: ReadonlySet<string>;
+  completedVisibleGroupIds: ReadonlySet<string>;
   /** ToDos that were just checked. They stay in place, so that a mistaken tap is easy to take back. */
   retainedTodoIds: ReadonlySet<string>;
 };
 
-function createGroupRows(group: TodoGroup, todos: readonly Todo[], view: TodoListView): TodoListRow[] {
+function createGroupRows(group: TodoGroup, todos: readonly TodoItem[], view: TodoListView): TodoListRow[] {
   const hasComposer = view.composerGroupId === group.id;
   if (view.date !== null && todos.length === 0 && !hasComposer) return [];
 
@@ -29,7 +28,7 @@ function createGroupRows(group: TodoGroup, todos: readonly Todo[], view: TodoLis
   if (hasComposer) rows.push({ kind: 'composer', key: `composer:${group.id}`, group });
   if (isCollapsed) return rows;
 
-  const completedTodos: Todo[] = [];
+  const completedTodos: TodoItem[] = [];
   for (const todo of todos) {
     if (todo.done && view.date === null && !view.retainedTodoIds.has(todo.id)) completedTodos.push(todo);
     else rows.push({ kind: 'todo', key: todo.id, group, todo, isMovable: true });
@@ -37,7 +36,7 @@ function createGroupRows(group: TodoGroup, todos: readonly Todo[], view: TodoLis
   if (rows.length === 1) rows.push({ kind: 'addButton', key: `add:${group.id}`, group });
   if (completedTodos.length === 0) return rows;
 
-  const isExpanded = view.expandedGroupIds.has(group.id);
+  const isExpanded = view.completedVisibleGroupIds.has(group.id);
   const completedCount = completedTodos.length;
   rows.push({ kind: 'completedToggle', key: `completed:${group.id}`, group, completedCount, isExpanded });
   if (isExpanded) {
@@ -48,7 +47,7 @@ function createGroupRows(group: TodoGroup, todos: readonly Todo[], view: TodoLis
 
 /** Flattens the groups into the rows of one virtualized list. */
 export function createTodoRows({ groups, todos }: TodoCollection, view: TodoListView): TodoListRow[] {
-  const todosByGroupId = new Map(groups.map((group): [string, Todo[]] => [group.id, []]));
+  const todosByGroupId = new Map(groups.map((group): [string, TodoItem[]] => [group.id, []]));
   for (const todo of todos) {
     if (view.date === null || todo.date === view.date) todosByGroupId.get(todo.groupId)?.push(todo);
   }

@@ -1,13 +1,12 @@
 import { useCallback, useEffect, type RefObject } from 'react';
 import { Keyboard, type FlatList } from 'react-native';
-import type { TodoListRow } from './todo-rows';
 
 /**
- * Scrolls the composer's heading to the top while the keyboard is open, so that the field and the new ToDos below it
+ * Scrolls the composer's header to the top while the keyboard is open, so that the field and the new ToDos below it
  * are visible. `composerIndex` is -1 without a composer. Returns the list's `onLayout` handler: on Android the list
  * shrinks only after `keyboardDidShow`, and cannot scroll far enough until then.
  */
-export function useComposerScroll(listRef: RefObject<FlatList<TodoListRow> | null>, composerIndex: number): () => void {
+export function useComposerScroll(listRef: RefObject<FlatList<string> | null>, composerIndex: number): () => void {
   const scrollToComposer = useCallback(() => {
     if (composerIndex > 0 && Keyboard.isVisible()) listRef.current?.scrollToIndex({ index: composerIndex - 1 });
   }, [listRef, composerIndex]);

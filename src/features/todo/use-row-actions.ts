@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import type { Todo, TodoGroup } from '@/domain/todo';
+import type { TodoItem, TodoGroup } from '@/domain/todo';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { useRunAction } from '@/shared/ui/use-run-action';
 import { useStores } from '@/stores/stores-context';
@@ -9,10 +9,10 @@ import { findAdjacentDropIndex, getDropTarget, type TodoListRow } from './todo-r
 import type { TodoRowAction } from './TodoRow';
 import type { TodoSheet } from './TodoSheets';
 import { useStableCallback } from './use-stable-callback';
-import type { TodoViewState } from './use-todo-view';
+import type { TodoViewState } from './use-todo-view-store';
 
 type RowActions = {
-  handleTodoAction: (action: TodoRowAction, todo: Todo) => void;
+  handleTodoAction: (action: TodoRowAction, todo: TodoItem) => void;
   handleGroupAction: (action: GroupAction, group: TodoGroup) => void;
   /** Resolves once the list shows the result. A failure appears as a toast. */
   moveRow: (fromIndex: number, toIndex: number) => Promise<void>;
@@ -40,19 +40,19 @@ export function useRowActions(
     );
   }
 
-  function stepTodo(todo: Todo, direction: -1 | 1): void {
+  function stepTodo(todo: TodoItem, direction: -1 | 1): void {
     const fromIndex = rows.findIndex((row) => row.key === todo.id);
     const toIndex = findAdjacentDropIndex(rows, fromIndex, direction);
     if (toIndex !== null) void moveRow(fromIndex, toIndex);
   }
 
-  function toggleTodo({ id, done }: Todo): void {
+  function toggleTodo({ id, done }: TodoItem): void {
     services.haptics.trigger('selection');
     if (!done) view.retainTodo(id);
     runAction(() => todoStore.getState().updateTodo(id, { done: !done }));
   }
 
-  const handleTodoAction = useStableCallback((action: TodoRowAction, todo: Todo) =>
+  const handleTodoAction = useStableCallback((action: TodoRowAction, todo: TodoItem) =>
     requireAccess(() => {
       if (action === 'toggle') toggleTodo(todo);
       else if (action === 'edit') openSheet({ kind: 'todo', todo });

@@ -19,7 +19,10 @@ async function renderTodoScreen() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('a screen reader moves a ToDo with its Move down action', async () => {
   await renderTodoScreen();
@@ -35,6 +38,14 @@ test('checking a ToDo renders no other row again', async () => {
   const previousProps = getOtherRowProps();
   await act(() => todoStore.getState().updateTodo('todo-work-3', { done: true }));
   expect(getOtherRowProps()).toBe(previousProps);
+});
+
+test('checking a ToDo does not render the list again', async () => {
+  await renderTodoScreen();
+  const render = jest.spyOn(FlatList.prototype, 'render');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Send the sprint summary' }));
+  await screen.findByRole('checkbox', { name: 'Send the sprint summary', checked: true });
+  expect(render).not.toHaveBeenCalled();
 });
 
 test('the inline input never receives its text back or a native length limit', async () => {
@@ -56,8 +67,6 @@ describe('while the keyboard is open', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Add a ToDo to Study' }));
     return scrollToIndex;
   }
-
-  afterEach(() => jest.restoreAllMocks());
 
   test('opening the inline input scrolls its group to the top', async () => {
     expect(await openStudyComposer()).toHaveBeenCalledWith({ index: STUDY_HEADER_INDEX });

@@ -2,13 +2,12 @@ import { createTodoRows, findAdjacentDropIndex, getDropTarget, type TodoListView
 
 const COLLECTION = {
   groups: ['a', 'b', 'c'].map((id, sortOrder) => ({ id, name: id, sortOrder })),
-  todos: ['a1', 'a2', 'a3', 'b1'].map((id, sortOrder) => ({
+  todos: ['a1', 'a2', 'a3', 'b1'].map((id) => ({
     id,
     groupId: id.charAt(0),
     text: id,
     done: id === 'a2',
     date: id === 'a2' ? '2027-01-13' : null,
-    sortOrder,
   })),
 };
 
@@ -17,7 +16,7 @@ function createRows(view: Partial<TodoListView> = {}) {
     date: null,
     composerGroupId: null,
     collapsedGroupIds: new Set(),
-    expandedGroupIds: new Set(),
+    completedVisibleGroupIds: new Set(),
     retainedTodoIds: new Set(),
     ...view,
   });
@@ -26,9 +25,9 @@ function createRows(view: Partial<TodoListView> = {}) {
 test.each([
   ['folds completed ToDos away', {}, 'header:a a1 a3 completed:a header:b b1 header:c add:c'],
   ['keeps a just-checked ToDo in place', { retainedTodoIds: new Set(['a2']) }, 'header:a a1 a2 a3 header:b'],
-  ['lists completed ToDos when expanded', { expandedGroupIds: new Set(['a']) }, 'a3 completed:a a2 header:b'],
+  ['lists completed ToDos when expanded', { completedVisibleGroupIds: new Set(['a']) }, 'a3 completed:a a2 header:b'],
   ['hides the ToDos of a collapsed group', { collapsedGroupIds: new Set(['a']) }, 'header:a header:b'],
-  ['puts the composer under its heading', { composerGroupId: 'b' }, 'header:b composer:b b1'],
+  ['puts the composer under its header', { composerGroupId: 'b' }, 'header:b composer:b b1'],
 ])('%s', (_, view, expectedKeys) => {
   const keys = createRows(view).map(({ key }) => key);
   expect(keys.join(' ')).toContain(expectedKeys);
@@ -42,8 +41,8 @@ test.each([
   ['below its neighbor', 1, 2, { groupId: 'a', previousId: 'a3' }],
   ['at the top of its group', 2, 1, { groupId: 'a', previousId: null }],
   ['below the completed row', 1, 3, { groupId: 'a', previousId: 'a3' }],
-  ['below the next heading', 1, 4, { groupId: 'b', previousId: null }],
-  ['above its own heading', 5, 4, { groupId: 'a', previousId: 'a3' }],
+  ['below the next header', 1, 4, { groupId: 'b', previousId: null }],
+  ['above its own header', 5, 4, { groupId: 'a', previousId: 'a3' }],
   ['in an empty group', 1, 7, { groupId: 'c', previousId: null }],
 ])('a ToDo dropped %s', (_, fromIndex, toIndex, expected) => {
   expect(getDropTarget(createRows(), fromIndex, toIndex)).toMatchObject(expected);

@@ -6,16 +6,16 @@ import { DraggedKeyContext, useDragController } from './drag-context';
 
 /** Is invisible while its row is dragged, and moves aside when the dragged row passes it. */
 export function DraggableCell({
-  item,
+  item: rowKey,
   index,
   cellKey: _cellKey,
   children,
   onLayout,
   ...viewProps
-}: CellRendererProps<{ key: string }>): ReactElement {
+}: CellRendererProps<string>): ReactElement {
   const duration = useAnimationDuration();
   const { drag, setRowHeight } = useDragController();
-  const isDragged = useContext(DraggedKeyContext) === item.key;
+  const isDragged = useContext(DraggedKeyContext) === rowKey;
 
   const offsetStyle = useAnimatedStyle(() => {
     const current = drag.get();
@@ -29,7 +29,7 @@ export function DraggableCell({
     <View
       {...viewProps}
       onLayout={(event) => {
-        setRowHeight(item.key, event.nativeEvent.layout.height);
+        setRowHeight(rowKey, event.nativeEvent.layout.height);
         onLayout?.(event);
       }}
     >

@@ -38,11 +38,11 @@ export function createDragController(host: DragHost): DragController {
   const getHeight = (key: string): number => heightsByKey.get(key) ?? ESTIMATED_ROW_HEIGHT;
   let session: Session | null = null;
 
-  function moveRow(current: Session): void {
+  function updateDropIndex(current: Session): void {
     const pointerDistance = current.pointerY - current.startY;
     host.overlayTop.set(current.startRowTop + pointerDistance - viewport.top);
     const distance = pointerDistance + viewport.scrollOffset - current.startScrollOffset;
-    // Row 0 is the first heading, which nothing can go above.
+    // Row 0 is the first header, which nothing can go above.
     const toIndex = Math.max(1, findDropIndex(current.rowKeys.map(getHeight), current.drag.fromIndex, distance));
     if (toIndex === current.drag.toIndex) return;
     current.drag = { ...current.drag, toIndex };
@@ -66,7 +66,7 @@ export function createDragController(host: DragHost): DragController {
     if (step !== 0 && offset !== viewport.scrollOffset) {
       viewport.scrollOffset = offset;
       host.scrollTo(offset);
-      moveRow(current);
+      updateDropIndex(current);
     }
     requestAnimationFrame(() => scrollNearEdge(current));
   }
@@ -96,7 +96,7 @@ export function createDragController(host: DragHost): DragController {
     updateDrag(pointerY) {
       if (!session) return;
       session.pointerY = pointerY;
-      moveRow(session);
+      updateDropIndex(session);
     },
 
     endDrag(isCanceled) {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { TodoListView } from './todo-rows';
 
 export type TodoViewState = Omit<TodoListView, 'date'> & {
@@ -12,6 +12,8 @@ export type TodoViewState = Omit<TodoListView, 'date'> & {
   retainTodo(todoId: string): void;
 };
 
+export type TodoViewStore = StoreApi<TodoViewState>;
+
 function setMembership(ids: ReadonlySet<string>, id: string, isMember: boolean): Set<string> {
   const nextIds = new Set(ids);
   if (isMember) nextIds.add(id);
@@ -19,16 +21,16 @@ function setMembership(ids: ReadonlySet<string>, id: string, isMember: boolean):
   return nextIds;
 }
 
-function createTodoViewStore(): StoreApi<TodoViewState> {
+function createTodoViewStore(): TodoViewStore {
   return createStore<TodoViewState>((set, get) => ({
     composerGroupId: null,
     collapsedGroupIds: new Set(),
-    expandedGroupIds: new Set(),
+    completedVisibleGroupIds: new Set(),
     retainedTodoIds: new Set(),
     toggleCollapsed: (id) =>
       set(({ collapsedGroupIds: ids }) => ({ collapsedGroupIds: setMembership(ids, id, !ids.has(id)) })),
     toggleCompleted: (id) =>
-      set(({ expandedGroupIds: ids }) => ({ expandedGroupIds: setMembership(ids, id, !ids.has(id)) })),
+      set(({ completedVisibleGroupIds: ids }) => ({ completedVisibleGroupIds: setMembership(ids, id, !ids.has(id)) })),
     expandGroup: (id) => set(({ collapsedGroupIds: ids }) => ({ collapsedGroupIds: setMembership(ids, id, false) })),
     openComposer(id) {
       get().expandGroup(id);
@@ -42,8 +44,8 @@ function createTodoViewStore(): StoreApi<TodoViewState> {
 }
 
 /** What the list shows and hides. Checked ToDos join the completed ones when the user leaves the tab. */
-export function useTodoView(): TodoViewState {
+export function useTodoViewStore(): TodoViewStore {
   const [store] = useState(createTodoViewStore);
   useFocusEffect(useCallback(() => () => store.setState({ retainedTodoIds: new Set() }), [store]));
-  return useStore(store);
+  return store;
 }
