@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
+import { MAX_SNAPSHOT_BYTES, MEBIBYTE } from './backup/contract.ts';
 import { DEFAULT_RATE_LIMITS } from './http/rate-limiter.ts';
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
@@ -47,6 +48,11 @@ const variablesSchema = z.object({
   PORT: portSchema.default(4000),
   TRUST_PROXY: trustProxySchema.default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  MAX_TRANSFER_MIB: z.coerce
+    .number()
+    .int()
+    .min(MAX_SNAPSHOT_BYTES / MEBIBYTE)
+    .default(128),
   AI_BASE_URL: z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' }).optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),

@@ -4,6 +4,7 @@ import { createChatCommentWriter, type CommentWriter } from './ai/comment-writer
 import { COMMENT_TIMEOUT_MS } from './ai/routes.ts';
 import { createSmtpMailer, type Mailer } from './auth/mailer.ts';
 import type { Authenticator } from './auth/sessions.ts';
+import { MEBIBYTE } from './backup/contract.ts';
 import { AppStoreVerifier } from './billing/app-store.ts';
 import { APPLE_ROOT_FINGERPRINT } from './billing/apple-signature.ts';
 import { GooglePlayVerifier } from './billing/google-play.ts';
@@ -24,6 +25,7 @@ export type Dependencies = {
   authSecret: string;
   trustProxy: Config['TRUST_PROXY'];
   rateLimits: RateLimits;
+  maxTransferBytes: number;
   commentTimeoutMs: number;
   operator: Operator;
 };
@@ -69,6 +71,7 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
     authSecret: config.AUTH_SECRET,
     trustProxy: config.TRUST_PROXY,
     rateLimits: { ...DEFAULT_RATE_LIMITS, dailyCommentsPerSubscription: commentQuota },
+    maxTransferBytes: config.MAX_TRANSFER_MIB * MEBIBYTE,
     commentTimeoutMs: COMMENT_TIMEOUT_MS,
     operator: {
       name: config.OPERATOR_NAME,

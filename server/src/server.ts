@@ -12,6 +12,9 @@ const IDLE_CONNECTION_POLL_MS = 50;
 /** Longer than the 60-second idle timeout of common load balancers, so that they close a connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+/** Closes a stalled connection, which would otherwise keep its backup in memory. Longer than any handler's wait. */
+const SOCKET_INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
+
 export type RunningServer = {
   port: number;
   /** Stops listening, waits for the requests in progress, then closes the database pool. */
@@ -24,8 +27,9 @@ export async function startServer(
   { database, logger }: Dependencies,
   address: { host: string | undefined; port: number },
 ): Promise<RunningServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(address);
-  await once(server, 'listening');
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  server.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
+  await once(server.listen(address), 'listening');
 
   const retentionTimer = setInterval(() => {
     deleteExpiredRows(database).catch((error: unknown) => logger.error({ error }, 'Retention job failed'));

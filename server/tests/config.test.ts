@@ -25,6 +25,7 @@ test.for([
   ['AUTH_SECRET', 'short-value'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'true'],
+  ['MAX_TRANSFER_MIB', '63'],
   ['AI_DAILY_QUOTA', 'many'],
   ['GOOGLE_PRIVATE_KEY', EC_KEY],
 ] as const)('refuses an invalid %s without quoting it', ([name, value]) => {

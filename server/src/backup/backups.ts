@@ -62,7 +62,7 @@ export class Backups {
     );
   }
 
-  /** Validates and stores the snapshot. One statement checks the precondition and writes, so one of two racers wins. */
+  /** Validates and stores the snapshot. One statement checks the precondition and writes, so concurrent uploads conflict. */
   async store(upload: Upload): Promise<BackupMetadata> {
     const { userId, uploadId, expectedEtag, snapshotJson } = upload;
     const metadata = describeUpload(upload);
@@ -93,6 +93,15 @@ export class Backups {
     const row = await this.metadataLoader.load(userId);
     if (!row) throw new ApiError('backup_not_found');
     return row.metadata;
+  }
+
+  async getStoredByteCount(userId: string): Promise<number> {
+    const [row] = await this.database
+      .select({ byteCount: sql<number>`octet_length(${backups.gzippedResponse})` })
+      .from(backups)
+      .where(eq(backups.userId, userId));
+    if (!row) throw new ApiError('backup_not_found');
+    return row.byteCount;
   }
 
   async getDownload(userId: string): Promise<{ etag: string; gzippedResponse: Buffer }> {

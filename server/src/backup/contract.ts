@@ -8,7 +8,8 @@ import {
   JSON_BODY_ERRORS,
 } from '../http/contract.ts';
 
-export const MAX_SNAPSHOT_BYTES = 64 * 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
+export const MAX_SNAPSHOT_BYTES = 64 * MEBIBYTE;
 
 export const snapshotSchema = z
   .object({
@@ -59,7 +60,7 @@ export const backupPaths: ZodOpenApiPathsObject = {
       summary: 'Store the snapshot',
       description:
         'Requires premium, and either If-Match or If-None-Match. The body is UTF-8 JSON, plain or with ' +
-        `Content-Encoding: gzip, of at most ${MAX_SNAPSHOT_BYTES / 1024 / 1024} MiB after decompression. ` +
+        `Content-Encoding: gzip, of at most ${MAX_SNAPSHOT_BYTES / MEBIBYTE} MiB after decompression. ` +
         'After a 412, GET /backup/metadata describes the stored backup and gives the `etag` that overwrites it.',
       security: BEARER_SECURITY,
       requestParams: { header: uploadHeadersSchema },
@@ -73,6 +74,7 @@ export const backupPaths: ZodOpenApiPathsObject = {
           'backup_conflict',
           'precondition_required',
           'rate_limited',
+          'server_busy',
           'store_unavailable',
         ),
       },
@@ -86,7 +88,7 @@ export const backupPaths: ZodOpenApiPathsObject = {
       security: BEARER_SECURITY,
       responses: {
         200: { ...describeJsonResponse('The stored backup.', backupSchema), headers: etagHeaderSchema },
-        ...describeErrors('unauthorized', 'backup_not_found', 'rate_limited'),
+        ...describeErrors('unauthorized', 'backup_not_found', 'rate_limited', 'server_busy'),
       },
     },
   },

@@ -22,6 +22,7 @@ export const ERROR_DEFINITIONS = {
   ai_unavailable: { status: 503, description: 'No language model is configured on this server.' },
   mail_unavailable: { status: 503, description: 'The mail server did not accept the message. Retry later.' },
   store_unavailable: { status: 503, description: 'The store could not confirm the subscription. Retry later.' },
+  server_busy: { status: 503, description: 'Too many backups are in transfer. `retryAfterSeconds` is set.' },
   database_unavailable: { status: 503, description: 'The database is unreachable. Retry later.' },
 } as const;
 

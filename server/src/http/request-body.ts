@@ -4,6 +4,7 @@ import express, { type Request } from 'express';
 import type { z } from 'zod';
 import { ApiError } from './api-error.ts';
 import { MAX_JSON_BODY_BYTES } from './contract.ts';
+import { waitForClose } from './response-close.ts';
 
 /**
  * Reads and decompresses an application/json body of at most `maxBytes`. Handlers call it after authorising the
@@ -14,7 +15,9 @@ export async function readJsonBytes(request: Request, maxBytes: number): Promise
     throw new ApiError('unsupported_media_type', { message: 'Expected a body with Content-Type application/json.' });
   }
   try {
-    await promisify(express.raw({ type: 'application/json', limit: maxBytes }))(request, request.res!);
+    const readBody = promisify(express.raw({ type: 'application/json', limit: maxBytes }));
+    // body-parser never calls back if the client disconnects during a compressed body.
+    await Promise.race([readBody(request, request.res!), waitForClose(request.res!)]);
   } catch (error) {
     const { status } = error as { status?: number };
     if (status === 413) throw new ApiError('payload_too_large', { message: `The body exceeds ${maxBytes} bytes.` });
