@@ -206,6 +206,18 @@ test('Back up now opens the paywall for a free user', async ({ openApp, page }) 
   await expect(page.getByRole('dialog')).toContainText('$23.99');
 });
 
+test("signing in brings the account's Premium to a device without a purchase", async ({ openApp, page }) => {
+  await openApp({ plan: 'premium' });
+  const email = await signInAndBackUp(page);
+
+  await openApp({ plan: 'free' });
+  await openAccountScreen(page);
+  await signIn(page, email);
+  await getButton(page, 'Back').last().tap();
+  await page.getByRole('button', { name: 'Hinowa Premium' }).tap();
+  await expect(page.getByText('Premium comes with your account')).toBeVisible();
+});
+
 test('a 401 asks for a new sign-in with the address filled in', async ({ openApp, page }) => {
   await openApp({ plan: 'premium' });
   const email = await signInAndBackUp(page);

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, signIn, stubError } from './support/account';
+import { getButton, signIn, stubError, stubResponse } from './support/account';
 import { expect, test } from './support/fixtures';
 import { createEmailAddress } from './support/mail-inbox';
 
@@ -72,6 +72,35 @@ test('declining consent sends nothing', async ({ openApp, page }) => {
   await getButton(page, 'Cancel').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(paths).not.toContain('/ai');
+});
+
+test('a new provider is named and needs consent again', async ({ openApp, page }) => {
+  await openApp();
+  await writeFirstReview(page);
+  await stubResponse(page, '/ai/provider', 200, { name: 'Example Models' });
+  await getButton(page, 'Regenerate').tap();
+  await expect(page.getByRole('dialog')).toContainText('Example Models');
+});
+
+test('consent cannot be given until the provider is known', async ({ openApp, page }) => {
+  const app = await openApp();
+  await openSignedInReport(page);
+  await app.setOffline(true);
+  await getButton(page, 'Write review').tap();
+  await expect(page.getByRole('dialog')).toContainText('Needs a connection');
+  await expect(getButton(page, 'Agree and continue')).toBeHidden();
+
+  await app.setOffline(false);
+  await getButton(page, 'Try again').tap();
+  await expect(getButton(page, 'Agree and continue')).toBeEnabled();
+});
+
+test('a request above the size limit says that there are too many goals', async ({ openApp, page }) => {
+  await openApp();
+  await writeFirstReview(page);
+  await stubError(page, '/ai', 413, { code: 'payload_too_large' });
+  await getButton(page, 'Regenerate').tap();
+  await expect(page.getByRole('alert')).toContainText('too many goals');
 });
 
 test('a comment is marked when its data changes, until it is regenerated', async ({ openApp, page }) => {

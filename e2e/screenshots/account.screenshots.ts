@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 import {
   getButton,
   openAccountScreen,
@@ -8,23 +7,22 @@ import {
   stubPendingResponse,
   stubResponse,
 } from '../support/account';
-import { defineScreenshots } from '../support/screenshots';
-
-type Context = { page: Page; t: TFunction };
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const EMAIL = 'long.account.address@students.example.ac.jp';
 const BACKUP = { etag: '"1"', lastBackupAt: Date.parse('2027-01-13T14:20+09:00'), blockCount: 1284, formatVersion: 1 };
 const EARLIER_BACKUP = { ...BACKUP, etag: '"2"', lastBackupAt: Date.parse('2027-01-11T21:05+09:00') };
 
-async function openCodeForm({ page, t }: Context) {
+async function openCodeForm({ page, t }: StepContext) {
   await stubResponse(page, '/auth/request', 204);
   await openAccountScreen(page, t);
   await requestSignInCode(page, EMAIL, t);
 }
 
-const enterCode = ({ page, t }: Context) => page.getByRole('textbox', { name: t('account.code.label') }).fill('482913');
+const enterCode = ({ page, t }: StepContext) =>
+  page.getByRole('textbox', { name: t('account.code.label') }).fill('482913');
 
-async function signIn(context: Context, cloudBackup: typeof BACKUP | null = null) {
+async function signIn(context: StepContext, cloudBackup: typeof BACKUP | null = null) {
   const { page } = context;
   await stubResponse(page, '/auth/verify', 200, { token: 'token', userId: 'user' });
   await stubResponse(page, '/backup', 200, BACKUP);
@@ -34,18 +32,23 @@ async function signIn(context: Context, cloudBackup: typeof BACKUP | null = null
   await enterCode(context);
 }
 
-async function backUp(context: Context) {
+async function backUp(context: StepContext) {
   await signIn(context);
   await context.page.getByText(context.t('backup.restoreRow')).waitFor();
 }
 
-async function openRestoreConfirmation(context: Context) {
+async function openRestoreConfirmation(context: StepContext) {
   await signIn(context, EARLIER_BACKUP);
   await getButton(context.page, context.t('backup.restoreRow')).tap();
 }
 
+async function openSignOutConfirmation(context: StepContext) {
+  await signIn(context);
+  await getButton(context.page, context.t('account.signOut.confirmLabel')).tap();
+}
+
 function backUpAgain(stub: (page: Page) => Promise<unknown>) {
-  return async (context: Context) => {
+  return async (context: StepContext) => {
     await backUp(context);
     await stub(context.page);
     await getButton(context.page, context.t('backup.upload')).tap();
@@ -54,6 +57,12 @@ function backUpAgain(stub: (page: Page) => Promise<unknown>) {
 
 defineScreenshots('account', {
   'signed-out': { plan: 'free', steps: ({ page, t }) => openAccountScreen(page, t) },
+  email: {
+    async steps({ page, t }) {
+      await openAccountScreen(page, t);
+      await getButton(page, t('account.signIn')).tap();
+    },
+  },
   'email-invalid': {
     async steps({ page, t }) {
       await openAccountScreen(page, t);
@@ -79,6 +88,28 @@ defineScreenshots('account', {
     plan: 'premium',
     steps: backUpAgain((page) => stubResponse(page, '/backup/metadata', 200, EARLIER_BACKUP)),
   },
+  'other-account': {
+    plan: 'premium',
+    async steps(context) {
+      const { page, t } = context;
+      await openSignOutConfirmation(context);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('account.signOut.confirmLabel') })
+        .tap();
+      await stubResponse(page, '/auth/verify', 200, { token: 'other-token', userId: 'other-user' });
+      await requestSignInCode(page, 'other@example.com', t);
+      await enterCode(context);
+    },
+  },
+  'overwrite-confirmation': {
+    plan: 'premium',
+    async steps(context) {
+      await signIn(context, EARLIER_BACKUP);
+      await getButton(context.page, context.t('backup.conflict.keepDevice')).tap();
+    },
+  },
+  'sign-out-confirmation': { steps: openSignOutConfirmation },
   'restore-confirmation': { steps: openRestoreConfirmation },
   restoring: {
     async steps(context) {

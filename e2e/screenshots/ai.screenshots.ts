@@ -1,11 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-import type { Language } from '@/domain/language';
 import { getButton, stubError, stubPendingResponse, stubResponse } from '../support/account';
-import type { AppDriver } from '../support/app-driver';
-import { defineScreenshots } from '../support/screenshots';
-
-type Context = { page: Page; app: AppDriver; t: TFunction; language: Language };
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const COMMENTS = {
   en: 'You started early and stopped work on time. Side project fell 30 minutes short; a slightly longer block tomorrow would cover it.',
@@ -20,12 +15,12 @@ async function scrollToHeading(page: Page, name: string) {
   await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-async function openReview({ page, t }: Context) {
+async function openReview({ page, t }: StepContext) {
   await page.getByRole('tab', { name: t('common.tabs.Reports') }).tap();
   await scrollToHeading(page, t('ai.reviewTitle'));
 }
 
-async function openGoal({ page, t }: Context) {
+async function openGoal({ page, t }: StepContext) {
   await getButton(page, t('goals.title')).tap();
   await page
     .getByRole('button', { name: /At least 2h|2時間以上/ })
@@ -34,19 +29,25 @@ async function openGoal({ page, t }: Context) {
   await scrollToHeading(page, t('goals.obstacles.title'));
 }
 
-async function generateComment({ page, app, t, language }: Context, buttonName: string) {
-  await stubResponse(page, '/ai', 200, { text: COMMENTS[language] });
+async function openConsent({ page, app }: StepContext, buttonName: string) {
+  await stubResponse(page, '/ai/provider', 200, { name: 'Example Models, Inc.' });
   await app.setOffline(false);
   await getButton(page, buttonName).tap();
+}
+
+async function generateComment(context: StepContext, buttonName: string) {
+  const { page, t, language } = context;
+  await stubResponse(page, '/ai', 200, { text: COMMENTS[language] });
+  await openConsent(context, buttonName);
   await getButton(page, t('ai.consent.agree')).tap();
   await page.getByText(COMMENTS[language]).waitFor();
 }
 
 /** Writes a review, runs `steps`, and brings the card into view. */
-function createReviewState(steps?: (context: Context) => Promise<unknown>) {
+function createReviewState(steps?: (context: StepContext) => Promise<unknown>) {
   return {
     ...SUBSCRIBER,
-    async steps(context: Context) {
+    async steps(context: StepContext) {
       await openReview(context);
       await generateComment(context, context.t('ai.action.available'));
       await steps?.(context);
@@ -55,7 +56,7 @@ function createReviewState(steps?: (context: Context) => Promise<unknown>) {
   };
 }
 
-function createRegenerationState(prepare: (context: Context) => Promise<unknown>) {
+function createRegenerationState(prepare: (context: StepContext) => Promise<unknown>) {
   return createReviewState(async (context) => {
     await prepare(context);
     await getButton(context.page, context.t('ai.regenerate')).tap();
@@ -67,7 +68,15 @@ defineScreenshots('ai', {
   locked: { plan: 'free', steps: openReview },
   'signed-out': { plan: 'premium', steps: openReview },
   available: { ...SUBSCRIBER, steps: openReview },
+  'no-data': { ...SUBSCRIBER, scenario: 'empty', steps: openReview },
   consent: {
+    ...SUBSCRIBER,
+    async steps(context) {
+      await openReview(context);
+      await openConsent(context, context.t('ai.action.available'));
+    },
+  },
+  'consent-offline': {
     ...SUBSCRIBER,
     async steps(context) {
       await openReview(context);

@@ -1,3 +1,4 @@
+import { stubPendingResponse, stubResponse } from '../support/account';
 import { defineScreenshots, type StepContext } from '../support/screenshots';
 import { openSettings } from '../support/settings';
 
@@ -20,7 +21,26 @@ defineScreenshots('subscription', {
   trial: { steps: openSubscription },
   free: { plan: 'free', steps: openSubscription },
   premium: { plan: 'premium', steps: openSubscription },
+  'account-premium': {
+    plan: 'free',
+    signedIn: true,
+    offline: true,
+    async steps(context) {
+      const entitlement = { premium: true, expiresAt: Date.parse('2027-12-01') };
+      await stubResponse(context.page, '/billing/entitlement', 200, entitlement);
+      await stubPendingResponse(context.page, '/backup/metadata');
+      await context.app.relaunch({ offline: false });
+      await openSubscription(context);
+    },
+  },
   paywall: { steps: openPaywall },
+  'paywall-trial-ended': {
+    plan: 'free',
+    async steps({ page, t }) {
+      await page.getByRole('tab', { name: t('common.tabs.Todo') }).tap();
+      await page.getByRole('checkbox').first().tap();
+    },
+  },
   'paywall-loading': {
     async steps(context) {
       await context.app.suspendPlans();
@@ -30,7 +50,7 @@ defineScreenshots('subscription', {
   'paywall-unavailable': { purchaseResult: 'unavailable', steps: openPaywall },
   'paywall-purchasing': {
     async steps(context) {
-      await context.page.route('**/billing/verify', () => {});
+      await stubPendingResponse(context.page, '/billing/verify');
       await startPurchase(context);
     },
   },

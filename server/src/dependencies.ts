@@ -76,7 +76,7 @@ export function createDependencies(config: Config, logger: Logger): Dependencies
     operator: {
       name: config.OPERATOR_NAME,
       contactEmail: config.CONTACT_EMAIL,
-      aiProviderName: config.AI_PROVIDER_NAME,
+      aiProviderName: config.AI_PROVIDER_NAME ?? config.OPERATOR_NAME,
     },
   };
 }

@@ -27,7 +27,7 @@ export type AiRequestInput = {
   dayStartHour: number;
 };
 
-/** The server's limit on each list. */
+/** The server's limit on `minutesByCategory`. */
 const MAX_ENTRY_COUNT = 200;
 const MERGED_ENTRY_NAME = 'Other categories';
 
@@ -100,7 +100,7 @@ function summarizeGoals({
   categories,
   dayStartHour,
 }: AiRequestInput): AiRequest['goalResults'] {
-  return goalHistories.slice(0, MAX_ENTRY_COUNT).map(({ goal, outcomes }) => {
+  return goalHistories.map(({ goal, outcomes }) => {
     const clockOffset = isTimeOfDayType(goal.type) ? dayStartHour * MINUTES_PER_HOUR : 0;
     const meanActual = calculateMeanActual(outcomes);
     const { applicableCount, metCount } = calculateGoalStatistics(outcomes);

@@ -69,6 +69,8 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
     deleteAccount: () => sendRequest((options) => client.DELETE('/account', options)),
     verifyReceipt: (body: ApiSchemas['Receipt']) =>
       sendRequest((options) => client.POST('/billing/verify', { ...options, body })),
+    getEntitlement: () => sendRequest((options) => client.GET('/billing/entitlement', options)),
+    getAiProvider: () => sendRequest((options) => client.GET('/ai/provider', options)),
     generateComment: (body: ApiSchemas['AiCommentRequest'], language: Language) =>
       sendRequest((options) => client.POST('/ai', { ...options, params: getLanguageParameters(language), body })),
     reportComment: (body: ApiSchemas['AiCommentReport']) =>

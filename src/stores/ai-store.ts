@@ -19,8 +19,13 @@ import { assertFeatureAccess } from './store-dependencies';
 export type AiState = {
   /** The request that `generateComment` would send now. */
   readRequest(subject: AiSubject): Promise<AiRequest>;
-  /** Replaces the subject's cached comment. A failure keeps it. */
-  generateComment(subject: AiSubject, language: Language): Promise<void>;
+  getProviderName(): Promise<string>;
+  grantConsent(providerName: string): Promise<void>;
+  /**
+   * Replaces the subject's cached comment. A failure keeps it. `needsConsent` means that nothing was sent, because the
+   * user has not agreed to the server's current provider.
+   */
+  generateComment(subject: AiSubject, language: Language): Promise<'generated' | 'needsConsent'>;
   /** Sends the comment to the operator, then deletes it from this device. */
   reportComment(comment: AiComment, reason: AiReportReason): Promise<void>;
 };
@@ -51,12 +56,21 @@ export function createAiStore(dependencies: OnlineDependencies): AiStore {
     return buildAiRequest({ ...input, previousDays, goalHistories: listGoalHistories(days, today) });
   }
 
+  async function getProviderName(): Promise<string> {
+    return (await api.getAiProvider()).name;
+  }
+
   return createStore<AiState>(() => ({
     readRequest,
+    getProviderName,
+
+    grantConsent: (providerName) =>
+      settingsStore.getState().updateSettings({ hasAiConsent: true, aiConsentProviderName: providerName }),
 
     async generateComment(subject, language) {
       assertFeatureAccess('aiComment', dependencies);
-      if (!settingsStore.getState().settings.hasAiConsent) throw new Error('generateComment requires hasAiConsent');
+      const { hasAiConsent, aiConsentProviderName } = settingsStore.getState().settings;
+      if (!hasAiConsent || aiConsentProviderName !== (await getProviderName())) return 'needsConsent';
       const request = await readRequest(subject);
       const { text } = await subscriptionStore
         .getState()
@@ -75,6 +89,7 @@ export function createAiStore(dependencies: OnlineDependencies): AiStore {
         if (cachedComment) await deleteAiComment(transaction, cachedComment.id);
         await insertRows(transaction, 'aiComments', [comment]);
       });
+      return 'generated';
     },
 
     async reportComment({ id, kind, text }, reason) {

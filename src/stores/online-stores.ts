@@ -24,7 +24,7 @@ export async function createOnlineStores(dependencies: StoreDependencies): Promi
     getToken: () => sessionStore.getState().token,
     onUnauthorized: sessionStore.getState().expireSession,
   });
-  const subscriptionStore = createSubscriptionStore(dependencies, api);
+  const subscriptionStore = createSubscriptionStore(dependencies, api, sessionStore);
   const onlineDependencies = { ...dependencies, api, sessionStore, subscriptionStore };
 
   return {

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { NO_PREMIUM_SETTINGS } from '@/domain/account-settings';
 import { createBackupLink } from '@/domain/backup';
 import type { StoreDependencies } from './store-dependencies';
 
@@ -43,7 +44,11 @@ export async function createSessionStore({ services, settingsStore }: StoreDepen
     },
 
     async endSession() {
-      await updateSettings({ userId: null, email: null });
+      await updateSettings(({ isPremiumFromAccount }) => ({
+        userId: null,
+        email: null,
+        ...(isPremiumFromAccount && NO_PREMIUM_SETTINGS),
+      }));
       set({ status: 'signedOut', token: null });
       await tokenStorage.clear();
     },

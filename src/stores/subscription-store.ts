@@ -1,8 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/api-client';
 import { isApiError } from '@/api/api-error';
-import type { Entitlement } from '@/domain/premium';
+import { NO_PREMIUM_SETTINGS } from '@/domain/account-settings';
+import { isPremiumActive, type Entitlement } from '@/domain/premium';
+import type { Settings } from '@/domain/settings';
 import { BillingError, type Plan, type Receipt } from '@/platform/billing';
+import type { SessionStore } from './session-store';
 import type { StoreDependencies } from './store-dependencies';
 
 /** The actions store the entitlement in the settings. They reject with a `BillingError`, which changes nothing. */
@@ -13,7 +16,10 @@ export type SubscriptionState = {
   purchase(planId: string): Promise<Entitlement>;
   /** May prompt for the store's credentials. Resolves to the store's answer. */
   restore(): Promise<Entitlement>;
-  /** Verifies the purchase again, which also links it to the signed-in account. Never rejects. */
+  /**
+   * Verifies the purchase again, which also links it to the signed-in account. Without a purchase, uses that account's
+   * subscription. Never rejects.
+   */
   refresh(): Promise<void>;
   /** Sends a request that needs premium. If the server knows no subscription, links it and sends once more. */
   sendPremiumRequest<Result>(send: () => Promise<Result>): Promise<Result>;
@@ -27,6 +33,7 @@ export type SubscriptionStore = StoreApi<SubscriptionState>;
 export function createSubscriptionStore(
   { services, settingsStore }: StoreDependencies,
   api: ApiClient,
+  sessionStore: SessionStore,
 ): SubscriptionStore {
   const { updateSettings } = settingsStore.getState();
   const billing = services.createBilling(verifyReceipt);
@@ -40,7 +47,7 @@ export function createSubscriptionStore(
 
   function grantPremium({ expiresAt }: Entitlement): Promise<void> {
     grantCount += 1;
-    return updateSettings({ premium: true, premiumExpiresAt: expiresAt });
+    return updateSettings({ premium: true, premiumExpiresAt: expiresAt, isPremiumFromAccount: false });
   }
 
   /**
@@ -55,7 +62,24 @@ export function createSubscriptionStore(
     // A purchase that completed during the request is newer than this answer.
     if (entitlement === null || grantCount !== initialGrantCount) return;
     if (entitlement.premium) await grantPremium(entitlement);
-    else await updateSettings({ premium: false, premiumExpiresAt: null, premiumReceipt: null });
+    else await updateSettings(NO_PREMIUM_SETTINGS);
+  }
+
+  function hasStorePremium(settings: Settings): boolean {
+    return !settings.isPremiumFromAccount && isPremiumActive(settings, services.clock.getNow());
+  }
+
+  /** Follows a subscription that another device linked to the account, such as one from the other platform's store. */
+  async function refreshAccountPremium(): Promise<void> {
+    const { settings } = settingsStore.getState();
+    if (sessionStore.getState().status !== 'signedIn' || hasStorePremium(settings)) return;
+    const { premium, expiresAt } = await api.getEntitlement();
+    await updateSettings((current) => {
+      // A sign-out or a purchase during the request is newer than this answer.
+      if (current.userId !== settings.userId || hasStorePremium(current)) return {};
+      if (premium) return { premium, premiumExpiresAt: expiresAt, premiumReceipt: null, isPremiumFromAccount: true };
+      return current.isPremiumFromAccount ? NO_PREMIUM_SETTINGS : {};
+    });
   }
 
   async function saveEntitlement<Result extends Entitlement | null>(entitlement: Result): Promise<Result> {
@@ -76,16 +100,19 @@ export function createSubscriptionStore(
     purchase: (planId) => billing.purchase(planId).then(saveEntitlement, recordFailure),
     restore: () => billing.restore().then(saveEntitlement, recordFailure),
     // The next launch or foreground repeats a check that failed.
-    refresh: () => billing.refresh().then(saveEntitlement, recordFailure).then(ignoreResult, ignoreResult),
+    async refresh() {
+      await billing.refresh().then(saveEntitlement, recordFailure).catch(ignoreError);
+      await refreshAccountPremium().catch(ignoreError);
+    },
     sendPremiumRequest: (send) =>
       send().catch(async (error: unknown) => {
         if (!isApiError(error, 'premium_required')) throw error;
         await get().refresh();
         return send();
       }),
-    observePurchases: () => billing.subscribe((entitlement) => void saveEntitlement(entitlement).catch(ignoreResult)),
+    observePurchases: () => billing.subscribe((entitlement) => void saveEntitlement(entitlement).catch(ignoreError)),
   }));
   return store;
 }
 
-function ignoreResult(): void {}
+function ignoreError(): void {}

@@ -10,7 +10,7 @@ type ResponseBody<Operation> = Operation extends { responses: { 200: infer Body 
 type RouteRequest<Operation> = { body: RequestBody<Operation>; headers: Headers; userId: string };
 
 export const SIGN_IN_CODE = '123456';
-const PUBLIC_PATHS: (keyof paths)[] = ['/auth/request', '/auth/verify', '/billing/verify'];
+const PUBLIC_PATHS: (keyof paths)[] = ['/auth/request', '/auth/verify', '/billing/verify', '/ai/provider'];
 
 export function createMockApiState() {
   return {
@@ -22,6 +22,7 @@ export function createMockApiState() {
     dropsNextUploadResponse: false,
 
     entitlement: { premium: true, expiresAt: Date.parse('2028-01-13') } as ApiSchemas['Entitlement'],
+    aiProviderName: 'Example Models',
     subscriberId: null as string | null,
     backups: new Map<string, ApiSchemas['Backup'] & { uploadId: string | null }>(),
     requests: [] as { route: string; headers: Headers; text: string }[],
@@ -78,6 +79,10 @@ export function createHandlers(state: MockApiState): HttpHandler[] {
       if (userId && state.entitlement.premium) state.subscriberId = userId;
       return state.entitlement;
     }),
+    defineRoute('get', '/billing/entitlement', ({ userId }) =>
+      userId === state.subscriberId ? state.entitlement : { premium: false, expiresAt: null },
+    ),
+    defineRoute('get', '/ai/provider', () => ({ name: state.aiProviderName })),
     defineRoute('post', '/ai', ({ body, userId }) =>
       userId === state.subscriberId
         ? { text: `Comment on ${body.periodKey}` }

@@ -1,5 +1,6 @@
 import { createStores } from '@/stores/create-stores';
 import { readSnapshot } from '../fixtures/snapshots';
+import { SIGN_IN_CODE } from '../msw/handlers';
 import { createSignedInStores, EMAIL, setUpMockApi } from '../msw/mock-api';
 import { createTestServices, createTestStores } from '../support/test-services';
 
@@ -12,9 +13,10 @@ test('a session survives a relaunch', async () => {
 });
 
 test('signing in links the subscription to the account', async () => {
-  const { accountStore } = await createTestStores({ plan: 'premium' });
-  await accountStore.getState().signIn(EMAIL, '123456');
-  while (mockApi.subscriberId === null) await new Promise((resolve) => setTimeout(resolve));
+  const { accountStore, subscriptionStore } = await createTestStores({ plan: 'premium' });
+  const refresh = jest.spyOn(subscriptionStore.getState(), 'refresh');
+  await accountStore.getState().signIn(EMAIL, SIGN_IN_CODE);
+  await refresh.mock.results[0]?.value;
   expect(mockApi.subscriberId).toBe(EMAIL);
 });
 

@@ -27,7 +27,7 @@ const findComment = ({ databaseStore }: Stores, subject: AiSubject) =>
 
 async function createConsentingStores(options?: TestOptions) {
   const stores = await createSignedInStores({ scenario: 'demo', ...options });
-  await stores.settingsStore.getState().updateSettings({ hasAiConsent: true });
+  await stores.aiStore.getState().grantConsent(mockApi.aiProviderName);
   return stores;
 }
 
@@ -72,6 +72,16 @@ describe('requests', () => {
     const { minutesByCategory } = await stores.aiStore.getState().readRequest(DAY);
     expect(minutesByCategory).toHaveLength(200);
     expect(minutesByCategory.reduce((total, { minutes }) => total + minutes, 0)).toBe(1440);
+  });
+
+  test('hold every one of 250 goals', async () => {
+    const stores = await createConsentingStores({ scenario: 'empty' });
+    const snapshot = loadSnapshotV1();
+    const goal = { ...snapshot.data.goalRevisions[1]!, active: true, deleted: false };
+    snapshot.data.goalRevisions = Array.from({ length: 250 }, (_, index) => ({ ...goal, id: `goal-${index}` }));
+    await restoreSnapshot(stores, { userId: 'user', etag: '"1"', lastBackupAt: 1, snapshot });
+
+    expect((await stores.aiStore.getState().readRequest(DAY)).goalResults).toHaveLength(250);
   });
 
   test('describe a day, with goal times on the clock', async () => {
@@ -124,7 +134,21 @@ describe('requests', () => {
   });
 
   test('are not sent without consent', async () => {
-    await expect(generateComment(await createSignedInStores(), DAY)).rejects.toThrow('hasAiConsent');
+    expect(await generateComment(await createSignedInStores(), DAY)).toBe('needsConsent');
+    expect(mockApi.listRequests('POST /ai')).toEqual([]);
+  });
+
+  test('are not sent after consent is withdrawn', async () => {
+    const stores = await createConsentingStores();
+    await stores.settingsStore.getState().updateSettings({ hasAiConsent: false });
+    expect(await generateComment(stores, DAY)).toBe('needsConsent');
+    expect(mockApi.listRequests('POST /ai')).toEqual([]);
+  });
+
+  test('are not sent to another provider than the one agreed to', async () => {
+    const stores = await createConsentingStores();
+    mockApi.aiProviderName = 'Other Models';
+    expect(await generateComment(stores, DAY)).toBe('needsConsent');
     expect(mockApi.listRequests('POST /ai')).toEqual([]);
   });
 

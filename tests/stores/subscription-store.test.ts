@@ -1,7 +1,8 @@
+import { http } from 'msw';
 import type { Billing, VerifyReceipt } from '@/platform/billing';
 import { createStores, type Stores } from '@/stores/create-stores';
-import { setUpMockApi } from '../msw/mock-api';
-import { createTestStores } from '../support/test-services';
+import { createSignedInStores, EMAIL, setUpMockApi } from '../msw/mock-api';
+import { createTestStores, TEST_API_URL } from '../support/test-services';
 
 const mockApi = setUpMockApi();
 const NO_ENTITLEMENT = { premium: false, expiresAt: null };
@@ -118,4 +119,62 @@ test('a late answer about an old receipt does not revoke a new purchase', async 
   const { refresh, purchase } = stores.subscriptionStore.getState();
   await Promise.all([refresh(), purchase('yearly')]);
   expect(isPremium(stores)).toBe(true);
+});
+
+describe('a subscription that another device linked to the account', () => {
+  const refresh = ({ subscriptionStore }: Stores) => subscriptionStore.getState().refresh();
+
+  function signInWithoutPurchase() {
+    mockApi.subscriberId = EMAIL;
+    return createSignedInStores({ plan: 'free' });
+  }
+
+  test('grants premium at sign-in', async () => {
+    expect((await signInWithoutPurchase()).settingsStore.getState().settings).toMatchObject({
+      premium: true,
+      premiumExpiresAt: mockApi.entitlement.expiresAt,
+    });
+  });
+
+  test("grants premium while this device's store is unavailable", async () => {
+    const stores = await createSignedInStores({ plan: 'free' });
+    stores.services.appStore.setPurchaseResult('unavailable');
+    mockApi.subscriberId = EMAIL;
+    await refresh(stores);
+    expect(isPremium(stores)).toBe(true);
+  });
+
+  test('keeps premium while the server is unreachable', async () => {
+    const stores = await signInWithoutPurchase();
+    mockApi.isOffline = true;
+    await refresh(stores);
+    expect(isPremium(stores)).toBe(true);
+  });
+
+  test('ends when it moves to another account', async () => {
+    const stores = await signInWithoutPurchase();
+    mockApi.subscriberId = 'other@example.com';
+    await refresh(stores);
+    expect(isPremium(stores)).toBe(false);
+  });
+
+  test('ends at sign-out', async () => {
+    const stores = await signInWithoutPurchase();
+    await stores.accountStore.getState().signOut();
+    expect(isPremium(stores)).toBe(false);
+  });
+
+  test('is not granted by an answer that arrives after the sign-out', async () => {
+    const stores = await signInWithoutPurchase();
+    mockApi.overrideHandlers(http.get(`${TEST_API_URL}/billing/entitlement`, stores.accountStore.getState().signOut));
+    await refresh(stores);
+    expect(isPremium(stores)).toBe(false);
+  });
+
+  test('is replaced by a purchase on this device, which outlasts the sign-out', async () => {
+    const stores = await signInWithoutPurchase();
+    await stores.subscriptionStore.getState().purchase('yearly');
+    await stores.accountStore.getState().signOut();
+    expect(isPremium(stores)).toBe(true);
+  });
 });

@@ -95,7 +95,7 @@ export const commentRequestSchema = z
         'At most 200 entries. Include the entry for unrecorded time: the server derives the number of counted days ' +
           'from the sum of `minutes` (and of `previousMinutes`), so a period in progress is compared per day.',
       ),
-    goalResults: z.array(goalResultSchema).max(200).describe('At most 200 entries; exactly one for `bottleneck`.'),
+    goalResults: z.array(goalResultSchema).describe('Every goal of the period; exactly one for `bottleneck`.'),
     mood: moodCountsSchema,
   })
   .refine(({ kind, periodKey }) => PERIOD_KEY_SCHEMAS[kind].safeParse(periodKey).success, {
@@ -113,6 +113,10 @@ export type CommentRequest = z.infer<typeof commentRequestSchema>;
 const commentSchema = z
   .object({ text: z.string().describe(`Plain text of at most ${MAX_COMMENT_LENGTH} characters.`) })
   .meta({ id: 'AiComment' });
+
+const providerSchema = z
+  .object({ name: z.string().describe('The company that runs the language model.') })
+  .meta({ id: 'AiProvider' });
 
 export const commentReportSchema = z
   .strictObject({
@@ -151,6 +155,14 @@ export const aiPaths: ZodOpenApiPathsObject = {
           'store_unavailable',
         ),
       },
+    },
+  },
+  '/ai/provider': {
+    get: {
+      operationId: 'getAiProvider',
+      summary: 'Name the recipient of AI requests',
+      description: 'Works signed out. The app shows the name when it asks for consent, and asks again when it changes.',
+      responses: { 200: describeJsonResponse('The provider.', providerSchema), ...describeErrors() },
     },
   },
   '/ai/reports': {

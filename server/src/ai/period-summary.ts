@@ -1,8 +1,10 @@
 import type { Language } from '../http/language.ts';
 import { MINUTES_PER_DAY, type CategoryMinutes, type CommentRequest, type GoalResult } from './contract.ts';
 
-/** Keeps the prompt inside a small model's context. The longest categories and the least met goals are kept. */
-const MAX_LISTED_ENTRIES = 15;
+/** These keep the prompt inside a small model's context. */
+const MAX_CATEGORY_COUNT = 15;
+const LEAST_MET_GOAL_COUNT = 10;
+const MOST_MET_GOAL_COUNT = 5;
 
 const WEEKDAY_NAMES = {
   en: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
@@ -45,6 +47,8 @@ export type PeriodSummary = {
   categories: (TimeUse & { name: string })[];
   unrecorded?: TimeUse;
   goals: GoalSummary[];
+  /** Absent when `goals` is complete. */
+  unlistedGoalCount?: number;
   mood: CommentRequest['mood'];
 };
 
@@ -110,6 +114,15 @@ function getSuccessRate({ metCount, applicableCount }: GoalResult): number {
   return applicableCount === 0 ? 1 : metCount / applicableCount;
 }
 
+/** Returns the least met first. A long list keeps both ends, because a review names the best and the worst result. */
+function selectGoals(goals: GoalResult[]): GoalResult[] {
+  const sortedGoals = goals.toSorted((first, second) => getSuccessRate(first) - getSuccessRate(second));
+  if (goals.length <= LEAST_MET_GOAL_COUNT + MOST_MET_GOAL_COUNT) return sortedGoals;
+  return sortedGoals
+    .filter(({ applicableCount }) => applicableCount > 0)
+    .filter((_goal, index, { length }) => index < LEAST_MET_GOAL_COUNT || index >= length - MOST_MET_GOAL_COUNT);
+}
+
 export function summarizePeriod(request: CommentRequest, language: Language): PeriodSummary {
   const entries = request.minutesByCategory;
   const days = {
@@ -117,19 +130,18 @@ export function summarizePeriod(request: CommentRequest, language: Language): Pe
     previous: countDays(entries.map((entry) => entry.previousMinutes ?? 0)),
   };
   const unrecorded = entries.find((entry) => entry.category === null);
+  const goals = selectGoals(request.goalResults);
   return {
     period: request.periodKey,
     dayCount: days.current,
     categories: entries
       .filter((entry) => entry.category !== null && (entry.minutes > 0 || (entry.previousMinutes ?? 0) > 0))
       .toSorted((first, second) => second.minutes - first.minutes)
-      .slice(0, MAX_LISTED_ENTRIES)
+      .slice(0, MAX_CATEGORY_COUNT)
       .map((entry) => ({ name: entry.category!, ...summarizeTimeUse(entry, days, language) })),
     unrecorded: unrecorded && summarizeTimeUse(unrecorded, days, language),
-    goals: request.goalResults
-      .toSorted((first, second) => getSuccessRate(first) - getSuccessRate(second))
-      .slice(0, MAX_LISTED_ENTRIES)
-      .map((goal) => summarizeGoal(goal, language)),
+    goals: goals.map((goal) => summarizeGoal(goal, language)),
+    unlistedGoalCount: request.goalResults.length - goals.length || undefined,
     mood: request.mood,
   };
 }

@@ -50,6 +50,10 @@ export function addAiRoutes(router: IRouter, context: RouteContext): void {
     response.json({ text });
   });
 
+  router.get('/ai/provider', (_request, response) => {
+    response.json({ name: context.operator.aiProviderName });
+  });
+
   router.post('/ai/reports', async (request, response) => {
     const { userId } = await authenticator.requireSession(request);
     const report = await readJsonBody(request, commentReportSchema);

@@ -51,4 +51,16 @@ export const billingPaths: ZodOpenApiPathsObject = {
       },
     },
   },
+  '/billing/entitlement': {
+    get: {
+      operationId: 'getEntitlement',
+      summary: 'Read what the subscription linked to the account grants',
+      description: 'For a device whose own store has no purchase. A store outage gives 503, never `premium: false`.',
+      security: BEARER_SECURITY,
+      responses: {
+        200: describeJsonResponse('The current state of the subscription, if any.', entitlementSchema),
+        ...describeErrors('unauthorized', 'rate_limited', 'store_unavailable'),
+      },
+    },
+  },
 };

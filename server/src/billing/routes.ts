@@ -11,4 +11,10 @@ export function addBillingRoutes(router: IRouter, { authenticator, rateLimiter, 
     const receipt = await readJsonBody(request, receiptSchema);
     response.json(await subscriptions.verifyReceipt(receipt, session?.userId));
   });
+
+  router.get('/billing/entitlement', async (request, response) => {
+    const { userId } = await authenticator.requireSession(request);
+    await rateLimiter.consume('entitlementRequestsPerUser', userId);
+    response.json(await subscriptions.getEntitlement(userId));
+  });
 }

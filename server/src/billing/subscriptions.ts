@@ -26,6 +26,10 @@ function isRecheckDue({ expiresAt, recheckAt }: SubscriptionRow): boolean {
   return recheckAt <= now || (expiresAt !== null && expiresAt <= now);
 }
 
+function toEntitlement(expiresAt: Date | null): Entitlement {
+  return { premium: expiresAt !== null, expiresAt: expiresAt?.getTime() ?? null };
+}
+
 /** Links store subscriptions to accounts, and decides whether an account is premium. */
 export class Subscriptions {
   constructor(
@@ -47,24 +51,35 @@ export class Subscriptions {
     const subscription = successor ? await verifier.refreshSubscription(successor) : presented;
 
     await this.saveSubscription(platform, subscription, userId);
-    const { expiresAt } = getAccessColumns(subscription);
-    return { premium: expiresAt !== null, expiresAt: expiresAt?.getTime() ?? null };
+    return toEntitlement(getAccessColumns(subscription).expiresAt);
+  }
+
+  async getEntitlement(userId: string): Promise<Entitlement> {
+    return toEntitlement((await this.findActiveSubscription(userId))?.expiresAt ?? null);
   }
 
   /** Returns the id of the user's active subscription. Throws `premium_required` or `store_unavailable` if none. */
   async requirePremium(userId: string): Promise<string> {
+    const subscription = await this.findActiveSubscription(userId);
+    if (!subscription) throw new ApiError('premium_required');
+    return subscription.id;
+  }
+
+  /** Throws `store_unavailable` if the answer depends on a store that cannot give it. */
+  private async findActiveSubscription(userId: string): Promise<SubscriptionRow | undefined> {
     const rows = await this.database
       .select()
       .from(subscriptions)
       .where(eq(subscriptions.userId, userId))
       .orderBy(subscriptions.id);
     const confirmed = rows.find((row) => grantsAccess(row) && !isRecheckDue(row));
-    if (confirmed) return confirmed.id;
+    if (confirmed) return confirmed;
 
     const results = await Promise.allSettled(rows.filter(isRecheckDue).map((row) => this.recheckSubscription(row)));
     const active = results.filter((result) => result.status === 'fulfilled').find(({ value }) => grantsAccess(value));
-    if (active) return active.value.id;
-    throw results.find((result) => result.status === 'rejected')?.reason ?? new ApiError('premium_required');
+    const failure = results.find((result) => result.status === 'rejected');
+    if (!active && failure) throw failure.reason;
+    return active?.value;
   }
 
   private async recheckSubscription(row: SubscriptionRow): Promise<SubscriptionRow> {

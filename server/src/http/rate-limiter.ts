@@ -12,6 +12,7 @@ export const DEFAULT_RATE_LIMITS = {
   codeRequestsPerClient: { maxCount: 60, windowMs: HOUR_MS },
   codeVerificationsPerClient: { maxCount: 300, windowMs: HOUR_MS },
   receiptVerificationsPerClient: { maxCount: 600, windowMs: HOUR_MS },
+  entitlementRequestsPerUser: { maxCount: 120, windowMs: HOUR_MS },
   uploadsPerUser: { maxCount: 120, windowMs: HOUR_MS },
   downloadsPerUser: { maxCount: 60, windowMs: HOUR_MS },
   commentRequestsPerUser: { maxCount: 120, windowMs: HOUR_MS },

@@ -6,7 +6,7 @@ export const accountDeletionPage: PageTranslations = {
     sections: [
       [
         'In the app',
-        'Open Settings, go to your account and choose “Delete account”. This takes effect at once and cannot be undone.',
+        'In Settings, open “Account and backup” and choose “Delete account”. This takes effect at once and cannot be undone.',
       ],
       [
         'Without the app',
@@ -27,15 +27,15 @@ export const accountDeletionPage: PageTranslations = {
     sections: [
       [
         'アプリから削除する',
-        '「設定」からアカウント画面を開き、「アカウントを削除」を選んでください。すぐに削除され、元に戻すことはできません。',
+        '「設定」の「アカウントとバックアップ」を開き、「アカウントを削除」を選んでください。すぐに削除され、元に戻すことはできません。',
       ],
       [
         'アプリを使わずに削除する',
-        `サインインに使用しているメールアドレスから ${contactEmail} までご連絡ください。${name}がご本人に確認のうえ削除します。`,
+        `ログインに使用しているメールアドレスから ${contactEmail} までご連絡ください。${name}がご本人に確認のうえ削除します。`,
       ],
       [
         '削除されるもの',
-        'メールアドレス、すべての端末のサインイン情報、クラウドバックアップ、報告したAIコメント、サブスクリプションとの紐づけが削除されます。リクエスト数の記録（ハッシュ値のみ）が残る場合も、約1日で消去されます。',
+        'メールアドレス、すべての端末のログイン情報、クラウドバックアップ、報告したAIコメント、サブスクリプションとの紐づけが削除されます。リクエスト数の記録（ハッシュ値のみ）が残る場合も、約1日で消去されます。',
       ],
       [
         '削除されないもの',

@@ -4,8 +4,8 @@ import type { Language } from '../http/language.ts';
 export type Operator = {
   name: string;
   contactEmail: string;
-  /** The company that hosts the language model, when the operator does not host it. */
-  aiProviderName: string | undefined;
+  /** The company that runs the language model, which may be the operator. */
+  aiProviderName: string;
 };
 
 /** All strings are plain text. */

@@ -24,7 +24,7 @@ export const privacyPage: PageTranslations = {
       [
         'AI comments',
         'With your permission, the app sends the period, your category names, the time spent on each, your goals and their results, and your mood totals. It never sends block titles, ToDos or memos for this purpose.',
-        `We pass these figures, without your email address or account ID, to a language model that ${aiProviderName ?? name} runs. Our server stores neither the figures nor the comment.`,
+        `We pass these figures, without your email address or account ID, to a language model that ${aiProviderName} runs. Our server stores neither the figures nor the comment.`,
         `If you report a comment, we keep its text, its type and your reason with your account for ${REPORT_RETENTION_DAYS} days so that we can review it.`,
       ],
       [
@@ -52,23 +52,23 @@ export const privacyPage: PageTranslations = {
       ],
       [
         'アカウント',
-        'アカウントの作成は任意です。サインインすると、メールアドレスと登録日時を保存します。メールアドレスは、アカウントの識別と、メール配信事業者を通じた確認コードの送信にのみ使用します。',
-        `確認コードの有効期限は${CODE_LIFETIME_MINUTES}分です。${SESSION_LIFETIME_DAYS}日間通信のない端末は自動的にサインアウトされます。確認コードと認証トークンはハッシュ値のみを保存します。`,
+        'アカウントの作成は任意です。ログインすると、メールアドレスと登録日時を保存します。メールアドレスは、アカウントの識別と、メール配信事業者を通じた確認コードの送信にのみ使用します。',
+        `確認コードの有効期限は${CODE_LIFETIME_MINUTES}分です。${SESSION_LIFETIME_DAYS}日間通信のない端末は自動的にログアウトされます。確認コードと認証トークンはハッシュ値のみを保存します。`,
       ],
       [
         'クラウドバックアップ',
-        'プレミアムをご利用中にサインインしていると、予定、カテゴリ、目標、気分、テンプレート、プリセット、ToDo、メモ、パレット、設定のコピーがアップロードされます。保存するのは最新の1件のみで、データの復元以外には使用しません。',
+        'プレミアムをご利用中にログインしていると、予定、カテゴリ、目標、気分、テンプレート、プリセット、ToDo、メモ、パレット、設定のコピーがアップロードされます。保存するのは最新の1件のみで、データの復元以外には使用しません。',
         '通信は暗号化されますが、エンドツーエンド暗号化ではありません。プレミアムの終了後も、上書きするかアカウントを削除するまで保存されます。',
       ],
       [
         'AIコメント',
         '同意いただいた場合に限り、対象期間、カテゴリ名、カテゴリごとの時間、目標とその達成状況、気分の集計を送信します。予定のタイトル、ToDo、メモをこの目的で送信することはありません。',
-        `これらの集計値は、メールアドレスやアカウントIDを含めずに、${aiProviderName ?? name}が運用する言語モデルに渡されます。集計値とコメントは運営者のサーバーには保存されません。`,
+        `これらの集計値は、メールアドレスやアカウントIDを含めずに、${aiProviderName}が運用する言語モデルに渡されます。集計値とコメントは運営者のサーバーには保存されません。`,
         `コメントを報告された場合は、内容を確認するため、本文、種類、報告理由をアカウントに紐づけて${REPORT_RETENTION_DAYS}日間保存します。`,
       ],
       [
         '購入',
-        'お支払いはAppleまたはGoogleが処理し、運営者がお支払い情報を受け取ることはありません。アプリから送信された購入証明をストアに照会します。サインイン中は、サブスクリプションのIDと有効期限をアカウントに紐づけて保存します。',
+        'お支払いはAppleまたはGoogleが処理し、運営者がお支払い情報を受け取ることはありません。アプリから送信された購入証明をストアに照会します。ログイン中は、サブスクリプションのIDと有効期限をアカウントに紐づけて保存します。',
       ],
       [
         'セキュリティとログ',

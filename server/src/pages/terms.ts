@@ -13,7 +13,7 @@ export const termsPage: PageTranslations = {
         'Premium',
         'Premium is a monthly or yearly subscription, charged by the App Store or Google Play at the price shown before you buy. It renews automatically unless you cancel in your store account at least 24 hours before the period ends. The store handles refunds.',
         'After you cancel, Premium lasts until the end of the period you paid for. Your data stays readable, and you can still restore your backup. Deleting the app or your account does not cancel a subscription.',
-        'A subscription is linked to one account at a time: the one that used it most recently.',
+        'A subscription is linked to one account at a time: the one that used it most recently. It also applies on other devices while they are signed in to that account.',
       ],
       [
         'AI comments',
@@ -45,7 +45,7 @@ export const termsPage: PageTranslations = {
         'プレミアム',
         'プレミアムは月額または年額のサブスクリプションで、購入前に表示される価格がApp StoreまたはGoogle Playから請求されます。期間終了の24時間前までにストアで解約しない限り、自動的に更新されます。返金は各ストアが対応します。',
         '解約後も、お支払い済みの期間の終了まではプレミアムをご利用いただけます。終了後もデータの閲覧とバックアップの復元は可能です。アプリやアカウントを削除しても、サブスクリプションは解約されません。',
-        'サブスクリプションは、最後に使用した1つのアカウントにのみ紐づきます。',
+        'サブスクリプションは、最後に使用した1つのアカウントにのみ紐づきます。そのアカウントでログインしている間は、ほかの端末でもご利用いただけます。',
       ],
       [
         'AIコメント',
@@ -57,7 +57,7 @@ export const termsPage: PageTranslations = {
       ],
       [
         'サービスの提供と責任',
-        'サインイン、バックアップ、AIコメントには通信が必要で、一時的に利用できないことがあります。通知は端末の状態により遅れることがあります。Hinowaは現状有姿で提供され、運営者は、故意または重大な過失がある場合を除き、間接的な損害について責任を負いません。本規約は、消費者としての権利を制限するものではありません。',
+        'ログイン、バックアップ、AIコメントには通信が必要で、一時的に利用できないことがあります。通知は端末の状態により遅れることがあります。Hinowaは現状有姿で提供され、運営者は、故意または重大な過失がある場合を除き、間接的な損害について責任を負いません。本規約は、消費者としての権利を制限するものではありません。',
       ],
       [
         '変更とお問い合わせ',

@@ -86,12 +86,20 @@ describe('POST /ai', () => {
     ['negative minutes', { minutesByCategory: [{ category: 'Work', minutes: -1 }] }],
     ['more met than applicable days', { goalResults: [{ ...GOAL, metCount: 2 }] }],
     ['a bottleneck without a goal', { kind: 'bottleneck', goalResults: [] }],
-    ['201 goals', { goalResults: Array(201).fill(GOAL) }],
   ] as const)('refuses %s', async ([, overrides], { instance, mocks }) => {
     const { client } = await instance.signInWithPremium();
 
     expect(getOutcome(await requestComment(client, overrides))).toBe('invalid_request');
     expect(mocks.model.requests).toEqual([]);
+  });
+
+  test.for([
+    [500, 200],
+    [5000, 'payload_too_large'],
+  ] as const)('answers %i goals with %s', async ([goalCount, expected], { instance }) => {
+    const { client } = await instance.signInWithPremium();
+
+    expect(getOutcome(await requestComment(client, { goalResults: Array(goalCount).fill(GOAL) }))).toBe(expected);
   });
 
   test.for(['<think>Plan</think>\n\nWell done. ', 'Plan</think>Well done.'])(
@@ -181,6 +189,17 @@ describe('the daily quota', () => {
     await client.post('/billing/verify').send({ platform: 'android', receipt: first.purchaseToken });
 
     expect(getOutcome(await requestComment(client))).toBe('ai_quota_exceeded');
+  });
+});
+
+describe('GET /ai/provider', () => {
+  test.for([
+    ['Example Models', 'Example Models'],
+    ['', 'Example Operator'],
+  ] as const)('with AI_PROVIDER_NAME %j names %s', async ([providerName, expected], { startInstance }) => {
+    const { client } = await startInstance({ environment: { AI_PROVIDER_NAME: providerName } });
+
+    expect((await client.get('/ai/provider')).body).toEqual({ name: expected });
   });
 });
 

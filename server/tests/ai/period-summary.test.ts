@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { commentRequestSchema } from '../../src/ai/contract.ts';
 import { summarizePeriod } from '../../src/ai/period-summary.ts';
 import type { Language } from '../../src/http/language.ts';
@@ -48,6 +48,30 @@ test('keeps the 15 longest categories, longest first', () => {
   const names = summarize({ minutesByCategory }).categories.map(({ name }) => name);
 
   expect([names.length, names[0], names.at(-1)]).toEqual([15, '19', '5']);
+});
+
+describe('of 250 goals', () => {
+  const goalResults = Array.from({ length: 250 }, (_, metCount) => ({
+    ...createCommentRequest().goalResults[0],
+    applicableCount: 365,
+    metCount,
+  })).reverse();
+
+  test('lists the 10 least met and the 5 most met', () => {
+    const metCounts = summarize({ goalResults }).goals.map(({ metCount }) => metCount);
+
+    expect(metCounts).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 245, 246, 247, 248, 249]);
+  });
+
+  test('counts the unlisted ones', () => {
+    expect(summarize({ goalResults }).unlistedGoalCount).toBe(235);
+  });
+
+  test('does not list one that never applied as the most met', () => {
+    const inapplicableGoal = { ...goalResults[0], applicableCount: 0, metCount: 0 };
+
+    expect(summarize({ goalResults: [...goalResults, inapplicableGoal] }).goals.at(-1)!.metCount).toBe(249);
+  });
 });
 
 test.for([

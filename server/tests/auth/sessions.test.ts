@@ -19,6 +19,7 @@ describe('bearer tokens', () => {
     ['put', '/backup'],
     ['get', '/backup'],
     ['get', '/backup/metadata'],
+    ['get', '/billing/entitlement'],
     ['post', '/ai'],
     ['post', '/ai/reports'],
     ['post', '/auth/sign-out'],

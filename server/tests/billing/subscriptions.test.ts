@@ -76,6 +76,36 @@ describe('linking', () => {
   });
 });
 
+describe('GET /billing/entitlement', () => {
+  test('gives another device of the account the subscription', async ({ instance, mocks }) => {
+    const expiresAt = Date.now() + DAY_MS;
+    mocks.googlePlay.purchases.set('token', createPurchase({ expiresAt }));
+    await verifyToken((await instance.signIn()).client, 'token');
+
+    const response = await (await instance.signIn()).client.get('/billing/entitlement');
+
+    expect(response.body).toEqual({ premium: true, expiresAt });
+  });
+
+  test("does not give another account's subscription", async ({ instance }) => {
+    await instance.signInWithPremium('other@example.com');
+
+    const response = await (await instance.signIn()).client.get('/billing/entitlement');
+
+    expect(response.body).toEqual({ premium: false, expiresAt: null });
+  });
+
+  test('is an error when the store cannot confirm a renewal', async ({ instance, mocks }) => {
+    const { client } = await instance.signIn();
+    mocks.googlePlay.purchases.set('token', createPurchase({ expiresAt: Date.now() + HOUR_MS }));
+    await verifyToken(client, 'token');
+    advanceClock(HOUR_MS);
+    mocks.googlePlay.failureStatus = 500;
+
+    expect(getOutcome(await client.get('/billing/entitlement'))).toBe('store_unavailable');
+  });
+});
+
 describe('a plan change', () => {
   test('takes the subscription from the account of the linked token', async ({ instance, mocks }) => {
     const first = await instance.signInWithPremium();

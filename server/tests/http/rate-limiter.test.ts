@@ -69,6 +69,7 @@ describe('the second request with a limit of one per client', () => {
 const REQUESTS_BY_LIMIT = {
   codeVerificationsPerClient: (client) => client.post('/auth/verify').send({ email: 'a@example.com', code: '000000' }),
   receiptVerificationsPerClient: (client) => client.post('/billing/verify').send({ platform: 'ios', receipt: 'x' }),
+  entitlementRequestsPerUser: (client) => client.get('/billing/entitlement'),
   uploadsPerUser: (client) => uploadBackup(client),
   downloadsPerUser: (client) => client.get('/backup'),
   commentRequestsPerUser: (client) => client.post('/ai').send(createCommentRequest()),

@@ -74,11 +74,13 @@ export function AccountSection(): ReactElement {
 function AiConsentRow(): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
+  const runAction = useRunAction();
+  const { aiStore } = useStores();
   const [isAsking, setIsAsking] = useState(false);
 
-  function saveConsent(hasAiConsent: boolean): void {
+  function grantConsent(providerName: string): void {
     setIsAsking(false);
-    updateSettings({ hasAiConsent });
+    runAction(() => aiStore.getState().grantConsent(providerName));
   }
 
   return (
@@ -87,9 +89,9 @@ function AiConsentRow(): ReactElement {
         icon={WandIcon}
         title={t('ai.consent.switch')}
         isOn={useSetting('hasAiConsent')}
-        onChange={(isOn) => (isOn ? setIsAsking(true) : saveConsent(false))}
+        onChange={(isOn) => (isOn ? setIsAsking(true) : updateSettings({ hasAiConsent: false }))}
       />
-      {isAsking && <AiConsentSheet onAgree={() => saveConsent(true)} onClose={() => setIsAsking(false)} />}
+      {isAsking && <AiConsentSheet onAgree={grantConsent} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

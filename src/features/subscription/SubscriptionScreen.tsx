@@ -30,6 +30,7 @@ export function SubscriptionScreen(): ReactElement {
   const { sheetStore, subscriptionStore, toastStore } = useStores();
   const { plan, remainingTrialDays } = usePlanStatus();
   const expiresAt = useSetting('premiumExpiresAt');
+  const isPremiumFromAccount = useSetting('isPremiumFromAccount');
   const isPremium = plan === 'premium';
 
   function getStatusMessage(): string {
@@ -74,14 +75,16 @@ export function SubscriptionScreen(): ReactElement {
             />
           )}
         </Card>
-        <RowGroup footnote={t('paywall.subscription.footnote')}>
-          <ListRow
-            role="link"
-            icon={ManageIcon}
-            title={t('paywall.subscription.manage')}
-            trailing={<Icon source={OpenIcon} size={18} color="textSecondary" />}
-            onPress={openSubscriptionSettings}
-          />
+        <RowGroup footnote={t(`paywall.subscription.${isPremiumFromAccount ? 'accountFootnote' : 'footnote'}`)}>
+          {!isPremiumFromAccount && (
+            <ListRow
+              role="link"
+              icon={ManageIcon}
+              title={t('paywall.subscription.manage')}
+              trailing={<Icon source={OpenIcon} size={18} color="textSecondary" />}
+              onPress={openSubscriptionSettings}
+            />
+          )}
           <RestorePurchasesRow />
         </RowGroup>
       </ScreenScrollView>

@@ -1,18 +1,16 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { ApiError } from '@/api/api-error';
 import { getErrorMessage } from '@/shared/i18n/error-message';
 
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
-
 /** Rounds up, so that a retry after the stated time succeeds. */
 function formatRetryDelay({ details: { retryAfterSeconds = 1 } }: ApiError, t: TFunction): string {
-  return retryAfterSeconds > SECONDS_PER_HOUR
-    ? t('account.hours', { count: Math.ceil(retryAfterSeconds / SECONDS_PER_HOUR) })
-    : t('account.minutes', { count: Math.ceil(retryAfterSeconds / SECONDS_PER_MINUTE) });
+  return retryAfterSeconds > secondsInHour
+    ? t('account.hours', { count: Math.ceil(retryAfterSeconds / secondsInHour) })
+    : t('account.minutes', { count: Math.ceil(retryAfterSeconds / secondsInMinute) });
 }
 
-/** Words the rejection of an action that calls the server. */
+/** Returns the user's message for the rejection of an action that calls the server. */
 export function getRequestErrorMessage(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) return getErrorMessage(error, t);
   switch (error.code) {
@@ -31,6 +29,7 @@ export function getRequestErrorMessage(error: unknown, t: TFunction): string {
     case 'mail_unavailable':
     case 'code_expired':
     case 'code_attempts_exceeded':
+    case 'server_busy':
     case 'ai_failed':
     case 'ai_unavailable':
       return t(`account.errors.${error.code}`);

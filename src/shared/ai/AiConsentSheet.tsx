@@ -1,5 +1,7 @@
 import BlockIcon from '@material-symbols/svg-400/rounded/block.svg';
 import UploadIcon from '@material-symbols/svg-400/rounded/cloud_upload.svg';
+import WandIcon from '@material-symbols/svg-400/rounded/wand_stars.svg';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,19 +12,48 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
+import { useStores } from '@/stores/stores-context';
+import { AiErrorBanner } from './AiErrorBanner';
 
-type AiConsentSheetProps = { onAgree: () => void; onClose: () => void };
+type AiConsentSheetProps = { onAgree: (providerName: string) => void; onClose: () => void };
 
+/** The user can agree only once the server has named the provider. */
 export function AiConsentSheet({ onAgree, onClose }: AiConsentSheetProps): ReactElement {
   const { t } = useTranslation();
+  const providerQuery = useQuery({
+    queryKey: ['aiProviderName'],
+    queryFn: useStores().aiStore.getState().getProviderName,
+    networkMode: 'always',
+    gcTime: 0,
+    retry: false,
+  });
+  const providerName = providerQuery.data;
+
   return (
     <Sheet
       title={t('ai.consent.title')}
       onClose={onClose}
-      footer={<Button label={t('ai.consent.agree')} onPress={onAgree} />}
+      footer={
+        providerQuery.isError ? (
+          <AiErrorBanner error={providerQuery.error} onRetry={() => void providerQuery.refetch()} />
+        ) : (
+          <Button
+            label={t('ai.consent.agree')}
+            isDisabled={providerName === undefined}
+            onPress={() => providerName !== undefined && onAgree(providerName)}
+          />
+        )
+      }
     >
-      <Text>{t('ai.consent.recipient')}</Text>
+      <Text>{t('ai.consent.introduction')}</Text>
       <RowGroup footnote={t('ai.consent.withdrawal')}>
+        <ListRow
+          icon={WandIcon}
+          isStrong
+          title={t('ai.consent.provider')}
+          subtitle={providerName ?? t(providerQuery.isError ? 'ai.consent.providerUnavailable' : 'common.loading')}
+          style={styles.row}
+        />
         <ListRow
           icon={UploadIcon}
           isStrong

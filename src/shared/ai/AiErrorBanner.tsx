@@ -12,7 +12,9 @@ export function AiErrorBanner({ error, onRetry }: { error: unknown; onRetry: () 
   const action = { label: t(isApiError(error, 'unauthorized') ? 'account.signIn' : 'common.retry'), onPress: onRetry };
 
   if (isApiError(error, 'ai_quota_exceeded')) return <Banner icon={HourglassIcon} message={message} />;
-  if (isApiError(error, 'network_error'))
+  if (isApiError(error, 'payload_too_large')) return <Banner isError message={t('ai.tooManyGoals')} />;
+  if (isApiError(error, 'network_error')) {
     return <Banner icon={OfflineIcon} message={t('ai.offline')} action={action} />;
+  }
   return <Banner isError message={message} action={action} />;
 }

@@ -21,13 +21,13 @@ export type AiCommentState = {
   isOutdated: boolean;
   availability: AiAvailability;
   isGenerating: boolean;
-  /** There is no comment, no request under way, and no error that offers its own retry. */
+  /** There is no comment, no request under way, and no error other than a used-up quota. */
   isIdle: boolean;
   error: unknown;
   /** Leads through the paywall, the sign-in and the consent as needed. */
   requestComment(): void;
   /** Not null while the consent sheet is due. */
-  consent: { onAgree(): void; onClose(): void } | null;
+  consent: { onAgree(providerName: string): void; onClose(): void } | null;
 };
 
 /** The caller remounts for another `subject`, so that no comment or error shows under the wrong period. */
@@ -67,10 +67,11 @@ export function useAiComment(subject: AiSubject): AiCommentState {
   const generation = useMutation({
     mutationKey,
     networkMode: 'always',
-    async mutationFn({ isConsenting }: { isConsenting: boolean }) {
-      if (isConsenting) await settingsStore.getState().updateSettings({ hasAiConsent: true });
-      await aiStore.getState().generateComment(subject, language);
+    async mutationFn(agreedProviderName: string | null) {
+      if (agreedProviderName !== null) await aiStore.getState().grantConsent(agreedProviderName);
+      return aiStore.getState().generateComment(subject, language);
     },
+    onSuccess: (result) => setIsAskingConsent(result === 'needsConsent'),
   });
   const { error } = generation;
   // Also counts a request that an earlier mount started.
@@ -81,13 +82,16 @@ export function useAiComment(subject: AiSubject): AiCommentState {
     if (sessionStore.getState().status !== 'signedIn') {
       generation.reset();
       navigation.navigate('SignIn');
-    } else if (settingsStore.getState().settings.hasAiConsent) generation.mutate({ isConsenting: false });
-    else setIsAskingConsent(true);
+    } else if (settingsStore.getState().settings.hasAiConsent) {
+      generation.mutate(null);
+    } else {
+      setIsAskingConsent(true);
+    }
   }
 
-  function agreeAndGenerate(): void {
+  function agreeAndGenerate(providerName: string): void {
     setIsAskingConsent(false);
-    generation.mutate({ isConsenting: true });
+    generation.mutate(providerName);
   }
 
   function getAvailability(): AiAvailability {

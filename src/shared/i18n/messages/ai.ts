@@ -7,6 +7,7 @@ export const en = {
   regenerate: 'Regenerate',
   generating: 'Looking at how you spent your time…',
   offline: 'Needs a connection',
+  tooManyGoals: 'This period has too many goals for an AI review: over 500.',
   outdated: 'Your data has changed since this was written.',
   writtenAt: 'Written by AI · {{time}}',
   introduction: {
@@ -23,8 +24,9 @@ export const en = {
   },
   consent: {
     title: 'AI comments',
-    recipient:
-      'To write a comment, Hinowa sends a summary to its server, which passes it to the AI provider named in the privacy policy.',
+    introduction: 'To write a comment, Hinowa shares a summary of your time with this AI provider.',
+    provider: 'AI provider',
+    providerUnavailable: 'Couldn’t be loaded',
     sentTitle: 'What is sent',
     sent: 'The period, your category names and time per category, your goals and their results, mood totals, and the app’s language.',
     unsentTitle: 'Never sent to the AI',
@@ -49,6 +51,7 @@ export const ja: Translation<typeof en> = {
   regenerate: '再生成',
   generating: '時間の使い方を振り返っています…',
   offline: 'インターネット接続が必要です',
+  tooManyGoals: 'この期間は目標が500件を超えているため、レビューを作成できません。',
   outdated: '作成後にデータが変わりました',
   writtenAt: 'AIが作成 · {{time}}',
   introduction: {
@@ -65,8 +68,9 @@ export const ja: Translation<typeof en> = {
   },
   consent: {
     title: 'AIの利用',
-    recipient:
-      'コメントを作成するため、集計データをHinowaのサーバー経由で、プライバシーポリシーに記載のAI提供元へ送信します。',
+    introduction: 'コメントを作成するため、集計データを次のAI提供元に送信します。',
+    provider: 'AI提供元',
+    providerUnavailable: '取得できませんでした',
     sentTitle: '送信するもの',
     sent: '期間、カテゴリ名とカテゴリ別の時間、目標とその結果、気分の集計、表示言語',
     unsentTitle: 'AIに送信しないもの',

@@ -4,8 +4,8 @@ export const en = {
   title: 'Hinowa Premium',
   topics: {
     general: { title: 'Get more from every day', message: 'Premium opens everything in Hinowa.' },
-    todo: { title: 'Keep your ToDo lists going', message: 'Your lists are safe. Premium lets you edit them.' },
-    memo: { title: 'Keep writing', message: 'Your memos are safe. Premium lets you write more.' },
+    todo: { title: 'Keep your ToDo lists going', message: 'The free period has ended. Your lists are safe.' },
+    memo: { title: 'Keep writing', message: 'The free period has ended. Your memos are safe.' },
     longRangeAnalytics: { title: 'See your whole month', message: 'Premium opens every range, and more.' },
     longRangeReports: { title: 'Look back on months and years', message: 'Premium opens every report, and more.' },
     aiComment: { title: 'Get advice on your days', message: 'Premium adds AI reviews of how you spend your time.' },
@@ -45,7 +45,8 @@ export const en = {
   privacy: 'Privacy',
   outcomes: {
     success: 'Premium is active. Thank you!',
-    nothingToRestore: 'This store account has no active subscription to restore.',
+    nothingToRestore:
+      'This store account has no active subscription to restore. If you subscribed on another phone, sign in from Settings.',
     restoreFailed: 'Couldn’t restore your purchases. Please try again.',
     unavailable: 'Can’t reach the store. Check your connection and that purchases are allowed on this phone.',
     cancelled: 'Canceled. You weren’t charged.',
@@ -65,21 +66,23 @@ export const en = {
     seePlans: 'See plans',
     manage: 'Manage subscription',
     footnote: 'A subscription renews until you cancel it in the store. If it ends, nothing you saved is deleted.',
+    accountFootnote:
+      'Premium comes with your account, for as long as you’re signed in. To change or cancel it, use the store where you subscribed.',
   },
 } as const;
 
 export const ja: Translation<typeof en> = {
   title: 'Hinowa プレミアム',
   topics: {
-    general: { title: '毎日を、もっと自分らしく', message: 'プレミアムなら、すべての機能が使えます。' },
-    todo: { title: 'ToDoをこれからも', message: 'リストは残っています。編集はプレミアムで。' },
-    memo: { title: 'メモと日記をこれからも', message: 'メモは残っています。続きはプレミアムで。' },
-    longRangeAnalytics: { title: '1か月の流れが見える', message: 'プレミアムなら、好きな期間で分析できます。' },
-    longRangeReports: { title: '月と年を振り返る', message: 'プレミアムなら、すべてのレポートが読めます。' },
-    aiComment: { title: 'AIと一緒に振り返る', message: '時間の使い方に合わせたアドバイスが届きます。' },
-    dayStart: { title: '1日の始まりを自分で決める', message: '深夜の予定も、同じ1日にまとめられます。' },
-    backupUpload: { title: '大切な記録を守る', message: 'バックアップがあれば、機種変更も安心です。' },
-    adFree: { title: '広告なしで集中', message: 'プレミアムなら、広告は表示されません。' },
+    general: { title: '毎日を、もっと自分らしく', message: 'すべての機能が使えます。' },
+    todo: { title: 'ToDoをこれからも', message: '無料期間が終了しました。\nリストはそのまま残っています。' },
+    memo: { title: 'メモと日記をこれからも', message: '無料期間が終了しました。\nメモはそのまま残っています。' },
+    longRangeAnalytics: { title: '1か月の流れが見える', message: '好きな期間で分析できます。' },
+    longRangeReports: { title: '月と年を振り返る', message: 'すべてのレポートが読めます。' },
+    aiComment: { title: 'AIと一緒に振り返る', message: '記録に合った助言が届きます。' },
+    dayStart: { title: '1日の始まりを自分で決める', message: '深夜の予定も同じ1日に入ります。' },
+    backupUpload: { title: '大切な記録を守る', message: 'バックアップで機種変更も安心。' },
+    adFree: { title: '広告なしで集中', message: '広告が表示されなくなります。' },
   },
   benefits: {
     history: '長期の分析と月間・年間レポート',
@@ -105,7 +108,8 @@ export const ja: Translation<typeof en> = {
   privacy: 'プライバシー',
   outcomes: {
     success: 'プレミアムが有効になりました',
-    nothingToRestore: 'このストアアカウントには、復元できる購入がありません。',
+    nothingToRestore:
+      'このストアアカウントには、復元できる購入がありません。別の端末で購入した場合は、設定からログインしてください。',
     restoreFailed: '購入を復元できませんでした。もう一度お試しください。',
     unavailable: 'ストアに接続できません。通信環境と、端末の購入制限の設定をご確認ください。',
     cancelled: 'キャンセルしました。料金は発生していません。',
@@ -123,5 +127,7 @@ export const ja: Translation<typeof en> = {
     seePlans: 'プランを見る',
     manage: 'サブスクリプションを管理',
     footnote: 'ストアで解約するまで自動更新されます。解約しても、保存したデータは消えません。',
+    accountFootnote:
+      'ログイン中のアカウントのプレミアムを利用しています。変更や解約は、購入したストアで行ってください。',
   },
 };
