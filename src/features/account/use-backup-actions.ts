@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { readPlannerState } from '@/database/planner-state';
 import { countRows } from '@/database/snapshot';
+import { resolveLanguage } from '@/domain/language';
 import { useFormatTimestamp } from '@/shared/account/use-format-timestamp';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { useConfirm } from '@/shared/ui/use-confirm';
@@ -49,8 +50,7 @@ export function useBackupActions(): BackupActions {
   function announceSuccess(messageKey: 'backup.uploaded' | 'backup.restored'): void {
     services.haptics.trigger('success');
     // A restore can change the language, which `t` of this render would not follow.
-    const { language } = settingsStore.getState().settings;
-    const lng = language === 'system' ? services.deviceLocale.getLanguage() : language;
+    const lng = resolveLanguage(settingsStore.getState().settings.language, services.deviceLocale.getLanguage());
     toastStore.getState().showToast({ message: t(messageKey, { lng }) });
   }
 

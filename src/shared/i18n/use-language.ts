@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Language } from '@/domain/language';
+import { resolveLanguage, type Language } from '@/domain/language';
 import { useSetting } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 
@@ -8,5 +8,5 @@ export function useLanguage(): Language {
   const { services, clockStore } = useStores();
   const setting = useSetting('language');
   useStore(clockStore, (state) => state.resyncCount);
-  return setting === 'system' ? services.deviceLocale.getLanguage() : setting;
+  return resolveLanguage(setting, services.deviceLocale.getLanguage());
 }
