@@ -1,4 +1,4 @@
-import { getBlockContent, type BlockContent } from '@/domain/block';
+import { getBlockContent, type Block, type BlockContent } from '@/domain/block';
 import {
   findCopyConflicts,
   listMissingCopies,
@@ -12,13 +12,22 @@ import type { Database } from './schema';
 
 type BlockCopyInput = { contents: readonly BlockContent[]; target: CopyTarget; now: Date; createId: () => string };
 
+/** The blocks of the dates that are `dayOffsets` days after each of `dates`. */
+function listBlocksAtOffsets(
+  database: Database,
+  dates: readonly string[],
+  dayOffsets: readonly number[],
+): Promise<Block[]> {
+  const offsetDates = dates.flatMap((date) => dayOffsets.map((offset) => addDays(date, offset)));
+  return listBlocksOnDates(database, offsetDates);
+}
+
 export async function readCopyConflicts(
   database: Database,
   contents: readonly BlockContent[],
   dates: readonly string[],
 ): Promise<CopyConflicts> {
-  const datesWithNeighbors = dates.flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]);
-  return findCopyConflicts(contents, dates, await listBlocksOnDates(database, datesWithNeighbors));
+  return findCopyConflicts(contents, dates, await listBlocksAtOffsets(database, dates, [-1, 0, 1, 2]));
 }
 
 /**
@@ -32,7 +41,8 @@ export async function writeBlockCopies(
   if (dates.length === 0 || dates.length > MAX_TARGET_DATE_COUNT) {
     throw new RangeError(`target.dates must have 1 to ${MAX_TARGET_DATE_COUNT} items, received ${dates.length}`);
   }
-  const copies = listMissingCopies(contents.map(getBlockContent), dates, await listBlocksOnDates(transaction, dates));
+  const storedBlocks = await listBlocksAtOffsets(transaction, dates, [0, 1]);
+  const copies = listMissingCopies(contents.map(getBlockContent), dates, storedBlocks);
   const added = copies.map((copy) => ({ ...copy, id: createId(), updatedAt: now.getTime() }));
   const change = { removed: replaced, added };
   await applyBlockChange(transaction, change, now);

@@ -92,7 +92,7 @@ export async function writeTodo(database: Database, todo: Todo): Promise<void> {
   await database.replaceInto('todos').values(toTodoRow(todo)).execute();
 }
 
-export function insertTodos(database: Database, todos: readonly Todo[]): Promise<void> {
+function insertTodos(database: Database, todos: readonly Todo[]): Promise<void> {
   return insertRows(database, 'todos', todos.map(toTodoRow));
 }
 
@@ -104,6 +104,28 @@ export async function deleteTodos(database: Database, filter: TodoFilter): Promi
     .returningAll()
     .execute();
   return rows.map(toTodo);
+}
+
+/** Deletes the open ToDos that have one of `texts` and one of `dates`, and resolves to them. */
+export async function deleteOpenTodos(
+  database: Database,
+  texts: readonly string[],
+  dates: readonly string[],
+): Promise<Todo[]> {
+  const rows = await database
+    .deleteFrom('todos')
+    .where('date', 'in', dates)
+    .where('text', 'in', texts)
+    .where('done', '=', 0)
+    .returningAll()
+    .execute();
+  return rows.map(toTodo);
+}
+
+/** Throws a `RuleError` when the group of one of `todos` has been deleted since. */
+export async function restoreTodos(transaction: Database, todos: readonly Todo[]): Promise<void> {
+  for (const groupId of new Set(todos.map((todo) => todo.groupId))) await readTodoGroup(transaction, groupId);
+  await insertTodos(transaction, todos);
 }
 
 export async function writeTodoGroup(database: Database, group: TodoGroup): Promise<void> {

@@ -83,6 +83,14 @@ const PRESETS: readonly (readonly [activity: ActivityName, durationMin: number])
   ['reading', 30],
 ];
 
+const STARTER_ID_PREFIX = 'starter-';
+
+/** Puts the user's own presets or templates first, and keeps the order within each kind. */
+export function sortStartersLast<Item extends { id: string }>(items: readonly Item[]): Item[] {
+  const isStarter = ({ id }: Item): boolean => id.startsWith(STARTER_ID_PREFIX);
+  return [...items.filter((item) => !isStarter(item)), ...items.filter(isStarter)];
+}
+
 function createBlocks(schedule: Schedule, language: Language): StarterBlock[] {
   return schedule.map(([startHour, endHour, activity]) => ({
     startMin: startHour * MINUTES_PER_HOUR,
@@ -105,7 +113,7 @@ export function createStarterCategories(language: Language): Category[] {
 
 export function createStarterPresets(language: Language): Preset[] {
   return PRESETS.map(([activity, durationMin]) => ({
-    id: `starter-${activity}`,
+    id: `${STARTER_ID_PREFIX}${activity}`,
     title: ACTIVITIES[activity].title[language],
     categoryId: ACTIVITIES[activity].categoryId,
     durationMin,
@@ -116,7 +124,7 @@ export function createStarterPresets(language: Language): Preset[] {
 /** The blocks assume a day start of 0:00. Each `createdAt` differs by 1 ms, which fixes the templates' order. */
 export function createStarterTemplates(language: Language, now: Date): Template[] {
   return Object.entries(TEMPLATES).map(([key, { name, schedule }], index) => ({
-    id: `starter-${key}`,
+    id: `${STARTER_ID_PREFIX}${key}`,
     name: name[language],
     blocks: createBlocks(schedule, language),
     defaultTodos: [],

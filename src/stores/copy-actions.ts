@@ -1,10 +1,11 @@
 import { readCopyConflicts, writeBlockCopies } from '@/database/block-copy';
 import { applyBlockChange, invertBlockChange, listBlocksOnDates } from '@/database/blocks';
-import type { TableName } from '@/database/schema';
-import { addTemplateUses, deleteTemplateUses, readTemplate } from '@/database/templates';
-import { addTemplateTodos, removeCreatedTodos, TODO_TABLES } from '@/database/todos';
+import type { Database, TableName } from '@/database/schema';
+import { addTemplateUses, deleteTemplateUses, listTemplateUses, readTemplate } from '@/database/templates';
+import { addTemplateTodos, deleteOpenTodos, removeCreatedTodos, restoreTodos, TODO_TABLES } from '@/database/todos';
 import type { BlockContent } from '@/domain/block';
-import type { CopyConflicts, CopyTarget } from '@/domain/block-copy';
+import { listStoredCopies, type CopyConflicts, type CopyTarget } from '@/domain/block-copy';
+import { RuleError } from '@/domain/rule-error';
 import { createId } from './create-id';
 import { hasFeatureAccess, type StoreDependencies } from './store-dependencies';
 import type { Undo } from './toast-store';
@@ -15,11 +16,18 @@ export type TemplateApplication = {
   hasSkippedTodos: boolean;
 };
 
-/** The actions that copy blocks to dates. Each changes `target.dates` only, in one transaction. */
+/** The actions that copy blocks to dates, or remove such copies. Each is one transaction. */
 export type CopyActions = {
   findConflicts(contents: readonly BlockContent[], dates: readonly string[]): Promise<CopyConflicts>;
   applyTemplate(templateId: string, target: CopyTarget): Promise<TemplateApplication>;
   copyDay(sourceDate: string, target: CopyTarget): Promise<Undo>;
+  /** An `endMin` above 1440 continues on the date after each of `target.dates`. */
+  copyBlock(content: BlockContent, target: CopyTarget): Promise<Undo>;
+  /**
+   * Clears the template from the dates after today that it was applied to: its unedited blocks, its uses and, unless
+   * ToDo is locked, its open default ToDos.
+   */
+  removeUpcomingUses(templateId: string): Promise<Undo>;
 };
 
 const APPLICATION_TABLES: readonly TableName[] = ['blocks', 'templateUses', ...TODO_TABLES];
@@ -27,6 +35,18 @@ const APPLICATION_TABLES: readonly TableName[] = ['blocks', 'templateUses', ...T
 export function createCopyActions(dependencies: StoreDependencies): CopyActions {
   const { clock } = dependencies.services;
   const { database, write } = dependencies.databaseStore.getState();
+
+  async function copyBlocks(
+    transaction: Database,
+    contents: readonly BlockContent[],
+    target: CopyTarget,
+  ): Promise<Undo> {
+    const change = await writeBlockCopies(transaction, { contents, target, now: clock.getNow(), createId });
+    return () =>
+      write(['blocks'], (undoTransaction) =>
+        applyBlockChange(undoTransaction, invertBlockChange(change), clock.getNow()),
+      );
+  }
 
   return {
     findConflicts: (contents, dates) => readCopyConflicts(database, contents, dates),
@@ -52,13 +72,36 @@ export function createCopyActions(dependencies: StoreDependencies): CopyActions 
       }),
 
     copyDay: (sourceDate, target) =>
-      write(['blocks'], async (transaction) => {
-        const contents = await listBlocksOnDates(transaction, [sourceDate]);
-        const change = await writeBlockCopies(transaction, { contents, target, now: clock.getNow(), createId });
+      write(['blocks'], async (transaction) =>
+        copyBlocks(transaction, await listBlocksOnDates(transaction, [sourceDate]), target),
+      ),
+
+    copyBlock: (content, target) => write(['blocks'], (transaction) => copyBlocks(transaction, [content], target)),
+
+    removeUpcomingUses: (templateId) =>
+      write(APPLICATION_TABLES, async (transaction) => {
+        const { blocks: contents, defaultTodos } = await readTemplate(transaction, templateId);
+        const { today } = dependencies.clockStore.getState();
+        const uses = (await listTemplateUses(transaction, templateId)).filter(({ date }) => date > today);
+        if (uses.length === 0) throw new RuleError({ code: 'notFound' });
+        const dates = uses.map(({ date }) => date);
+
+        const change = {
+          removed: listStoredCopies(contents, dates, await listBlocksOnDates(transaction, dates)),
+          added: [],
+        };
+        await applyBlockChange(transaction, change, clock.getNow());
+        await deleteTemplateUses(transaction, uses);
+        const todos = hasFeatureAccess('todo', dependencies)
+          ? await deleteOpenTodos(transaction, defaultTodos, dates)
+          : [];
+
         return () =>
-          write(['blocks'], (undoTransaction) =>
-            applyBlockChange(undoTransaction, invertBlockChange(change), clock.getNow()),
-          );
+          write(APPLICATION_TABLES, async (undoTransaction) => {
+            await applyBlockChange(undoTransaction, invertBlockChange(change), clock.getNow());
+            await addTemplateUses(undoTransaction, uses);
+            await restoreTodos(undoTransaction, todos);
+          });
       }),
   };
 }

@@ -3,12 +3,13 @@ import { resolveBlockTitle } from '@/database/block-title';
 import { listPresets, writePresets } from '@/database/presets';
 import { assertUniquePreset, type Preset, type PresetContent } from '@/domain/preset';
 import { RuleError } from '@/domain/rule-error';
+import { sortStartersLast } from '@/domain/starter-data';
 import { createId } from './create-id';
 import type { StoreDependencies } from './store-dependencies';
 import type { Undo } from './toast-store';
 
 export type PresetState = {
-  /** In creation order. */
+  /** In creation order, with the starter presets last. */
   presets: readonly Preset[];
   /** Updates the preset with `id`, or adds one when `id` is omitted. A blank title becomes the category's name. */
   savePreset(content: PresetContent, id?: string): Promise<void>;
@@ -57,6 +58,8 @@ export async function createPresetStore({ databaseStore }: StoreDependencies): P
       }),
   }));
 
-  await watchTables(['presets'], async () => store.setState({ presets: await listPresets(database) }));
+  await watchTables(['presets'], async () =>
+    store.setState({ presets: sortStartersLast(await listPresets(database)) }),
+  );
   return store;
 }

@@ -6,7 +6,10 @@ import type { PremiumFeature } from '@/domain/premium';
 export type BlockEditorRequest =
   { kind: 'newBlock'; date: string; range: MinuteRange } | { kind: 'editBlock'; parts: BlockParts };
 
-export type SheetRequest = BlockEditorRequest | { kind: 'applyTemplate' | 'saveTemplate' | 'copyDay'; date: string };
+export type SheetRequest =
+  | BlockEditorRequest
+  | { kind: 'copyBlock'; parts: BlockParts }
+  | { kind: 'applyTemplate' | 'saveTemplate' | 'copyDay'; date: string };
 
 export type PaywallRequest = {
   /** The feature that the paywall leads with, or null when the user opened it from Settings. */

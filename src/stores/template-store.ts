@@ -14,6 +14,7 @@ import {
 } from '@/database/templates';
 import type { BlockContent } from '@/domain/block';
 import { getPresetContent } from '@/domain/preset';
+import { sortStartersLast } from '@/domain/starter-data';
 import {
   addTemplateBlock,
   insertDefaultTodo,
@@ -35,10 +36,12 @@ export type SaveTemplateBlockInput = {
 };
 
 export type TemplateState = CopyActions & {
-  /** In creation order. */
+  /** In creation order, with the starter templates last. */
   templates: readonly Template[];
   /** `blocks` are those of one date. Resolves to the new template's id. */
   createTemplate(name: string, blocks: readonly BlockContent[]): Promise<string>;
+  /** Copies the blocks and the default ToDos. Resolves to the new template's id. */
+  duplicateTemplate(id: string, name: string): Promise<string>;
   renameTemplate(id: string, name: string): Promise<void>;
   /** Keeps the dated blocks and the ToDos that the template made. */
   deleteTemplate(id: string): Promise<Undo>;
@@ -69,19 +72,28 @@ export async function createTemplateStore(dependencies: StoreDependencies): Prom
     });
   }
 
+  async function insertTemplate(transaction: Database, content: Omit<Template, 'id' | 'createdAt'>): Promise<string> {
+    const id = createId();
+    // `createdAt` orders the list, so it must increase even when the device's clock was set back.
+    const lastCreatedAt = (await listTemplates(transaction)).at(-1)?.createdAt ?? 0;
+    const createdAt = Math.max(dependencies.services.clock.getNow().getTime(), lastCreatedAt + 1);
+    await writeValidTemplate(transaction, { ...content, id, createdAt });
+    return id;
+  }
+
   const store = createStore<TemplateState>(() => ({
     ...createCopyActions(dependencies),
     templates: [],
 
     createTemplate: (name, blocks) =>
-      write(TEMPLATE_TABLES, async (transaction) => {
-        const id = createId();
-        // `createdAt` orders the list, so it must increase even when the device's clock was set back.
-        const lastCreatedAt = (await listTemplates(transaction)).at(-1)?.createdAt ?? 0;
-        const createdAt = Math.max(dependencies.services.clock.getNow().getTime(), lastCreatedAt + 1);
-        await writeValidTemplate(transaction, { id, name, blocks: [...blocks], defaultTodos: [], createdAt });
-        return id;
-      }),
+      write(TEMPLATE_TABLES, (transaction) =>
+        insertTemplate(transaction, { name, blocks: [...blocks], defaultTodos: [] }),
+      ),
+
+    duplicateTemplate: (id, name) =>
+      write(TEMPLATE_TABLES, async (transaction) =>
+        insertTemplate(transaction, { ...(await readTemplate(transaction, id)), name }),
+      ),
 
     renameTemplate: (id, name) =>
       write(TEMPLATE_TABLES, async (transaction) =>
@@ -136,7 +148,7 @@ export async function createTemplateStore(dependencies: StoreDependencies): Prom
   }));
 
   await watchTables(TEMPLATE_TABLES, async () => {
-    const templates = await listTemplates(database);
+    const templates = sortStartersLast(await listTemplates(database));
     store.setState((state) => ({ templates: replaceEqualDeep(state.templates, templates) }));
   });
   return store;

@@ -3,11 +3,11 @@ import type { Database } from '@/database/schema';
 import {
   deleteTodoGroup,
   deleteTodos,
-  insertTodos,
   listTodoGroups,
   readTodo,
   readTodoCollection,
   readTodoGroup,
+  restoreTodos,
   TODO_TABLES,
   writeTodo,
   writeTodoAfter,
@@ -113,11 +113,7 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
       const deletedIds = new Set(deletedTodos.map(({ id }) => id));
       return ({ todos }) => ({ todos: todos.filter(({ id }) => !deletedIds.has(id)) });
     });
-    return () =>
-      write(TODO_TABLES, async (transaction) => {
-        if (deletedTodos[0]) await readTodoGroup(transaction, deletedTodos[0].groupId);
-        await insertTodos(transaction, deletedTodos);
-      });
+    return () => write(TODO_TABLES, (transaction) => restoreTodos(transaction, deletedTodos));
   }
 
   const store = createStore<TodoState>(() => ({
@@ -184,7 +180,7 @@ export async function createTodoStore(dependencies: StoreDependencies): Promise<
         return () =>
           write(TODO_TABLES, async (undoTransaction) => {
             await writeTodoGroup(undoTransaction, group);
-            await insertTodos(undoTransaction, todos);
+            await restoreTodos(undoTransaction, todos);
           });
       });
     },

@@ -25,6 +25,14 @@ describe('findCopyConflicts', () => {
     expect(findCopyConflicts(contents, [DATE], [block]).blocks).toEqual([block]);
   });
 
+  test('reports the target date of an overnight copy that overlaps a block of the next date', () => {
+    const run = createBlock('05:00-07:00');
+    expect(findCopyConflicts([createBlock('22:00-30:00')], [PREVIOUS_DATE, DATE], [run])).toMatchObject({
+      blocks: [run],
+      dates: [PREVIOUS_DATE],
+    });
+  });
+
   describe('with an overnight pair', () => {
     const evening = createBlock('22:00-24:00', { date: PREVIOUS_DATE });
     const morning = createBlock('00:00-10:00');

@@ -143,3 +143,78 @@ describe('copyDay', () => {
     await fc.assert(property, { seed: 1, numRuns: 25 });
   });
 });
+
+describe('copyBlock', () => {
+  const SHIFT = getBlockContent(createBlock('22:00-30:00', { notifyOffset: 30 }));
+
+  test('copies an overnight block to the date and the one after it', async () => {
+    const { actions, readData } = await createTemplateStores();
+    await actions.copyBlock(SHIFT, { dates: [DATE], replaced: [] });
+    expect((await readData()).blocks).toMatchObject([
+      { date: DATE, ...toRange('22:00-24:00'), notifyOffset: 30 },
+      { date: NEXT_DATE, ...toRange('00:00-06:00'), notifyOffset: null },
+    ]);
+  });
+
+  test('adds nothing to a date that already has the block', async () => {
+    const { actions, readData } = await createTemplateStores();
+    await actions.copyBlock(SHIFT, { dates: [DATE], replaced: [] });
+    const expected = await readData();
+    await actions.copyBlock(SHIFT, { dates: [DATE], replaced: [] });
+    expect(await readData()).toEqual(expected);
+  });
+
+  test('Undo restores a replaced block of the next date', async () => {
+    const { actions, saveDatedBlock, readData } = await createTemplateStores();
+    await saveDatedBlock('05:00-07:00', { date: NEXT_DATE, title: 'Run' });
+    const expected = await readData();
+    const conflicts = await actions.findConflicts([SHIFT], [DATE]);
+    const undo = await actions.copyBlock(SHIFT, { dates: [DATE], replaced: conflicts.blocks });
+    await undo();
+    expect(await readData()).toEqual(expected);
+  });
+});
+
+describe('removeUpcomingUses', () => {
+  test('clears the dates after today and keeps today', async () => {
+    const { actions, templateId, applyTemplate, readData } = await createTemplateStores();
+    await applyTemplate(DATE);
+    const expected = await readData();
+    await applyTemplate(NEXT_DATE, '2027-01-20');
+    await actions.removeUpcomingUses(templateId);
+    expect(await readData()).toEqual(expected);
+  });
+
+  test('keeps a block that differs from the template', async () => {
+    const { actions, templateId, applyTemplate, saveDatedBlock, readData } = await createTemplateStores();
+    await applyTemplate(NEXT_DATE);
+    await saveDatedBlock('12:00-13:00', { date: NEXT_DATE, title: 'Lunch' });
+    await actions.removeUpcomingUses(templateId);
+    expect((await readData()).blocks).toMatchObject([{ title: 'Lunch' }]);
+  });
+
+  test('keeps a completed ToDo', async () => {
+    const { actions, templateId, applyTemplate, todoStore, readData } = await createTemplateStores();
+    await applyTemplate(NEXT_DATE);
+    await todoStore.getState().updateTodo((await readData()).todos[0].id, { done: true });
+    await actions.removeUpcomingUses(templateId);
+    expect((await readData()).todos).toHaveLength(1);
+  });
+
+  test('keeps the ToDos while ToDo is locked', async () => {
+    const { actions, templateId, applyTemplate, services, readData } = await createTemplateStores();
+    await applyTemplate('2027-02-01');
+    services.clock.setNow('2027-01-28T09:00');
+    await actions.removeUpcomingUses(templateId);
+    expect(await readData()).toMatchObject({ blocks: [], todos: { length: 1 } });
+  });
+
+  test('Undo restores the blocks, TemplateUses and ToDos exactly', async () => {
+    const { actions, templateId, applyTemplate, readData } = await createTemplateStores();
+    await applyTemplate(DATE, NEXT_DATE);
+    const expected = await readData();
+    const undo = await actions.removeUpcomingUses(templateId);
+    await undo();
+    expect(await readData()).toEqual(expected);
+  });
+});

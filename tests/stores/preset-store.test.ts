@@ -16,6 +16,12 @@ describe('savePreset', () => {
     expect(getPresets()).toMatchObject([{ ...GYM, title: 'Exercise' }]);
   });
 
+  test('lists a new preset before the starter presets', async () => {
+    const { presetStore } = await createTestStores({ scenario: 'empty' });
+    await presetStore.getState().savePreset({ ...GYM, title: 'Swim' });
+    expect(presetStore.getState().presets[0]).toMatchObject({ title: 'Swim' });
+  });
+
   test('keeps the position of an edited preset', async () => {
     const { savePreset, getPresets } = await createPresets('Gym', 'Run');
     await savePreset({ ...GYM, durationMin: 90 }, getPresets()[0].id);

@@ -31,6 +31,23 @@ describe('createTemplate', () => {
   });
 });
 
+test('a new template is listed before the starter templates', async () => {
+  const { templateStore } = await createTemplateStores({ scenario: 'empty' });
+  expect(templateStore.getState().templates.map(({ name }) => name)).toEqual([
+    'Office',
+    'Workday',
+    'Study day',
+    'Day off',
+  ]);
+});
+
+test('duplicateTemplate copies the blocks and the default ToDos', async () => {
+  const { actions, templateId, templateStore, getTemplate } = await createTemplateStores();
+  const id = await actions.duplicateTemplate(templateId, 'Remote');
+  const { blocks, defaultTodos } = getTemplate();
+  expect(templateStore.getState().templates[1]).toMatchObject({ id, name: 'Remote', blocks, defaultTodos });
+});
+
 describe('renameTemplate', () => {
   test('changes only the name', async () => {
     const { actions, templateId, getTemplate } = await createTemplateStores();

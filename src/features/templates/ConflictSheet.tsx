@@ -27,14 +27,14 @@ export function ConflictSheet({ dates, conflicts, onResolve }: ConflictSheetProp
   const { formatDate, formatTimeRange } = useFormatters();
   const { getCategoryColor } = useCategoryLookup();
   const { blocks, splitBlock } = conflicts;
-  const blocksByDate = groupBlocksByDate(blocks);
-  const freeDates = dates.filter((date) => !blocksByDate[date]);
-  const conflictDateCount = dates.length - freeDates.length;
-  const isSingleDate = dates.length === 1;
+  const freeDates = dates.filter((date) => !conflicts.dates.includes(date));
+  const conflictDateCount = conflicts.dates.length;
+  // An overnight copy to one date can overlap blocks of the next.
+  const isSingleDate = dates.length === 1 && blocks.every(({ date }) => date === dates[0]);
 
   const message = isSingleDate
     ? t('templates.conflict.singleMessage', { count: blocks.length, date: formatDate(dates[0]!) })
-    : t('templates.conflict.multipleMessage', {
+    : t(freeDates.length > 0 ? 'templates.conflict.someDatesMessage' : 'templates.conflict.allDatesMessage', {
         conflictCount: conflictDateCount,
         dateCount: dates.length,
       });
@@ -48,7 +48,7 @@ export function ConflictSheet({ dates, conflicts, onResolve }: ConflictSheetProp
           style={styles.row}
         />
       ))
-    : Object.entries(blocksByDate).map(([date, dateBlocks]) => (
+    : Object.entries(groupBlocksByDate(blocks)).map(([date, dateBlocks]) => (
         <ListRow
           key={date}
           title={formatDate(date)}

@@ -49,6 +49,8 @@ export function TargetDatesSheet({
 
   const isOverLimit = dates.length > MAX_TARGET_DATE_COUNT;
   const outerDates = dates.filter((_, index) => index === 0 || index === dates.length - 1);
+  const dateSeparator = dates.length > 2 ? t('templates.dates.rangeSeparator') : ' · ';
+  const limitMessage = t('templates.dates.limit', { limit: MAX_TARGET_DATE_COUNT });
 
   function selectPattern(nextPattern: WeeklyPattern): void {
     const patternDates = listDatesOnWeekdays(
@@ -60,17 +62,18 @@ export function TargetDatesSheet({
   }
 
   function toggleDate(date: string): void {
-    setDates((picked) => (picked.includes(date) ? picked.filter((other) => other !== date) : [...picked, date].sort()));
+    setDates(dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date].sort());
   }
 
   const footer = (
     <>
-      {isOverLimit && <Banner isError message={t('templates.dates.limit', { limit: MAX_TARGET_DATE_COUNT })} />}
-      <Text variant="caption" color="textSecondary" align="center" isCompact>
-        {dates.length > 0
-          ? outerDates.map(formatDate).join(dates.length > 2 ? ' … ' : ' · ')
-          : t('templates.dates.limit', { limit: MAX_TARGET_DATE_COUNT })}
-      </Text>
+      {isOverLimit ? (
+        <Banner isError message={limitMessage} />
+      ) : (
+        <Text variant="caption" color="textSecondary" align="center" isCompact>
+          {dates.length > 0 ? outerDates.map(formatDate).join(dateSeparator) : limitMessage}
+        </Text>
+      )}
       <Button
         label={dates.length > 0 ? getSubmitLabel(dates.length) : t('templates.dates.none')}
         isDisabled={dates.length === 0 || isOverLimit}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BlockContent } from '@/domain/block';
 import { MINUTES_PER_DAY } from '@/domain/logical-day';
@@ -6,7 +6,9 @@ import { shiftRange, type MinuteRange } from '@/domain/minute-range';
 import { removeTemplateBlock, type Template } from '@/domain/template';
 import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
 import { useBlankContent } from '@/shared/block-form/use-blank-content';
+import { Text } from '@/shared/ui/Text';
 import { useStores } from '@/stores/stores-context';
+import { useWrapNote } from './use-wrap-note';
 
 type TemplateBlockSheetProps = {
   template: Template;
@@ -25,6 +27,7 @@ export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockShe
   const { t } = useTranslation();
   const { templateStore, toastStore } = useStores();
   const blankContent = useBlankContent();
+  const formatWrapNote = useWrapNote();
   const replaced = 'categoryId' in item ? item : undefined;
   // Read once, so that the saved block does not overlap its own draft while the sheet closes.
   const [occupied] = useState(() => listOccupied(template, replaced));
@@ -34,11 +37,23 @@ export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockShe
     toastStore.getState().showToast({ message: t('blockEditor.deleted', { title: block.title }), undo });
   }
 
+  function renderNote(content: BlockContent): ReactNode {
+    const note = formatWrapNote(content);
+    return (
+      note && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {note}
+        </Text>
+      )
+    );
+  }
+
   return (
     <BlockFormSheet
       initialContent={replaced ?? { ...item, ...blankContent }}
       occupied={occupied}
       contextLabel={template.name}
+      renderNote={renderNote}
       onSave={(content, savesPreset) =>
         templateStore.getState().saveBlock(template.id, { content, replaced, savesPreset })
       }

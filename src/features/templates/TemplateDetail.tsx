@@ -1,7 +1,9 @@
 import ApplyIcon from '@material-symbols/svg-400/rounded/calendar_add_on.svg';
+import DuplicateIcon from '@material-symbols/svg-400/rounded/content_copy.svg';
 import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import RenameIcon from '@material-symbols/svg-400/rounded/edit.svg';
 import MoreIcon from '@material-symbols/svg-400/rounded/more_vert.svg';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,15 +25,22 @@ import { UsageCalendar } from './UsageCalendar';
 
 export function TemplateDetail({ template, onDelete }: { template: Template; onDelete: () => void }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { templateStore } = useStores();
   const { applyTemplate } = useCopyActions();
-  const [sheet, setSheet] = useState<'menu' | 'rename' | 'apply' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'rename' | 'duplicate' | 'apply' | null>(null);
 
   const closeSheet = (): void => setSheet(null);
   const menuItems = [
     { icon: RenameIcon, label: t('common.rename'), onPress: () => setSheet('rename') },
+    { icon: DuplicateIcon, label: t('templates.duplicate'), onPress: () => setSheet('duplicate') },
     { icon: DeleteIcon, label: t('templates.delete'), onPress: onDelete, isDestructive: true },
   ];
+
+  async function openDuplicate(name: string): Promise<void> {
+    const templateId = await templateStore.getState().duplicateTemplate(template.id, name);
+    navigation.dispatch(StackActions.replace('TemplateDetail', { templateId }));
+  }
 
   return (
     <Screen>
@@ -59,6 +68,14 @@ export function TemplateDetail({ template, onDelete }: { template: Template; onD
           title={t('common.rename')}
           defaultValue={template.name}
           onSave={(name) => templateStore.getState().renameTemplate(template.id, name)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'duplicate' && (
+        <TemplateNameSheet
+          title={t('templates.duplicate')}
+          defaultValue={t('templates.duplicateName', { name: template.name })}
+          onSave={openDuplicate}
           onClose={closeSheet}
         />
       )}

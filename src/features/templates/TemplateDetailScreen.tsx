@@ -8,7 +8,7 @@ import { useTemplates } from '@/shared/templates/use-templates';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Screen } from '@/shared/ui/Screen';
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useStores } from '@/stores/stores-context';
 import { TemplateDetail } from './TemplateDetail';
 
@@ -16,21 +16,23 @@ export function TemplateDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { templateId } = useRoute<RouteProp<RootParamList, 'TemplateDetail'>>().params;
-  const { templateStore, toastStore } = useStores();
-  const runAction = useRunAction();
+  const { templateStore } = useStores();
+  const runUndoableAction = useUndoableAction();
   // Keeps the content on screen from the deletion until the screen has closed.
   const [deletedTemplate, setDeletedTemplate] = useState<Template>();
   const template = useTemplates().find(({ id }) => id === templateId) ?? deletedTemplate;
 
-  async function deleteTemplate(deleted: Template): Promise<void> {
+  function deleteTemplate(deleted: Template): void {
     setDeletedTemplate(deleted);
-    const undo = await templateStore.getState().deleteTemplate(deleted.id);
-    navigation.goBack();
-    toastStore.getState().showToast({ message: t('templates.deleted', { name: deleted.name }), undo });
+    runUndoableAction(t('templates.deleted', { name: deleted.name }), async () => {
+      const undo = await templateStore.getState().deleteTemplate(deleted.id);
+      navigation.goBack();
+      return undo;
+    });
   }
 
   if (template) {
-    return <TemplateDetail template={template} onDelete={() => runAction(() => deleteTemplate(template))} />;
+    return <TemplateDetail template={template} onDelete={() => deleteTemplate(template)} />;
   }
   return (
     <Screen>

@@ -10,13 +10,16 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { useDayStartHour } from '@/stores/hooks';
 import { TemplateBlockSheet } from './TemplateBlockSheet';
 import { TemplateDonut } from './TemplateDonut';
+import { useWrapNote } from './use-wrap-note';
 
 /** The template's donut and its list of blocks and gaps. Both open the block form. */
 export function TemplateSchedule({ template }: { template: Template }): ReactElement {
   const { t } = useTranslation();
+  const formatWrapNote = useWrapNote();
   const preferredMinute = toLogicalMinute(DEFAULT_START_CLOCK_MINUTE, useDayStartHour());
   const [editedItem, setEditedItem] = useState<BlockContent | MinuteRange>();
   const blocks = joinWrappedPair(template.blocks);
+  const wrappedBlock = blocks.find(({ endMin }) => endMin > MINUTES_PER_DAY);
   const gaps = listGaps(template.blocks);
 
   function openAtMinute(minute: number): void {
@@ -30,15 +33,10 @@ export function TemplateSchedule({ template }: { template: Template }): ReactEle
   return (
     <>
       <TemplateDonut blocks={template.blocks} onPressMinute={openAtMinute} />
-      <RowGroup title={t('templates.blocks')}>
+      <RowGroup title={t('templates.blocks')} footnote={wrappedBlock && formatWrapNote(wrappedBlock)}>
         {sortByStart<BlockContent | MinuteRange>([...blocks, ...gaps]).map((item) =>
           'categoryId' in item ? (
-            <BlockRow
-              key={item.startMin}
-              block={item}
-              note={item.endMin > MINUTES_PER_DAY ? t('day.intoNextDay') : undefined}
-              onPress={setEditedItem}
-            />
+            <BlockRow key={item.startMin} block={item} onPress={setEditedItem} />
           ) : (
             <GapRow
               key={item.startMin}

@@ -36,7 +36,7 @@ export function WeeklyFields({ value, onChange }: WeeklyFieldsProps): ReactEleme
             <Chip
               key={weekCount}
               role="radio"
-              label={String(weekCount)}
+              label={t('templates.dates.weekChip', { weekCount })}
               accessibilityLabel={t('templates.dates.weekCount', { count: weekCount })}
               isSelected={weekCount === value.weekCount}
               isStretched

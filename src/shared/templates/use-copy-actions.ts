@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { BlockContent } from '@/domain/block';
 import type { CopyTarget } from '@/domain/block-copy';
 import type { Template } from '@/domain/template';
 import { useFormatters } from '@/shared/i18n/use-formatters';
@@ -8,6 +9,7 @@ import type { Undo } from '@/stores/toast-store';
 type AnnouncedCopyActions = {
   applyTemplate: (template: Template, target: CopyTarget) => Promise<void>;
   copyDay: (sourceDate: string, target: CopyTarget) => Promise<void>;
+  copyBlock: (content: BlockContent, target: CopyTarget) => Promise<void>;
 };
 
 /** The store's copy actions, each followed by a toast that offers Undo. */
@@ -34,6 +36,10 @@ export function useCopyActions(): AnnouncedCopyActions {
     async copyDay(sourceDate, target) {
       const undo = await templateStore.getState().copyDay(sourceDate, target);
       announceResult(t('templates.copy.done', { dates: formatDates(target) }), undo);
+    },
+    async copyBlock(content, target) {
+      const undo = await templateStore.getState().copyBlock(content, target);
+      announceResult(t('templates.repeat.done', { title: content.title, dates: formatDates(target) }), undo);
     },
   };
 }

@@ -2,7 +2,6 @@ import { useStore } from 'zustand';
 import type { Template } from '@/domain/template';
 import { useStores } from '@/stores/stores-context';
 
-/** In creation order. */
 export function useTemplates(): readonly Template[] {
   return useStore(useStores().templateStore, (state) => state.templates);
 }

@@ -19,7 +19,7 @@ export const en = {
   archive: {
     title: 'Archive “{{name}}” instead?',
     message:
-      'Blocks, presets, templates or goals use this category. Archiving keeps it in your history, hides it from new blocks and pauses its goals. You can restore it any time.',
+      'A block, preset, template or goal uses this category. Archiving keeps it in your history and templates, hides it in the block editor and pauses its goals. You can restore it any time.',
     confirm: 'Archive',
   },
   archived: 'Archived “{{name}}”',
@@ -48,7 +48,7 @@ export const ja: Translation<typeof en> = {
   archive: {
     title: '「{{name}}」をアーカイブしますか？',
     message:
-      '予定・プリセット・テンプレート・目標で使われているため、削除せずにアーカイブします。過去の記録には残り、新しい予定では選べなくなります。目標は一時停止します。いつでも復元できます。',
+      '予定やテンプレートなどで使われているため、削除せずにアーカイブします。過去の記録とテンプレートには残り、入力画面では選べなくなります。目標は一時停止します。いつでも復元できます。',
     confirm: 'アーカイブする',
   },
   archived: '「{{name}}」をアーカイブしました',

@@ -66,7 +66,7 @@ export const ja: Translation<typeof en> = {
   },
   empty: {
     journalTitle: '日記をはじめましょう',
-    journalMessage: '1日1ページ。ひとことだけでも大丈夫です。',
+    journalMessage: '1日1ページ。\nひとことだけでも大丈夫です。',
     freeTitle: 'メモはまだありません',
     freeMessage: 'アイデアやリストなど、日付に関係なく自由に残せます。',
   },

@@ -11,6 +11,8 @@ export const en = {
   saved: 'Saved “{{name}}” as a template',
   deleted: 'Deleted “{{name}}”. The days you planned with it are unchanged.',
   delete: 'Delete template',
+  duplicate: 'Duplicate',
+  duplicateName: '{{name}} copy',
   noBlocks: 'No blocks yet',
   todoCount_one: '{{count}} ToDo',
   todoCount_other: '{{count}} ToDos',
@@ -22,6 +24,7 @@ export const en = {
   },
   missing: { title: 'This template is gone', message: 'It was deleted, or replaced by a restored backup.' },
   blocks: 'Blocks',
+  wrapNote: 'A template fills one date, so {{range}} goes at the start of that same date.',
   todos: {
     title: 'Default ToDos',
     add: 'Add a default ToDo',
@@ -36,10 +39,15 @@ export const en = {
   },
   usage: {
     title: 'Applied dates',
-    count_one: '{{count}} date in all',
-    count_other: '{{count}} dates in all',
+    count_one: '{{count}} date in all. Editing the template doesn’t change it.',
+    count_other: '{{count}} dates in all. Editing the template doesn’t change them.',
     none: 'Not applied yet',
     marked: 'applied',
+    removeUpcoming_one: 'Remove from {{count}} upcoming date',
+    removeUpcoming_other: 'Remove from {{count}} upcoming dates',
+    removeUpcomingNote: 'Blocks that differ from the template stay.',
+    removed_one: 'Removed from {{count}} date',
+    removed_other: 'Removed from {{count}} dates',
   },
   apply: {
     title: 'Apply template',
@@ -58,6 +66,12 @@ export const en = {
     submit_other: 'Copy to {{count}} dates',
     done: 'Copied to {{dates}}',
   },
+  repeat: {
+    title: 'Repeat block',
+    submit_one: 'Repeat on {{count}} date',
+    submit_other: 'Repeat on {{count}} dates',
+    done: 'Added “{{title}}” to {{dates}}',
+  },
   dates: {
     count_one: '{{count}} date',
     count_other: '{{count}} dates',
@@ -67,6 +81,8 @@ export const en = {
     weeks: 'Number of weeks, starting tomorrow',
     weekCount_one: '{{count}} week',
     weekCount_other: '{{count}} weeks',
+    weekChip: '{{weekCount}}',
+    rangeSeparator: ' … ',
     none: 'Choose a date',
     limit: 'You can choose up to {{limit}} dates at a time.',
   },
@@ -74,7 +90,8 @@ export const en = {
     title: 'Replace overlapping blocks?',
     singleMessage_one: 'This block on {{date}} is in the way. Your other blocks stay.',
     singleMessage_other: 'These {{count}} blocks on {{date}} are in the way. Your other blocks stay.',
-    multipleMessage:
+    allDatesMessage: 'These blocks are in the way. Your other blocks stay.',
+    someDatesMessage:
       'These blocks are in the way on {{conflictCount}} of the {{dateCount}} dates. Your other blocks stay.',
     overnight: '“{{title}}” runs overnight. Its part on the other date stays.',
     replace: 'Replace',
@@ -95,6 +112,8 @@ export const ja: Translation<typeof en> = {
   saved: '「{{name}}」をテンプレートに保存しました',
   deleted: '「{{name}}」を削除しました。適用済みの予定は残ります。',
   delete: 'テンプレートを削除',
+  duplicate: '複製',
+  duplicateName: '{{name}}のコピー',
   noBlocks: '予定はまだありません',
   todoCount_other: 'ToDo {{count}}件',
   overnightNote: '日をまたぐ予定は、この日の円に入っている部分だけが対象です。',
@@ -105,6 +124,7 @@ export const ja: Translation<typeof en> = {
   },
   missing: { title: 'テンプレートが見つかりません', message: '削除されたか、バックアップの復元で置き換えられました。' },
   blocks: '予定',
+  wrapNote: 'テンプレートは1日分のため、{{range}}の部分は同じ日の最初に入ります。',
   todos: {
     title: 'いつものToDo',
     add: 'いつものToDoを追加',
@@ -119,9 +139,12 @@ export const ja: Translation<typeof en> = {
   },
   usage: {
     title: '適用した日',
-    count_other: '合計{{count}}日',
+    count_other: '合計{{count}}日。テンプレートを編集しても、適用済みの日は変わりません。',
     none: 'まだありません',
     marked: '適用済み',
+    removeUpcoming_other: '明日以降の{{count}}日分を取り消す',
+    removeUpcomingNote: 'テンプレートと異なる予定は残ります。',
+    removed_other: '{{count}}日分の適用を取り消しました',
   },
   apply: {
     title: 'テンプレート適用',
@@ -138,20 +161,28 @@ export const ja: Translation<typeof en> = {
     submit_other: '{{count}}日分にコピー',
     done: '{{dates}}にコピーしました',
   },
+  repeat: {
+    title: '予定を繰り返す',
+    submit_other: '{{count}}日分に追加',
+    done: '「{{title}}」を{{dates}}に追加しました',
+  },
   dates: {
     count_other: '{{count}}日分',
     calendar: '日付で選ぶ',
     weekly: '曜日で選ぶ',
     weekdays: '曜日',
-    weeks: '明日から何週間',
+    weeks: '期間（明日から）',
     weekCount_other: '{{count}}週間',
+    weekChip: '{{weekCount}}週',
+    rangeSeparator: '〜',
     none: '日付を選んでください',
     limit: '一度に選べるのは{{limit}}日分までです。',
   },
   conflict: {
     title: '重なる予定を置き換えますか？',
     singleMessage_other: '{{date}}の次の{{count}}件と時間が重なります。ほかの予定はそのまま残ります。',
-    multipleMessage:
+    allDatesMessage: '次の予定と時間が重なります。ほかの予定はそのまま残ります。',
+    someDatesMessage:
       '{{dateCount}}日分のうち{{conflictCount}}日分で、次の予定と時間が重なります。ほかの予定はそのまま残ります。',
     overnight: '「{{title}}」は日をまたぐ予定です。前後の日の部分は残ります。',
     replace: '置き換える',
