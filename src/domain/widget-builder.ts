@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toLogicalMinute } from './logical-da
 import { containsMinute, getDuration, listGaps, sortByStart, type MinuteRange } from './minute-range';
 import { getBlockParts, joinParts } from './overnight';
 import { createCompactCenterTexts, createDetailedCenterTexts } from './widget-center';
-import { createArcTexts, createCompactDial, createDetailedDial } from './widget-dial';
+import { createArcTexts, createCompactDial, createDetailedDial, DEGREES_PER_MINUTE } from './widget-dial';
 import type { WidgetInput } from './widget-input';
 import { WIDGET_PAYLOAD_VERSION, type WidgetDay, type WidgetPayload, type WidgetText } from './widget-payload';
 
@@ -13,20 +13,24 @@ import { WIDGET_PAYLOAD_VERSION, type WidgetDay, type WidgetPayload, type Widget
 type Segment = MinuteRange & { color: string; block?: Block };
 
 const MAX_ROW_COUNT = 3;
-const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DAY;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
 /** Today and the seven days after it. */
-export const WIDGET_DAY_COUNT = DAYS_PER_WEEK + 1;
+const WIDGET_DAY_COUNT = DAYS_PER_WEEK + 1;
 
 /** The extra date on each side shows whether the first and last blocks belong to overnight pairs. */
 export function getWidgetBlockRange(today: string): DateRange {
   return { from: addDays(today, -1), to: addDays(today, WIDGET_DAY_COUNT) };
 }
 
-/** `builtDays` are the first days of the payload, for a caller that spreads the work over several frames. */
-export function buildWidgetPayload(input: WidgetInput, builtDays: readonly WidgetDay[] = []): WidgetPayload {
+/** Yields after each row, entry and arc, so that the caller can spread the work over several frames. */
+export function* buildWidgetPayloadInSteps(input: WidgetInput): Generator<void, WidgetPayload> {
   const { colors, messages } = input;
+  const dials = { compactDial: createCompactDial(), detailedDial: createDetailedDial(input) };
+  const days: WidgetDay[] = [];
+  for (let dayIndex = 0; dayIndex < WIDGET_DAY_COUNT; dayIndex++) {
+    days.push(yield* buildDayInSteps(addDays(input.today, dayIndex), dials, input));
+  }
   return {
     version: WIDGET_PAYLOAD_VERSION,
     backgroundColor: colors.background,
@@ -36,9 +40,8 @@ export function buildWidgetPayload(input: WidgetInput, builtDays: readonly Widge
     dotColor: colors.textDisabled,
     clockPattern: getClockPattern(input),
     expiredMessage: messages.expired,
-    compactDial: createCompactDial(),
-    detailedDial: createDetailedDial(input),
-    days: Array.from({ length: WIDGET_DAY_COUNT }, (_, index) => builtDays[index] ?? buildWidgetDay(input, index)),
+    ...dials,
+    days,
   };
 }
 
@@ -67,12 +70,21 @@ function listEntryRanges(segments: readonly Segment[], dayStartHour: number): Mi
     .map((startMin, index, minutes) => ({ startMin, endMin: minutes[index + 1] ?? MINUTES_PER_DAY }));
 }
 
-/** `dayIndex` 0 is today. */
-export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay {
+function* mapInSteps<Item, Result>(items: readonly Item[], convert: (item: Item) => Result): Generator<void, Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(convert(item));
+    yield;
+  }
+  return results;
+}
+
+function* buildDayInSteps(
+  date: string,
+  { compactDial, detailedDial }: Pick<WidgetPayload, 'compactDial' | 'detailedDial'>,
+  input: WidgetInput,
+): Generator<void, WidgetDay> {
   const { blocksByDate, dayStartHour, getCategoryColor, colors, formatters, messages } = input;
-  const date = addDays(input.today, dayIndex);
-  const compactDial = createCompactDial();
-  const detailedDial = createDetailedDial(input);
   const blocks = blocksByDate[date] ?? NO_BLOCKS;
   const isDayEmpty = blocks.length === 0;
   // `Date.parse` reads a date without a time as UTC, which leaves the UTC offset out as a wall-clock minute must.
@@ -83,7 +95,7 @@ export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay 
     ...blocks.map((block) => ({ ...block, color: getCategoryColor(block.categoryId), block })),
   ]);
   const joinedBlocks = blocks.map((block) => joinParts(getBlockParts(block, blocksByDate)));
-  const rows = joinedBlocks.map((block) => ({
+  const rows = yield* mapInSteps(joinedBlocks, (block) => ({
     title: block.title,
     timeText: formatters.formatTimeRange(block),
     color: getCategoryColor(block.categoryId),
@@ -95,7 +107,7 @@ export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay 
     return createArcTexts({ ...block, color, durationText }, detailedDial, handMinute);
   }
 
-  const entries = listEntryRanges(segments, dayStartHour).map(({ startMin: minute, endMin }) => {
+  const entries = yield* mapInSteps(listEntryRanges(segments, dayStartHour), ({ startMin: minute, endMin }) => {
     const arcIndex = segments.findIndex((segment) => containsMinute(segment, minute));
     const segment = segments[arcIndex]!;
     const endedCount = blocks.filter((block) => block.endMin <= minute).length;
@@ -121,15 +133,12 @@ export function buildWidgetDay(input: WidgetInput, dayIndex: number): WidgetDay 
     };
   });
 
-  return {
-    startMinute,
-    dateText: formatters.formatMonthDay(date),
-    arcs: segments.map((segment) => ({
-      startAngle: segment.startMin * DEGREES_PER_MINUTE,
-      sweepAngle: getDuration(segment) * DEGREES_PER_MINUTE,
-      color: segment.color,
-      texts: createLabel(segment, null),
-    })),
-    entries,
-  };
+  const arcs = yield* mapInSteps(segments, (segment) => ({
+    startAngle: segment.startMin * DEGREES_PER_MINUTE,
+    sweepAngle: getDuration(segment) * DEGREES_PER_MINUTE,
+    color: segment.color,
+    texts: createLabel(segment, null),
+  }));
+
+  return { startMinute, dateText: formatters.formatMonthDay(date), arcs, entries };
 }

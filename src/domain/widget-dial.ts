@@ -1,10 +1,12 @@
 import { ARC_LABEL_LINE_HEIGHT, layoutArcLabel, type ArcLabelInput } from './arc-label';
 import { getLabelColor } from './color';
 import { getPoint, type Point } from './donut-geometry';
-import { HOURS_PER_DAY, MINUTES_PER_HOUR } from './logical-day';
+import { HOURS_PER_DAY, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './logical-day';
 import { estimateTextWidth } from './text-width';
 import type { WidgetInput } from './widget-input';
 import type { WidgetDial, WidgetText } from './widget-payload';
+
+export const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DAY;
 
 /** Close to the large widget's size in points, so that its font sizes are close to points too. */
 const DIAL_SIZE = 330;
@@ -86,12 +88,16 @@ export function createArcTexts(
 ): WidgetText[] {
   const label = layoutArcLabel(arc, dial, handMinute);
   if (!label) return [];
-  const { x, y, rotation, fontSize, title, durationText } = label;
-  const color = getLabelColor(arc.color);
-  if (durationText === null) return [createText(title, { x, y, rotation, color, fontSize, isBold: true })];
-  const lineOffset = (fontSize * ARC_LABEL_LINE_HEIGHT) / 2;
+  const { x, y, rotation, fontSize, title, durationText, wrappedTitle } = label;
+  const [firstLine, secondLine] = wrappedTitle ?? [title, durationText];
+  const titleStyle = { rotation, color: getLabelColor(arc.color), fontSize, isBold: true };
+  if (secondLine === null) return [createText(firstLine, { ...titleStyle, x, y })];
+
+  // Each line rotates about its own centre, so the offset between the lines has to be rotated here.
+  const offset = getPoint(rotation / DEGREES_PER_MINUTE, (fontSize * ARC_LABEL_LINE_HEIGHT) / 2);
+  const secondStyle = wrappedTitle ? titleStyle : { ...titleStyle, fontSize: fontSize - 1, isBold: false };
   return [
-    createText(title, { x, y: y - lineOffset, color, fontSize, isBold: true }),
-    createText(durationText, { x, y: y + lineOffset, color, fontSize: fontSize - 1 }),
+    createText(firstLine, { ...titleStyle, x: x + offset.x, y: y + offset.y }),
+    createText(secondLine, { ...secondStyle, x: x - offset.x, y: y - offset.y }),
   ];
 }

@@ -2,16 +2,16 @@ import fc from 'fast-check';
 import type { Block } from '@/domain/block';
 import { getMinuteAtPoint } from '@/domain/donut-geometry';
 import { getLogicalTime } from '@/domain/logical-day';
-import { buildWidgetPayload } from '@/domain/widget-builder';
 import type { WidgetPayload } from '@/domain/widget-payload';
 import { describeInTimeZones, setTimeZone } from '../support/time-zones';
 import {
   BLOCK_COLOR,
+  buildWidgetPayload,
   createWidgetBlock as createBlock,
   createWidgetInput,
   UNRECORDED_COLOR,
   type WidgetOptions,
-} from './widget-input-factory';
+} from '../support/widget-factory';
 
 const WORKDAY = [
   createBlock('Deep work', 9, 12),
@@ -52,6 +52,20 @@ describe('arcs', () => {
 
   test('are one full ring on an empty day', () => {
     expect(buildPayload([]).days[0]!.arcs).toMatchObject([{ sweepAngle: 360, color: UNRECORDED_COLOR }]);
+  });
+
+  test('wrap a long title onto two lines in place of the duration', () => {
+    const [arc] = buildPayload([createBlock('Quarterly planning review', 0, 4)]).days[0]!.arcs;
+    expect(arc!.texts).toMatchObject([{ text: 'Quarterly' }, { text: expect.stringMatching(/^planning/) }]);
+  });
+
+  test('stack the lines of a radial title across its direction', () => {
+    // The arc is centred on 12:00, where the title reads upwards and its first line is on the left.
+    const { texts } = buildPayload([createBlock('Quarterly planning', 11, 13)]).days[0]!.arcs[1]!;
+    expect(texts).toMatchObject([
+      { text: 'Quarterly', rotation: -90, x: -6.2 },
+      { text: 'planning', rotation: -90, x: 6.3, y: texts[0]!.y },
+    ]);
   });
 
   test.each([

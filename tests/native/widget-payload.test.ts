@@ -1,5 +1,4 @@
-import { buildWidgetPayload } from '@/domain/widget-builder';
-import { createWidgetBlock, createWidgetInput } from '../domain/widget-input-factory';
+import { buildWidgetPayload, createWidgetBlock, createWidgetInput } from '../support/widget-factory';
 import { ANDROID_SOURCE_DIRECTORY, listMatches, readText } from './project-files';
 
 const swiftSource = readText('ios/HinowaWidget/WidgetPayload.swift');

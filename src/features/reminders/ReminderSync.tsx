@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { deferTask } from '@/platform/defer-task';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { sumRevisions } from '@/stores/database-store';
 import { useSetting, useToday } from '@/stores/hooks';
@@ -11,27 +11,6 @@ import { useReminderPresses } from './use-reminder-presses';
 
 /** Longer than a sheet's closing animation, and long enough to merge a burst of changes into one sync. */
 const SYNC_DELAY_MILLISECONDS = 400;
-
-/** Timers do not run in the background, so leaving the app runs `task` at once. Returns the cancel function. */
-function deferTask(task: () => void): () => void {
-  const timer = setTimeout(runTask, SYNC_DELAY_MILLISECONDS);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') runTask();
-  });
-
-  function cancelTask(): void {
-    clearTimeout(timer);
-    appStateSubscription.remove();
-  }
-
-  function runTask(): void {
-    cancelTask();
-    task();
-  }
-
-  if (AppState.currentState === 'background') runTask();
-  return cancelTask;
-}
 
 /** Syncs the pending notifications whenever one of their inputs changes, and opens what a pressed one is about. */
 export function ReminderSync(): null {
@@ -44,10 +23,10 @@ export function ReminderSync(): null {
   const resyncCount = useStore(clockStore, (state) => state.resyncCount);
   const isGranted = useStore(reminderStore, (state) => state.permission === 'granted');
 
-  useEffect(
-    () => deferTask(() => void reminderStore.getState().syncNotifications(createReminderMessages(t, formatters))),
-    [reminderStore, t, formatters, settings, today, revision, resyncCount, isGranted],
-  );
+  useEffect(() => {
+    const { syncNotifications } = reminderStore.getState();
+    return deferTask(() => void syncNotifications(createReminderMessages(t, formatters)), SYNC_DELAY_MILLISECONDS);
+  }, [reminderStore, t, formatters, settings, today, revision, resyncCount, isGranted]);
   useReminderPresses();
 
   return null;

@@ -1,40 +1,30 @@
-import { AppState } from 'react-native';
-import { buildWidgetDay, buildWidgetPayload, WIDGET_DAY_COUNT } from '@/domain/widget-builder';
+import { buildWidgetPayloadInSteps } from '@/domain/widget-builder';
 import type { WidgetInput } from '@/domain/widget-input';
-import type { WidgetDay } from '@/domain/widget-payload';
+import { deferTask } from '@/platform/defer-task';
 import type { WidgetPublisher } from '@/platform/widget-publisher';
 
 /** Longer than a sheet's closing animation, and long enough to merge a burst of changes into one publication. */
-const START_DELAY_MS = 600;
-const FRAME_MS = 16;
+const START_DELAY_MILLISECONDS = 600;
+const FRAME_MILLISECONDS = 16;
+const FRAME_BUDGET_MILLISECONDS = 4;
 
 /**
- * Builds the payload one day per frame, so that no tap waits for it, and then publishes it. Timers do not run in the
- * background, so leaving the app finishes the work at once. Returns the function that cancels the publication.
+ * Builds the payload within a budget for each frame, so that no tap waits for it, and then publishes it. Leaving the
+ * app finishes the work at once. Returns the function that cancels the publication.
  */
 export function schedulePublication(input: WidgetInput, publisher: WidgetPublisher): () => void {
-  const days: WidgetDay[] = [];
-  let timer = setTimeout(buildNextDay, START_DELAY_MS);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') publishPayload();
-  });
+  const steps = buildWidgetPayloadInSteps(input);
+  let cancelNextRun = deferTask(runSteps, START_DELAY_MILLISECONDS);
 
-  function buildNextDay(): void {
-    days.push(buildWidgetDay(input, days.length));
-    timer = setTimeout(days.length < WIDGET_DAY_COUNT ? buildNextDay : publishPayload, FRAME_MS);
-  }
+  function runSteps(isInBackground: boolean): void {
+    const deadline = isInBackground ? Infinity : performance.now() + FRAME_BUDGET_MILLISECONDS;
+    let step = steps.next();
+    while (!step.done && performance.now() < deadline) step = steps.next();
 
-  function publishPayload(): void {
-    cancelPublication();
     // A failure leaves the previous payload in place until the next change or foreground publishes again.
-    publisher.publish(JSON.stringify(buildWidgetPayload(input, days))).catch(() => undefined);
+    if (step.done) publisher.publish(JSON.stringify(step.value)).catch(() => undefined);
+    else cancelNextRun = deferTask(runSteps, FRAME_MILLISECONDS);
   }
 
-  function cancelPublication(): void {
-    clearTimeout(timer);
-    appStateSubscription.remove();
-  }
-
-  if (AppState.currentState === 'background') publishPayload();
-  return cancelPublication;
+  return () => cancelNextRun();
 }

@@ -1,16 +1,18 @@
 import { AppState } from 'react-native';
-import { buildWidgetPayload } from '@/domain/widget-builder';
 import { schedulePublication } from '@/features/widget/schedule-publication';
-import { createWidgetBlock, createWidgetInput } from '../../domain/widget-input-factory';
+import { buildWidgetPayload, createWidgetBlock, createWidgetInput } from '../../support/widget-factory';
 
 const input = createWidgetInput([createWidgetBlock('Work', 9, 12), createWidgetBlock('Run', 6, 7, '2026-03-17')]);
 const expectedCalls = [[JSON.stringify(buildWidgetPayload(input))]];
 
 function startPublication() {
   const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
+  // Each step appears to take 1 ms.
+  let elapsedMilliseconds = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => elapsedMilliseconds++);
   const publish = jest.fn(async () => {});
   const cancel = schedulePublication(input, { publish });
-  return { publish, cancel, emitAppState: addEventListener.mock.lastCall![1] };
+  return { publish, cancel, leaveApp: () => addEventListener.mock.lastCall![1]('background') };
 }
 
 beforeEach(() => {
@@ -18,20 +20,26 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  jest.restoreAllMocks();
   jest.useRealTimers();
 });
 
-test('publishes the whole payload once, after the tap has been handled', () => {
+test('publishes the whole payload once', () => {
   const { publish } = startPublication();
-  expect(publish).not.toHaveBeenCalled();
   jest.runAllTimers();
   expect(publish.mock.calls).toEqual(expectedCalls);
 });
 
+test('leaves the work that exceeds the budget of one frame to later frames', () => {
+  const { publish } = startPublication();
+  jest.advanceTimersToNextTimer();
+  expect(publish).not.toHaveBeenCalled();
+});
+
 test('publishes the whole payload at once when the user leaves the app midway', () => {
-  const { publish, emitAppState } = startPublication();
+  const { publish, leaveApp } = startPublication();
   jest.advanceTimersByTime(640);
-  emitAppState('background');
+  leaveApp();
   expect(publish.mock.calls).toEqual(expectedCalls);
   expect(jest.getTimerCount()).toBe(0);
 });

@@ -1,5 +1,7 @@
 import { groupBlocksByDate, type Block } from '@/domain/block';
+import { buildWidgetPayloadInSteps } from '@/domain/widget-builder';
 import type { WidgetInput } from '@/domain/widget-input';
+import type { WidgetPayload } from '@/domain/widget-payload';
 import { createWidgetMessages } from '@/features/widget/widget-messages';
 import { createI18n } from '@/shared/i18n/create-i18n';
 import { createFormatters, type FormatOptions } from '@/shared/i18n/formatters';
@@ -28,6 +30,13 @@ export function createWidgetInput(
     formatters: createFormatters({ language, use12h, dayStartHour }),
     messages: createWidgetMessages(createI18n(language).t),
   };
+}
+
+export function buildWidgetPayload(input: WidgetInput): WidgetPayload {
+  const steps = buildWidgetPayloadInSteps(input);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 
 /** `startHour` and `endHour` count from the day start. */
