@@ -12,6 +12,8 @@ export type ReminderMessages = {
   channelName: string;
   /** Shown when the user refuses the permission that a block's notification needs. */
   deniedNotice: string;
+  /** Replaces the text of the last scheduled block reminder when later ones did not fit. */
+  refillText: string;
   titles: Record<FixedTitleKind, string>;
   defaultTexts: Record<ReminderKind, string>;
   formatBlockTitle(block: NotifiedBlock): string;

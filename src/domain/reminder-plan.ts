@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { groupBlocksByDate, type Block } from './block';
 import type { LocalNotification } from './local-notification';
 import { getInstant, getLogicalTime } from './logical-day';
@@ -10,6 +10,9 @@ import { getMissingInputInstant, listOccurrences, RECURRING_KINDS, type Occurren
 
 /** Notifee's limit on Android. iOS allows 64. */
 export const MAX_PENDING_COUNT = 50;
+
+/** A recurring reminder that is further ahead than this gives its slot to any block reminder. */
+const RECURRING_PRIORITY_MILLISECONDS = 3 * millisecondsInDay;
 
 export type ReminderInput = {
   now: Date;
@@ -50,24 +53,41 @@ function listMissingInputReminders({ now, dayStartHour, settings, lastBlockSaved
   return at > now ? [{ kind: 'missingInput', date: getLogicalTime(at, dayStartHour).date, at }] : [];
 }
 
-function sortByTime(reminders: Reminder[]): Reminder[] {
-  return reminders.sort((first, second) => first.at.getTime() - second.at.getTime());
+function compareTimes(first: Reminder, second: Reminder): number {
+  return first.at.getTime() - second.at.getTime();
 }
 
-/** The nearest `MAX_PENDING_COUNT` notifications in time order. The missing-input reminder is never displaced. */
-export function listDesiredNotifications(input: ReminderInput): LocalNotification[] {
-  const { settings, messages } = input;
-  const blocksByDate = groupBlocksByDate(input.blocks);
-  const reserved = listMissingInputReminders(input);
-  const others = sortByTime([...listBlockReminders(input), ...listRecurringReminders(input)]);
+/** Lower goes first. Only the running app refills the slots, so this decides what arrives while it stays closed. */
+function getRank({ kind, at }: Reminder, now: Date): number {
+  if (kind === 'missingInput') return 0;
+  return kind === 'block' || at.getTime() - now.getTime() <= RECURRING_PRIORITY_MILLISECONDS ? 1 : 2;
+}
 
-  return sortByTime([...reserved, ...others.slice(0, MAX_PENDING_COUNT - reserved.length)]).map((reminder) => {
+/**
+ * The `MAX_PENDING_COUNT` notifications that rank first, in time order. When some block reminders do not fit, the last
+ * one that does asks the user to open the app.
+ */
+export function listDesiredNotifications(input: ReminderInput): LocalNotification[] {
+  const { now, settings, messages } = input;
+  const blocksByDate = groupBlocksByDate(input.blocks);
+  const ranked = [...listMissingInputReminders(input), ...listBlockReminders(input), ...listRecurringReminders(input)];
+  ranked.sort((first, second) => getRank(first, now) - getRank(second, now) || compareTimes(first, second));
+  const kept = ranked.slice(0, MAX_PENDING_COUNT).sort(compareTimes);
+  const hasDroppedBlock = ranked.slice(MAX_PENDING_COUNT).some(({ kind }) => kind === 'block');
+  const lastBlockReminder = kept.filter(({ kind }) => kind === 'block').at(-1);
+
+  return kept.map((reminder) => {
     const { kind, at } = reminder;
     const { text } = settings[kind];
     if (kind !== 'block')
       return { id: formatReminderId(reminder, at), at, ...getReminderContent(kind, text, messages) };
     const { block } = reminder;
     const joined = joinParts([block, findNextPart(block, blocksByDate)]);
-    return { id: formatReminderId(reminder, at, block.id), at, ...getBlockReminderContent(joined, text, messages) };
+    const blockText = hasDroppedBlock && reminder === lastBlockReminder ? messages.refillText : text;
+    return {
+      id: formatReminderId(reminder, at, block.id),
+      at,
+      ...getBlockReminderContent(joined, blockText, messages),
+    };
   });
 }

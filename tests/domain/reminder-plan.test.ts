@@ -1,3 +1,4 @@
+import { addDays } from '@/domain/calendar-date';
 import { parseReminderId } from '@/domain/reminder-id';
 import { listDesiredNotifications, type ReminderInput } from '@/domain/reminder-plan';
 import {
@@ -137,5 +138,43 @@ describe('the missing-input reminder', () => {
     );
     const notifications = listNotifications({ blocks, lastBlockSavedAt: new Date('2026-03-10T08:00').getTime() });
     expect(notifications.map(({ kind }) => kind)).toEqual([...Array(49).fill('block'), 'missingInput']);
+  });
+});
+
+describe('while the app stays closed from 03-10 at 08:00', () => {
+  /** One block an hour from 10:00, on each of 14 days. */
+  function listForBlocksPerDay(blocksPerDay: number) {
+    const blocks = Array.from({ length: 14 * blocksPerDay }, (_, index) => {
+      const hour = 10 + (index % blocksPerDay);
+      const date = addDays('2026-03-10', Math.floor(index / blocksPerDay));
+      return createBlock(`${hour}:00-${hour}:30`, { id: `block-${index}`, date, notifyOffset: 0 });
+    });
+    return listNotifications({ blocks, lastBlockSavedAt: new Date('2026-03-10T08:00').getTime() });
+  }
+
+  const listRefillRequests = (notifications: ReturnType<typeof listNotifications>) =>
+    notifications.filter(({ body }) => body.endsWith('Open Hinowa to keep your reminders coming.'));
+
+  test('three block reminders a day all arrive for two weeks', () => {
+    expect(listForBlocksPerDay(3).filter(({ kind }) => kind === 'block')).toHaveLength(42);
+  });
+
+  test('a block reminder two months ahead takes the slot of a recurring one', () => {
+    const blocks = [createBlock('10:00-11:00', { date: '2026-05-10', notifyOffset: 0 })];
+    expect(listNotifications({ blocks }).at(-1)).toMatchObject({ kind: 'block', date: '2026-05-10' });
+  });
+
+  test('the morning reminders of the first three days keep their slots', () => {
+    const mornings = listForBlocksPerDay(10).filter(({ kind }) => kind === 'morning');
+    expect(mornings.map(({ date }) => date)).toEqual(['2026-03-11', '2026-03-12', '2026-03-13']);
+  });
+
+  test('the last block reminder asks to open the app when later ones do not fit', () => {
+    const notifications = listForBlocksPerDay(10);
+    expect(listRefillRequests(notifications)).toEqual([notifications.at(-1)]);
+  });
+
+  test('no reminder asks to open the app when every block reminder fits', () => {
+    expect(listRefillRequests(listForBlocksPerDay(3))).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ export function createReminderMessages(t: TFunction, { formatTimeRange }: Format
   return {
     channelName: t('reminders.channelName'),
     deniedNotice: t('reminders.banner.denied'),
+    refillText: t('reminders.refillText'),
     titles: t('reminders.titles', { returnObjects: true }),
     defaultTexts: t('reminders.defaultTexts', { returnObjects: true }),
     formatBlockTitle: ({ title, notifyOffset }) =>

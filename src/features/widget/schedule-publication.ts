@@ -17,9 +17,9 @@ export function schedulePublication(input: WidgetInput, publisher: WidgetPublish
   let cancelNextRun = deferTask(runSteps, START_DELAY_MILLISECONDS);
 
   function runSteps(isInBackground: boolean): void {
-    const deadline = isInBackground ? Infinity : performance.now() + FRAME_BUDGET_MILLISECONDS;
+    const deadline = isInBackground ? Infinity : Date.now() + FRAME_BUDGET_MILLISECONDS;
     let step = steps.next();
-    while (!step.done && performance.now() < deadline) step = steps.next();
+    while (!step.done && Date.now() < deadline) step = steps.next();
 
     // A failure leaves the previous payload in place until the next change or foreground publishes again.
     if (step.done) publisher.publish(JSON.stringify(step.value)).catch(() => undefined);

@@ -9,7 +9,7 @@ function startPublication() {
   const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
   // Each step appears to take 1 ms.
   let elapsedMilliseconds = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => elapsedMilliseconds++);
+  jest.spyOn(Date, 'now').mockImplementation(() => elapsedMilliseconds++);
   const publish = jest.fn(async () => {});
   const cancel = schedulePublication(input, { publish });
   return { publish, cancel, leaveApp: () => addEventListener.mock.lastCall![1]('background') };

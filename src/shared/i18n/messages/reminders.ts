@@ -27,6 +27,7 @@ export const en = {
     dailyReport: 'See your score and the goals you met.',
     weeklyReport: 'See where your time went over the week.',
   },
+  refillText: 'Open Hinowa to keep your reminders coming.',
   schedule: {
     block: 'As set on each block',
     daily: 'Every day at {{time}}',
@@ -84,6 +85,7 @@ export const ja: Translation<typeof en> = {
     dailyReport: 'スコアと目標の達成を確認しましょう。',
     weeklyReport: '1週間を振り返りましょう。',
   },
+  refillText: 'このあとの通知を受け取るには、Hinowaを開いてください。',
   schedule: {
     block: '予定ごとに設定した時刻',
     daily: '毎日 {{time}}',
