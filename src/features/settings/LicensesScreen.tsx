@@ -8,10 +8,7 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { Screen } from '@/shared/ui/Screen';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
-import generatedNotices from './licenses.generated.json';
-import { NATIVE_NOTICES } from './native-notices';
-
-const NOTICES = [...NATIVE_NOTICES, ...generatedNotices];
+import NOTICES from './licenses.generated.json';
 
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,8 +22,8 @@ export function LicensesScreen(): ReactElement {
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
         ListHeaderComponent={
-          <Text variant="caption" color="textSecondary" style={styles.scope}>
-            {t('settings.about.licensesScope')}
+          <Text variant="caption" color="textSecondary" style={styles.introduction}>
+            {t('settings.about.licensesIntroduction')}
           </Text>
         }
         ItemSeparatorComponent={Divider}
@@ -39,7 +36,7 @@ export function LicensesScreen(): ReactElement {
           {/* Focusable, so that a hardware keyboard can scroll the text. */}
           <View tabIndex={0}>
             <Text variant="caption" selectable>
-              {openNotice.text}
+              {openNotice.paragraphs.join('\n\n')}
             </Text>
           </View>
         </Sheet>
@@ -49,5 +46,5 @@ export function LicensesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scope: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  introduction: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

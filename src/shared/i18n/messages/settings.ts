@@ -9,8 +9,8 @@ export const en = {
   account: { title: 'Account and backup', signedIn: 'Signed in', signedOut: 'Not signed in', expired: 'Sign in again' },
   plan: {
     premium: 'Your subscription is active',
-    trial_one: 'ToDo and Memo trial: {{count}} day left',
-    trial_other: 'ToDo and Memo trial: {{count}} days left',
+    trial_one: 'ToDo and Memo trial: {{count}}\u00a0day\u00a0left',
+    trial_other: 'ToDo and Memo trial: {{count}}\u00a0days\u00a0left',
     free: 'Longer reports, AI advice, backup and more',
   },
   language: { title: 'Language', names: { system: 'System', en: 'English', ja: '日本語' } },
@@ -74,8 +74,7 @@ export const en = {
     privacy: 'Privacy policy',
     licenses: 'Third-party licenses',
     licensesTitle: 'Licenses',
-    licensesScope:
-      'Hinowa’s main iOS and Android libraries, its font and every JavaScript package. Smaller iOS and Android libraries that these use are not listed.',
+    licensesIntroduction: 'Hinowa includes this font and these libraries. Tap one to read its license.',
     linkFailed: 'Couldn’t open the page. Check that a browser is installed.',
   },
 } as const;
@@ -158,8 +157,7 @@ export const ja: Translation<typeof en> = {
     privacy: 'プライバシーポリシー',
     licenses: 'サードパーティのライセンス',
     licensesTitle: 'ライセンス',
-    licensesScope:
-      'Hinowaが使用している主なiOS・Android向けライブラリ、フォント、すべてのJavaScriptパッケージです。これらが内部で使うiOS・Android向けライブラリの一部は含みません。',
+    licensesIntroduction: 'Hinowaは次のフォントとライブラリを使用しています。タップするとライセンスを表示します。',
     linkFailed: 'ページを開けませんでした。ブラウザが使えるかご確認ください。',
   },
 };
