@@ -53,6 +53,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     createBilling: appStore.createBilling,
     AdSlot: () => null,
     deviceLocale: { getLanguage: () => deviceLanguage, uses12HourClock: () => false },
+    isSystemThemeDark: () => false,
     hideLaunchScreen() {},
   };
 }

@@ -22,6 +22,7 @@ export type Services = {
   haptics: Haptics;
   widgetPublisher: WidgetPublisher;
   deviceLocale: DeviceLocale;
+  isSystemThemeDark(): boolean;
   /** Called once the first screen, or the start-up error, is on display. */
   hideLaunchScreen(): void;
   apiBaseUrl: string;

@@ -14,11 +14,15 @@ export type SettingsState = {
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-export async function createSettingsStore({ settingsStorage, deviceLocale }: Services): Promise<SettingsStore> {
+/** The settings that a first launch takes from the device. */
+function getFirstLaunchSettings({ deviceLocale, isSystemThemeDark }: Services): Partial<Settings> {
+  return { use12h: deviceLocale.uses12HourClock(), background: isSystemThemeDark() ? 'dark' : 'white' };
+}
+
+export async function createSettingsStore(services: Services): Promise<SettingsStore> {
+  const { settingsStorage } = services;
   const json = await settingsStorage.read();
-  const initialSettings = settingsSchema.parse(
-    json === null ? { use12h: deviceLocale.uses12HourClock() } : JSON.parse(json),
-  );
+  const initialSettings = settingsSchema.parse(json === null ? getFirstLaunchSettings(services) : JSON.parse(json));
   let lastUpdate: Promise<unknown> = Promise.resolve();
 
   return createStore<SettingsState>((set, get) => ({

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Services } from '@/platform/services';
 import { AdPlaceholder } from './AdPlaceholder';
@@ -24,6 +25,7 @@ export function createNativeServices({ apiBaseUrl }: { apiBaseUrl: string }): Se
     haptics,
     widgetPublisher: NativeHinowaWidget,
     deviceLocale,
+    isSystemThemeDark: () => Appearance.getColorScheme() === 'dark',
     hideLaunchScreen: () => void BootSplash.hide({ fade: true }),
     apiBaseUrl,
   };
