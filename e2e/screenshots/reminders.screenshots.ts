@@ -16,6 +16,12 @@ async function openEditor(context: StepContext, kind: ReminderKind) {
 
 defineScreenshots('reminders', {
   settings: { steps: openReminderSettings },
+  'settings-end': {
+    async steps(context) {
+      await openReminderSettings(context);
+      await context.page.getByText(context.t('reminders.defaultTexts.weeklyReport')).scrollIntoViewIfNeeded();
+    },
+  },
   denied: { permission: 'denied', steps: openReminderSettings },
   undetermined: { scenario: 'empty', permission: 'undetermined', steps: openReminderSettings },
   'inexact-alarms': {

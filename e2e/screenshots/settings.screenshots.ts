@@ -30,6 +30,14 @@ const dayStartSteps = (context: StepContext) => tapFromSettings(context, context
 
 defineScreenshots('settings', {
   main: { steps: (context) => tapFromSettings(context) },
+  'main-end': {
+    plan: 'premium',
+    signedIn: true,
+    async steps(context) {
+      await tapFromSettings(context);
+      await context.page.getByRole('button', { name: context.t('settings.about.title') }).scrollIntoViewIfNeeded();
+    },
+  },
   language: { steps: (context) => tapFromSettings(context, context.t('settings.language.title')) },
   background: { steps: (context) => tapFromSettings(context, context.t('settings.background.title')) },
   'background-custom': { steps: (context) => openCustomBackground(context, '#27496d') },

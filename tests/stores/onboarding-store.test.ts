@@ -43,6 +43,14 @@ test('writes installedAt once', async () => {
   expect(getInstalledAt(stores)).toBe(firstCompletedAt);
 });
 
+test('a request to restore a backup is reported once', async () => {
+  const { onboardingStore } = await createTestStores({ scenario: 'first-launch' });
+  const { completeOnboarding, takeRestoreRequest } = onboardingStore.getState();
+  await completeOnboarding('en', { requestsRestore: true });
+
+  expect([takeRestoreRequest(), takeRestoreRequest()]).toEqual([true, false]);
+});
+
 test('a failed database write leaves the onboarding incomplete', async () => {
   const stores = await createTestStores({ scenario: 'first-launch' });
   stores.services.sqliteDriver.failWrites();

@@ -6,7 +6,9 @@ import { clamp } from '@/domain/math';
 import { BUILT_IN_PALETTE_IDS } from '@/domain/palette';
 import { PalettePicker } from '@/shared/appearance/PalettePicker';
 import { SampleDayChart } from '@/shared/appearance/SampleDayChart';
+import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLanguage } from '@/shared/i18n/use-language';
+import { NotificationCard } from '@/shared/notifications/NotificationCard';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
@@ -16,7 +18,6 @@ import { TextButton } from '@/shared/ui/TextButton';
 import { useSubmit } from '@/shared/ui/use-submit';
 import { useStores } from '@/stores/stores-context';
 import { FormatStep } from './FormatStep';
-import { SampleNotification } from './SampleNotification';
 import { StepHeader } from './StepHeader';
 
 const STEPS = ['format', 'palette', 'notifications'] as const;
@@ -24,12 +25,14 @@ const STEPS = ['format', 'palette', 'notifications'] as const;
 /** The height of the screen outside the chart, on the tallest step. */
 const CONTROLS_HEIGHT = 480;
 const MIN_CHART_SIZE = 210;
+const SAMPLE_BLOCK_RANGE = { startMin: 540, endMin: 720 };
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { onboardingStore, services } = useStores();
   const frame = useSafeAreaFrame();
   const language = useLanguage();
+  const { formatTimeRange } = useFormatters();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex]!;
 
@@ -65,10 +68,16 @@ export function OnboardingScreen(): ReactElement {
         <SampleDayChart size={clamp(frame.height - CONTROLS_HEIGHT, MIN_CHART_SIZE, frame.width - SCREEN_MARGIN)} />
         {step === 'format' && <FormatStep />}
         {step === 'palette' && <PalettePicker paletteIds={BUILT_IN_PALETTE_IDS} />}
-        {step === 'notifications' && !completion.errorMessage && <SampleNotification />}
+        {step === 'notifications' && !completion.errorMessage && (
+          <NotificationCard title={t('onboarding.notifications.sample')} body={formatTimeRange(SAMPLE_BLOCK_RANGE)} />
+        )}
       </ScreenScrollView>
       <View style={styles.footer}>
-        {completion.errorMessage && <Banner isError message={completion.errorMessage} />}
+        {completion.errorMessage && (
+          <View style={styles.error}>
+            <Banner isError message={completion.errorMessage} />
+          </View>
+        )}
         {step === 'notifications' ? (
           <>
             <Button label={t('onboarding.notifications.allow')} onPress={requestPermission} />
@@ -86,5 +95,6 @@ export function OnboardingScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { justifyContent: 'space-between', paddingHorizontal: SCREEN_MARGIN },
   titles: { gap: SPACING.xs },
+  error: { marginBottom: SPACING.sm },
   footer: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
 });

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { toLogicalMinute } from '@/domain/logical-day';
 import { getBlockReminderContent, getReminderContent, type NotifiedBlock } from '@/domain/reminder-content';
 import type { ReminderKind } from '@/domain/reminder-settings';
-import { PaletteDonut } from '@/shared/appearance/PaletteDonut';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { NotificationCard } from '@/shared/notifications/NotificationCard';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
-import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 import { useDayStartHour } from '@/stores/hooks';
 import { createReminderMessages } from './reminder-messages';
@@ -21,7 +20,7 @@ type NotificationPreviewProps = { kind: ReminderKind; text: string | null; capti
 /** The notification with the title and body that the scheduler would give it. */
 export function NotificationPreview({ kind, text, caption }: NotificationPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, palette } = useTheme();
+  const { colors } = useTheme();
   const messages = createReminderMessages(t, useFormatters());
   const startMin = toLogicalMinute(SAMPLE_CLOCK_MINUTE, useDayStartHour());
   const sampleBlock: NotifiedBlock = {
@@ -30,7 +29,7 @@ export function NotificationPreview({ kind, text, caption }: NotificationPreview
     endMin: startMin + SAMPLE_DURATION_MINUTES,
     notifyOffset: 10,
   };
-  const { title, body } =
+  const content =
     kind === 'block' ? getBlockReminderContent(sampleBlock, text, messages) : getReminderContent(kind, text, messages);
 
   return (
@@ -42,21 +41,12 @@ export function NotificationPreview({ kind, text, caption }: NotificationPreview
       <Text variant="captionStrong" color="accent" align="center" isTabular>
         {caption}
       </Text>
-      <Card style={styles.card}>
-        <PaletteDonut palette={palette} size={36} />
-        <View style={styles.content}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={4}>
-            {body}
-          </Text>
-        </View>
-      </Card>
+      <NotificationCard {...content} style={styles.card} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.sheet },
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md, borderWidth: 0 },
-  content: { flex: 1 },
+  card: { borderWidth: 0 },
 });

@@ -2,10 +2,9 @@ import ColorizeIcon from '@material-symbols/svg-400/rounded/colorize.svg';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BACKGROUNDS, getBackgroundColor } from '@/domain/background';
-import { PaletteDonut } from '@/shared/appearance/PaletteDonut';
+import { ThemePreview } from '@/shared/appearance/ThemePreview';
 import { TilePicker } from '@/shared/appearance/TilePicker';
 import { useUpdateSettings } from '@/shared/appearance/use-update-settings';
-import { useTheme } from '@/shared/theme/use-theme';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { useSetting } from '@/stores/hooks';
@@ -15,9 +14,9 @@ import { ColorEditorSheet } from './ColorEditorSheet';
 
 export function BackgroundSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { palette } = useTheme();
   const { settingsStore } = useStores();
   const updateSettings = useUpdateSettings();
+  const paletteId = useSetting('paletteId');
   const customColor = useSetting('customBg');
   const [isEditing, setIsEditing] = useState(false);
 
@@ -25,12 +24,15 @@ export function BackgroundSettingsScreen(): ReactElement {
     <AppearanceScreen title={t('settings.background.title')}>
       <TilePicker
         label={t('settings.background.title')}
-        options={BACKGROUNDS.map((background) => ({
-          value: background,
-          label: t(`settings.background.names.${background}`),
-          backgroundColor: getBackgroundColor(background, customColor),
-          preview: <PaletteDonut palette={palette} size={40} />,
-        }))}
+        options={BACKGROUNDS.map((background) => {
+          const backgroundColor = getBackgroundColor(background, customColor);
+          return {
+            value: background,
+            label: t(`settings.background.names.${background}`),
+            backgroundColor,
+            preview: <ThemePreview backgroundColor={backgroundColor} paletteId={paletteId} size={32} />,
+          };
+        })}
         value={useSetting('background')}
         onChange={(background) => updateSettings({ background })}
       />

@@ -8,7 +8,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from '@/shared/ui/Icon';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { useRunAction } from '@/shared/ui/use-run-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useSetting } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 import { ColorEditorSheet } from './ColorEditorSheet';
@@ -17,7 +17,7 @@ export function CustomPaletteEditor(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { settingsStore, toastStore } = useStores();
-  const runAction = useRunAction();
+  const runUndoableAction = useUndoableAction();
   const colors = useSetting('customPaletteColors');
   // An index one past the last colour adds a colour.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -31,9 +31,9 @@ export function CustomPaletteEditor(): ReactElement {
 
   function removeEditedColor(): void {
     setEditedIndex(null);
-    runAction(async () => {
+    runUndoableAction(t('settings.palette.colorRemoved'), async () => {
       await saveColors(colors.filter((_, index) => index !== editedIndex));
-      toastStore.getState().showToast({ message: t('settings.palette.colorRemoved'), undo: () => saveColors(colors) });
+      return () => saveColors(colors);
     });
   }
 

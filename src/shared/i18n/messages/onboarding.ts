@@ -16,7 +16,7 @@ export const en = {
   },
   notifications: {
     title: 'Stay on schedule',
-    message: 'Get a reminder before a block starts, and a look at your day each morning and evening.',
+    message: 'Get reminders before your blocks, and each morning and evening.',
     sample: 'Deep work starts in 10 min',
     allow: 'Turn on notifications',
     skip: 'Not now',
