@@ -174,9 +174,18 @@ test('scrolling loads older entries of a ten-year journal', async ({ openApp, pa
 
 test('the back button closes the search', async ({ openApp, page }) => {
   await openApp();
-  await page.getByRole('tab', { name: 'Memo' }).tap();
-  await page.getByRole('button', { name: /^Search/ }).tap();
+  await openMemoTab(page);
+  await tapButton(page, 'Search journal and memos');
   await expect(page.getByRole('radio', { name: 'Journal' })).toBeHidden();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('radio', { name: 'Journal' })).toBeVisible();
+});
+
+test('the calendar marks the date of an entry and opens it', async ({ openApp, page }) => {
+  await openApp();
+  await (await openTodayEntry(page)).fill('A quiet day.');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Open a date’s journal');
+  await tapButton(page, 'Wed, Jan 13, has an entry');
+  await expect(page.getByRole('textbox')).toHaveValue('A quiet day.');
 });

@@ -215,3 +215,23 @@ test('2,000 ToDos mount only the rows near the screen', async ({ openApp, page }
   await expect(page.getByRole('checkbox', { checked: true }).nth(20)).toBeAttached();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(150);
 });
+
+test("a new ToDo does not go into a template's group", async ({ openApp, page }) => {
+  const app = await openApp();
+  await app.queryDatabase(`INSERT INTO todoGroups VALUES ('group', 'Workday', 0)`);
+  await openTodoTab(page);
+  await page.getByRole('button', { name: 'Add a ToDo', exact: true }).last().tap();
+  await page.getByRole('textbox').fill('Buy stamps');
+  await tapButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'My ToDos, 1 open' })).toBeVisible();
+});
+
+test('a ToDo saved to a collapsed group expands it', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await openTodoTab(page);
+  await tapButton(page, 'Work, 3 open');
+  await tapButton(page, 'Add a ToDo');
+  await page.getByRole('textbox').fill('Buy stamps');
+  await tapButton(page, 'Save');
+  await expect(getCheckbox(page, 'Buy stamps')).toBeVisible();
+});

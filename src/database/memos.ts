@@ -1,10 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { DateRange } from '@/domain/calendar-date';
 import type { LatestMemo, Memo } from '@/domain/memo';
 import type { MoodLevel } from '@/domain/mood';
 import { toGlobPattern, type SearchTerm } from '@/domain/text-search';
 import type { Database, Row, TableName } from './schema';
 
-export type MemoTable = 'memos' | 'memoDrafts';
+type MemoTable = 'memos' | 'memoDrafts';
 
 export const MEMO_TABLES: readonly TableName[] = ['memos', 'memoDrafts'];
 
@@ -57,6 +58,13 @@ export async function listMemos(database: Database, filter: MemoFilter, limit: n
     FROM (SELECT * FROM ${LATEST_MEMOS} WHERE ${matchFilter(filter)} ORDER BY ${order} LIMIT ${limit}) AS page
     ORDER BY ${order}`.execute(database);
   return rows.map((row) => ({ ...row, isDraft: row.isDraft === 1 }));
+}
+
+/** The dates in `range` that have a journal entry or a draft of one. */
+export async function listJournalDates(database: Database, { from, to }: DateRange): Promise<string[]> {
+  const { rows } = await sql<{ date: string }>`
+    SELECT date FROM ${LATEST_MEMOS} WHERE date BETWEEN ${from} AND ${to}`.execute(database);
+  return rows.map(({ date }) => date);
 }
 
 /** Replaces the row with the same id or date. */

@@ -86,10 +86,11 @@ test('an unused category is deleted', async () => {
 
 test('Undo returns a deleted category to its position', async () => {
   const { actions, listCategories } = await createFixture();
-  const before = listCategories();
+  const expected = listCategories();
   const removal = await actions.removeCategory('errands');
-  if (removal.kind === 'deleted') await removal.undo();
-  expect(listCategories()).toEqual(before);
+  if (removal.kind !== 'deleted') throw new Error(`Expected a deletion, received ${removal.kind}`);
+  await removal.undo();
+  expect(listCategories()).toEqual(expected);
 });
 
 test.each(Object.keys(INSERT_REFERENCE))('a category that a %s uses is archived', async (reference) => {

@@ -16,7 +16,10 @@ async function openEditor() {
     editorStore,
     setBody,
     flush,
-    saveBody: (body: string) => (setBody(body), flush()),
+    saveBody(body: string) {
+      setBody(body);
+      return flush();
+    },
     readLatest: () => findLatestMemo(database, MEMO),
     readMemoRows: () => database.selectFrom('memos').select('body').execute(),
   };
@@ -72,7 +75,7 @@ test('keeps text typed as the trial ends as a draft', async () => {
   expect(await readLatest()).toMatchObject({ body: 'Last words', isDraft: true });
 });
 
-test('that draft becomes the memo after a purchase', async () => {
+test('a draft from after the trial becomes the memo after a purchase', async () => {
   const { saveBody, flush, services, settingsStore, readMemoRows } = await openEditor();
   services.clock.setNow('2027-01-27T14:20');
   await saveBody('Last words');

@@ -5,20 +5,19 @@ import type { MemoListItem } from '@/database/memos';
 import { getWeekdayIndex } from '@/domain/calendar-date';
 import { toPreviewLine } from '@/domain/memo';
 import { useFormatters } from '@/shared/i18n/use-formatters';
-import { SPACING } from '@/shared/theme/tokens';
 import { Badge } from '@/shared/ui/Badge';
 import { MoodIcon } from '@/shared/ui/MoodIcon';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
 
-/** The day of the month, the beginning of the entry and that day's mood. */
+/** The day of the month, the beginning of the entry and that day's mood, as the columns of a `MemoRow`. */
 export function JournalSummary({ entry, date }: { entry: MemoListItem; date: string }): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday, formatFullDate } = useFormatters();
   const isToday = useToday() === date;
 
   return (
-    <View style={styles.summary}>
+    <>
       <View role="img" aria-label={formatFullDate(date)} style={styles.date}>
         <Text variant="micro" color={isToday ? 'accent' : 'textSecondary'} isCompact>
           {formatWeekday(getWeekdayIndex(date), 'short')}
@@ -36,12 +35,11 @@ export function JournalSummary({ entry, date }: { entry: MemoListItem; date: str
           <MoodIcon level={entry.mood} size={22} color="textSecondary" />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   date: { minWidth: 38, alignItems: 'center' },
   preview: { flex: 1 },
 });

@@ -9,12 +9,12 @@ import type { LatestMemo } from '@/domain/memo';
 import { PlainTextInput } from '@/shared/notes/PlainTextInput';
 import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { createMemoEditorStore } from '@/stores/memo-editor-store';
 import { useStores } from '@/stores/stores-context';
 import { JournalDayStrip } from './JournalDayStrip';
@@ -26,7 +26,7 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = useStores();
-  const runAction = useExclusiveAction();
+  const runExclusively = useExclusiveAction();
   const deleteMemo = useDeleteMemo();
   const { hasAccess, requireAccess } = useFeatureAccess('memo');
   const [editorStore] = useState(() => createMemoEditorStore(memo, stores));
@@ -63,7 +63,7 @@ export function MemoEditor({ title, memo }: { title: string; memo: Omit<LatestMe
               <IconButton
                 icon={DeleteIcon}
                 label={t(isJournal ? 'memo.deleteEntry' : 'memo.deleteMemo')}
-                onPress={() => requireAccess(() => runAction(deleteAndLeave))}
+                onPress={() => requireAccess(() => runExclusively(deleteAndLeave))}
               />
             )}
           </>

@@ -21,6 +21,11 @@ import { useMemoPage, type MemoSection } from './use-memo-page';
 
 type MemoListProps = { section: MemoSection; query: string; isSearchOpen: boolean };
 
+/** Enough rows to fill the tallest phone. */
+const INITIAL_ROW_COUNT = 12;
+/** The visible viewport and one on each side. */
+const WINDOW_VIEWPORT_COUNT = 3;
+
 export function MemoList({ section, query, isSearchOpen }: MemoListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -72,7 +77,8 @@ export function MemoList({ section, query, isSearchOpen }: MemoListProps): React
                 onLongPress={setMenuMemo}
               />
             )}
-            windowSize={7}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={WINDOW_VIEWPORT_COUNT}
             onEndReached={loadMore}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

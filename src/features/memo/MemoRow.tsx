@@ -30,7 +30,11 @@ export const MemoRow = memoize(function MemoRow({ memo, filter, startsMonth, onP
           {formatMonth(journalDate)}
         </Text>
       )}
-      <Touchable onPress={() => onPress(memo)} onLongPress={() => onLongPress(memo)} style={styles.row}>
+      <Touchable
+        onPress={() => onPress(memo)}
+        onLongPress={() => onLongPress(memo)}
+        style={[styles.row, journalDate === null ? styles.lines : styles.columns]}
+      >
         {journalDate === null ? (
           <MemoSummary memo={memo} terms={filter.kind === 'search' ? filter.terms : []} />
         ) : (
@@ -44,4 +48,6 @@ export const MemoRow = memoize(function MemoRow({ memo, filter, startsMonth, onP
 const styles = StyleSheet.create({
   month: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
   row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  lines: { gap: 2 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

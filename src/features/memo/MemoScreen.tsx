@@ -1,6 +1,6 @@
 import CalendarIcon from '@material-symbols/svg-400/rounded/calendar_month.svg';
 import SearchIcon from '@material-symbols/svg-400/rounded/search.svg';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
@@ -9,18 +9,17 @@ import { MAX_SEARCH_LENGTH } from '@/domain/text-search';
 import { SPACING } from '@/shared/theme/tokens';
 import { AppBar } from '@/shared/ui/AppBar';
 import { Banner } from '@/shared/ui/Banner';
-import { DatePickerSheet } from '@/shared/ui/DatePickerSheet';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { TextButton } from '@/shared/ui/TextButton';
+import { JournalCalendarSheet } from './JournalCalendarSheet';
 import { MemoList } from './MemoList';
 import { SearchField } from './SearchField';
 import type { MemoSection } from './use-memo-page';
 
 export function MemoScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [section, setSection] = useState<MemoSection>('journal');
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -76,14 +75,7 @@ export function MemoScreen(): ReactElement {
       ) : (
         <MemoList key={section} section={section} query={query} isSearchOpen={searchText !== null} />
       )}
-      {isCalendarOpen && (
-        <DatePickerSheet
-          title={t('memo.journal')}
-          value={null}
-          onSelect={(date) => navigation.navigate('MemoEditor', { date })}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
+      {isCalendarOpen && <JournalCalendarSheet onClose={() => setIsCalendarOpen(false)} />}
     </Screen>
   );
 }

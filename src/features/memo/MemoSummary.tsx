@@ -11,7 +11,7 @@ import { Badge } from '@/shared/ui/Badge';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
 
-/** A title and a preview, which is the matching passage when there are search `terms`. */
+/** The two lines of a `MemoRow`: a title and a preview, which is the matching passage when there are search `terms`. */
 export function MemoSummary({ memo, terms }: { memo: LatestMemo; terms: readonly SearchTerm[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -21,7 +21,7 @@ export function MemoSummary({ memo, terms }: { memo: LatestMemo; terms: readonly
   const excerpt = findExcerpt(memo.body, terms);
 
   return (
-    <View style={styles.summary}>
+    <>
       <View style={styles.titleLine}>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {memo.date === null ? title : formatDateNear(memo.date, today)}
@@ -46,12 +46,11 @@ export function MemoSummary({ memo, terms }: { memo: LatestMemo; terms: readonly
           )}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   detail: { flexShrink: 0 },

@@ -12,22 +12,17 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { TextPromptSheet } from '@/shared/ui/TextPromptSheet';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useStores } from '@/stores/stores-context';
 
 export function DefaultTodoList({ template: { id, defaultTodos } }: { template: Template }): ReactElement {
   const { t } = useTranslation();
-  const { templateStore, toastStore } = useStores();
+  const { saveDefaultTodo, deleteDefaultTodo } = useStores().templateStore.getState();
   const { hasAccess, requireAccess } = useFeatureAccess('todo');
-  const runExclusively = useExclusiveAction();
+  const runUndoableAction = useUndoableAction();
   const [edited, setEdited] = useState<{ index: number; text?: string }>();
 
   const openEditor = (index: number): void => requireAccess(() => setEdited({ index, text: defaultTodos[index] }));
-
-  async function removeTodo(text: string): Promise<void> {
-    const undo = await templateStore.getState().deleteDefaultTodo(id, text);
-    toastStore.getState().showToast({ message: t('templates.todos.removed'), undo });
-  }
 
   return (
     <>
@@ -43,7 +38,7 @@ export function DefaultTodoList({ template: { id, defaultTodos } }: { template: 
               size={18}
               color="textSecondary"
               label={t('templates.todos.remove', { text })}
-              onPress={() => runExclusively(() => removeTodo(text))}
+              onPress={() => runUndoableAction(t('templates.todos.removed'), () => deleteDefaultTodo(id, text))}
             />
           </View>
         ))}
@@ -62,7 +57,7 @@ export function DefaultTodoList({ template: { id, defaultTodos } }: { template: 
           placeholder={t('templates.todos.placeholder')}
           defaultValue={edited.text}
           lengthLimit={MAX_TODO_LENGTH}
-          onSave={(text) => templateStore.getState().saveDefaultTodo(id, text, edited.index)}
+          onSave={(text) => saveDefaultTodo(id, text, edited.index)}
           onClose={() => setEdited(undefined)}
         />
       )}

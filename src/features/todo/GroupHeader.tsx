@@ -13,7 +13,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
-export type GroupAction = 'toggleCollapsed' | 'toggleCompleted' | 'compose' | 'openMenu';
+export type GroupAction = 'toggleCollapsed' | 'toggleRepeats' | 'toggleCompleted' | 'compose' | 'openMenu';
 
 type GroupHeaderProps = {
   group: TodoGroup;

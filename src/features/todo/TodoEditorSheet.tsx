@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
 import type { TodoItem } from '@/domain/todo';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
+import { useTemplates } from '@/shared/templates/use-templates';
 import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
@@ -33,17 +34,23 @@ export function TodoEditorSheet({ todo, defaultDate, onSaved, onClose }: TodoEdi
   const runUndoableAction = useUndoableAction();
   const { addTodo, updateTodo, deleteTodo, addGroup } = useStores().todoStore.getState();
   const { groups } = useTodoCollection();
-  const initial = todo ?? { text: '', date: defaultDate, groupId: groups[0]?.id };
+  const templates = useTemplates();
+  const defaultGroupName = t('todo.group.defaultName');
+  // A new ToDo does not default to a template's group. A null id stands for the default group, which saving creates.
+  const defaultGroup = groups.find(
+    ({ name }) => name === defaultGroupName || !templates.some((template) => template.name === name),
+  );
+  const groupOptions = defaultGroup ? groups : [{ id: null, name: defaultGroupName }, ...groups];
+  const [initial] = useState(todo ?? { text: '', date: defaultDate, groupId: defaultGroup?.id ?? null });
   const [text, setText] = useState(initial.text);
   const [date, setDate] = useState(initial.date);
-  const [chosenGroupId, setChosenGroupId] = useState<string | null>(null);
+  const [groupId, setGroupId] = useState(initial.groupId);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const groupId = chosenGroupId ?? initial.groupId;
 
   const { submit, errorMessage, clearError } = useSubmit(async () => {
     // The text is checked first, so that a refused ToDo does not create the default group.
     const line = parseLine(text, MAX_TODO_LENGTH);
-    const content = { text: line, date, groupId: groupId ?? (await addGroup(t('todo.group.defaultName'))) };
+    const content = { text: line, date, groupId: groupId ?? defaultGroup?.id ?? (await addGroup(defaultGroupName)) };
     await (todo ? updateTodo(todo.id, content) : addTodo(content));
     onSaved(content.groupId);
     onClose();
@@ -95,15 +102,15 @@ export function TodoEditorSheet({ todo, defaultDate, onSaved, onClose }: TodoEdi
         <ChipField label={t('todo.date')}>
           <DateChips date={date} onChange={setDate} onOpenCalendar={() => setIsCalendarOpen(true)} />
         </ChipField>
-        {groups.length > 1 && (
+        {groupOptions.length > 1 && (
           <ChipField label={t('todo.group.title')}>
-            {groups.map(({ id, name }) => (
+            {groupOptions.map(({ id, name }) => (
               <Chip
-                key={id}
+                key={id ?? name}
                 role="radio"
                 label={name}
                 isSelected={id === groupId}
-                onPress={() => setChosenGroupId(id)}
+                onPress={() => setGroupId(id)}
               />
             ))}
           </ChipField>

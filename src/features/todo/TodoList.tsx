@@ -10,6 +10,7 @@ import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
+import { useToday } from '@/stores/hooks';
 import { DraggableList } from './drag/DraggableList';
 import { GroupActionRow } from './GroupActionRow';
 import { GroupHeader } from './GroupHeader';
@@ -36,10 +37,11 @@ const PLAN_NOTICE = <PlanNotice feature="todo" />;
 export function TodoList({ date, viewStore, listRef, onOpenSheet }: TodoListProps): ReactElement {
   const { t } = useTranslation();
   const { hasAccess, requireAccess } = useFeatureAccess('todo');
+  const today = useToday();
   const collection = useTodoCollection();
   const view = useStore(viewStore);
   const composerTextRef = useRef('');
-  const rows = useMemo(() => createTodoRows(collection, { ...view, date }), [collection, view, date]);
+  const rows = useMemo(() => createTodoRows(collection, { ...view, date, today }), [collection, view, date, today]);
   const { handleTodoAction, handleGroupAction, moveRow } = useRowActions(rows, view, onOpenSheet);
   const composerIndex = rows.findIndex((row) => row.kind === 'composer');
   const scrollToComposer = useComposerScroll(listRef, composerIndex);
@@ -87,17 +89,17 @@ export function TodoList({ date, viewStore, listRef, onOpenSheet }: TodoListProp
           <TodoRow
             todo={row.todo}
             isMovable={row.isMovable && hasAccess}
-            showsDate={date === null}
+            showsDate={row.todo.date !== date}
             onAction={handleTodoAction}
           />
         );
-      case 'completedToggle':
+      case 'fold':
         return (
           <GroupActionRow
             group={group}
-            action="toggleCompleted"
+            action={row.fold === 'repeats' ? 'toggleRepeats' : 'toggleCompleted'}
             icon={row.isExpanded ? ExpandedIcon : CollapsedIcon}
-            label={t('todo.completed', { count: row.completedCount })}
+            label={t(`todo.${row.fold}`, { count: row.todoCount })}
             isExpanded={row.isExpanded}
             onAction={handleGroupAction}
           />

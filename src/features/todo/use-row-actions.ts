@@ -62,7 +62,8 @@ export function useRowActions(
 
   const handleGroupAction = useStableCallback((action: GroupAction, group: TodoGroup) => {
     if (action === 'toggleCollapsed') view.toggleCollapsed(group.id);
-    else if (action === 'toggleCompleted') view.toggleCompleted(group.id);
+    else if (action === 'toggleRepeats') view.toggleFold('repeats', group.id);
+    else if (action === 'toggleCompleted') view.toggleFold('completed', group.id);
     else if (action === 'compose') requireAccess(() => view.openComposer(group.id));
     else requireAccess(() => openSheet({ kind: 'groupMenu', group }));
   });

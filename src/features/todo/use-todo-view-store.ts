@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import type { TodoListView } from './todo-rows';
+import { getFoldKey, type TodoFold, type TodoListView } from './todo-rows';
 
-export type TodoViewState = Omit<TodoListView, 'date'> & {
+export type TodoViewState = Omit<TodoListView, 'date' | 'today'> & {
   toggleCollapsed(groupId: string): void;
-  toggleCompleted(groupId: string): void;
+  toggleFold(fold: TodoFold, groupId: string): void;
   expandGroup(groupId: string): void;
   openComposer(groupId: string): void;
   closeComposer(groupId: string): void;
@@ -25,12 +25,14 @@ function createTodoViewStore(): TodoViewStore {
   return createStore<TodoViewState>((set, get) => ({
     composerGroupId: null,
     collapsedGroupIds: new Set(),
-    completedVisibleGroupIds: new Set(),
+    expandedFoldKeys: new Set(),
     retainedTodoIds: new Set(),
     toggleCollapsed: (id) =>
       set(({ collapsedGroupIds: ids }) => ({ collapsedGroupIds: setMembership(ids, id, !ids.has(id)) })),
-    toggleCompleted: (id) =>
-      set(({ completedVisibleGroupIds: ids }) => ({ completedVisibleGroupIds: setMembership(ids, id, !ids.has(id)) })),
+    toggleFold(fold, groupId) {
+      const key = getFoldKey(fold, groupId);
+      set(({ expandedFoldKeys: keys }) => ({ expandedFoldKeys: setMembership(keys, key, !keys.has(key)) }));
+    },
     expandGroup: (id) => set(({ collapsedGroupIds: ids }) => ({ collapsedGroupIds: setMembership(ids, id, false) })),
     openComposer(id) {
       get().expandGroup(id);
