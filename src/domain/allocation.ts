@@ -3,13 +3,11 @@ import { toPercent } from './statistics';
 import type { PeriodTotals } from './time-totals';
 import { getSeriesMinutes } from './trend';
 
-/** The categories with time in either period, by descending minutes in `current`, then in `previous`. */
-export function rankCategoryIds(current: PeriodTotals, previous: PeriodTotals): string[] {
-  const categoryIds = new Set([...current.minutesByCategory.keys(), ...previous.minutesByCategory.keys()]);
-  return [...categoryIds].sort(
-    (first, second) =>
-      getSeriesMinutes(current, second) - getSeriesMinutes(current, first) ||
-      getSeriesMinutes(previous, second) - getSeriesMinutes(previous, first),
+/** The categories with time in any of `periods`, by descending minutes in the first period that tells them apart. */
+export function rankCategoryIds(...periods: PeriodTotals[]): string[] {
+  const categoryIds = new Set(periods.flatMap(({ minutesByCategory }) => [...minutesByCategory.keys()]));
+  return [...categoryIds].sort((first, second) =>
+    periods.reduce((order, totals) => order || getSeriesMinutes(totals, second) - getSeriesMinutes(totals, first), 0),
   );
 }
 

@@ -15,7 +15,8 @@ type AllocationRowProps = {
   isArchived?: boolean;
   totals: PeriodTotals;
   minutes: number;
-  previousMinutes: number;
+  /** Null when the previous period has nothing to compare with. */
+  previousMinutes: number | null;
 };
 
 export function AllocationRow({
@@ -29,23 +30,24 @@ export function AllocationRow({
   const { t } = useTranslation();
   const { formatDuration, formatDurationChange } = useFormatters();
   const total = formatDuration(minutes);
-  const change = formatDurationChange(minutes - previousMinutes);
+  const change = previousMinutes === null ? null : formatDurationChange(minutes - previousMinutes);
   const percent = getSharePercent(minutes, totals);
+  const description = change
+    ? t('analytics.allocation.changedRowDescription', { name, total, percent, change })
+    : t('analytics.allocation.rowDescription', { name, total, percent });
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('analytics.allocation.rowDescription', { name, total, percent, change })}
-    >
+    <View accessible role="group" aria-label={description}>
       <SeriesRow name={name} isArchived={isArchived} marker={color && <ColorDot color={color} />}>
         <View>
           <Text variant="bodyStrong" align="right" isTabular>
             {total}
           </Text>
-          <Text variant="caption" color="textSecondary" align="right" isTabular>
-            {change}
-          </Text>
+          {change && (
+            <Text variant="caption" color="textSecondary" align="right" isTabular>
+              {change}
+            </Text>
+          )}
         </View>
         <Text
           variant="caption"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { rankCategoryIds } from '@/domain/allocation';
@@ -15,13 +15,18 @@ const MAX_CURRENT_DONUT_SIZE = 190;
 const CURRENT_WIDTH_RATIO = 0.52;
 const PREVIOUS_SIZE_RATIO = 0.76;
 
-export function AllocationView({ comparison: { current, previous } }: { comparison: Comparison }): ReactElement {
+export const AllocationView = memo(function AllocationView({
+  comparison: { current, previous },
+}: {
+  comparison: Comparison;
+}) {
   const { t } = useTranslation();
   const getSeries = useSeriesLookup();
   const size = Math.min(MAX_CURRENT_DONUT_SIZE, Math.round(useContentWidth() * CURRENT_WIDTH_RATIO));
   const seriesList = [...rankCategoryIds(current.totals, previous.totals), null].map(getSeries);
   // A weekday filter can leave the two periods with different numbers of days, which explains part of each change.
   const showsDayCount = current.dates.length !== previous.dates.length;
+  const hasBaseline = previous.totals.recordedMinutes > 0;
   const donutProps = { seriesList, showsDayCount, frameHeight: size };
 
   return (
@@ -31,7 +36,7 @@ export function AllocationView({ comparison: { current, previous } }: { comparis
         <AllocationDonut period={previous} size={Math.round(size * PREVIOUS_SIZE_RATIO)} {...donutProps} />
       </View>
       <Text variant="microRegular" color="textSecondary" align="right" style={styles.caption}>
-        {t('analytics.allocation.changeCaption')}
+        {t(hasBaseline ? 'analytics.allocation.changeCaption' : 'analytics.allocation.noBaseline')}
       </Text>
       {seriesList.map(({ id, ...series }) => (
         <AllocationRow
@@ -39,18 +44,18 @@ export function AllocationView({ comparison: { current, previous } }: { comparis
           {...series}
           totals={current.totals}
           minutes={getSeriesMinutes(current.totals, id)}
-          previousMinutes={getSeriesMinutes(previous.totals, id)}
+          previousMinutes={hasBaseline ? getSeriesMinutes(previous.totals, id) : null}
         />
       ))}
       <AllocationRow
         name={t('analytics.allocation.recordedTotal')}
         totals={current.totals}
         minutes={current.totals.recordedMinutes}
-        previousMinutes={previous.totals.recordedMinutes}
+        previousMinutes={hasBaseline ? previous.totals.recordedMinutes : null}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   donuts: {

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { FREE_PERIOD, getPeriodRange, isFreePeriod } from '@/domain/analytics-period';
-import { DAYS_PER_WEEK, WEEKDAY_INDEXES } from '@/domain/calendar-date';
+import { WEEKDAY_INDEXES } from '@/domain/calendar-date';
 import type { SeriesId } from '@/domain/trend';
 import { AdBanner } from '@/shared/premium/AdBanner';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { useIsShortScreen } from '@/shared/theme/use-is-short-screen';
 import { useTheme } from '@/shared/theme/use-theme';
 import { AppBar } from '@/shared/ui/AppBar';
 import { Banner } from '@/shared/ui/Banner';
@@ -35,6 +36,8 @@ function hasChartData({ current, previous }: Comparison, chartKind: ChartKind): 
 export function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isShortScreen = useIsShortScreen();
+  const today = useToday();
   const { hasAccess, requireAccess } = useFeatureAccess('longRangeAnalytics');
   const [requestedPeriod, setRequestedPeriod] = useState(FREE_PERIOD);
   const [weekdayIndexes, setWeekdayIndexes] = useState(WEEKDAY_INDEXES);
@@ -43,27 +46,50 @@ export function AnalyticsScreen(): ReactElement {
 
   const hasPremiumLapsed = !hasAccess && !isFreePeriod(requestedPeriod);
   const period = hasPremiumLapsed ? FREE_PERIOD : requestedPeriod;
-  const range = getPeriodRange(period, useToday());
-  const { query, comparison, isStale, hasNoBlocks } = useAnalytics(range, weekdayIndexes);
-  const chartData = comparison && hasChartData(comparison, chartKind) ? comparison : undefined;
-  const heatmap = useHeatmap(chartKind === 'timeSlots' ? chartData?.current : undefined);
+  const range = useMemo(() => getPeriodRange(period, today), [period, today]);
+
+  // The charts take deferred values and are memoized, so a tap first renders only its control.
+  const deferredChartKind = useDeferredValue(chartKind);
+  const { query, comparison, isStale, hasNoBlocks } = useAnalytics(
+    useDeferredValue(range),
+    useDeferredValue(weekdayIndexes),
+  );
+  const chartData = comparison && hasChartData(comparison, deferredChartKind) ? comparison : undefined;
+  const { heatmap, selectedCategoryId, selectedCell, selectCategory, selectCell } = useHeatmap(
+    deferredChartKind === 'timeSlots' ? chartData?.current : undefined,
+  );
   const isLoadingCustomRange = period.kind === 'custom' && isStale;
+  const isFooterPinned = !isShortScreen || selectedCell !== null;
+
+  const setSeriesVisibility = useCallback(
+    (id: SeriesId, isVisible: boolean) => setVisibilityOverrides((overrides) => new Map(overrides).set(id, isVisible)),
+    [],
+  );
 
   function renderChart(): ReactElement {
     if (!chartData) {
-      const isFiltered = !hasNoBlocks && weekdayIndexes.length < DAYS_PER_WEEK;
+      const isFiltered = Boolean(comparison?.current.blocks.length);
       return <EmptyPeriod isFiltered={isFiltered} onClearFilter={() => setWeekdayIndexes(WEEKDAY_INDEXES)} />;
     }
-    if (heatmap) return <HeatmapHeader heatmap={heatmap} />;
-    if (chartKind === 'allocation') return <AllocationView comparison={chartData} />;
+    if (heatmap)
+      return (
+        <HeatmapHeader heatmap={heatmap} selectedCategoryId={selectedCategoryId} onSelectCategory={selectCategory} />
+      );
+    if (deferredChartKind === 'allocation') return <AllocationView comparison={chartData} />;
     return (
       <TrendView
         period={chartData.current}
         visibilityOverrides={visibilityOverrides}
-        onVisibilityChange={(id, isVisible) => setVisibilityOverrides(new Map(visibilityOverrides).set(id, isVisible))}
+        onVisibilityChange={setSeriesVisibility}
       />
     );
   }
+
+  const footer = heatmap && (
+    <StaleView isStale={isStale}>
+      <HeatmapFooter heatmap={heatmap} selectedCell={selectedCell} />
+    </StaleView>
+  );
 
   return (
     <Screen>
@@ -98,17 +124,22 @@ export function AnalyticsScreen(): ReactElement {
           </>
         }
         ListHeaderComponentStyle={!heatmap && styles.fill}
+        ListFooterComponent={isFooterPinned ? null : footer}
         contentContainerStyle={styles.fill}
         data={heatmap?.sections}
         keyExtractor={(section) => section.range.from}
         renderItem={({ item }) => (
-          <StaleView isStale={isStale}>{heatmap && <HeatmapSection section={item} heatmap={heatmap} />}</StaleView>
+          <StaleView isStale={isStale}>
+            {heatmap && (
+              <HeatmapSection section={item} heatmap={heatmap} selectedCell={selectedCell} onSelectCell={selectCell} />
+            )}
+          </StaleView>
         )}
         initialNumToRender={2}
         maxToRenderPerBatch={2}
         windowSize={5}
       />
-      <StaleView isStale={isStale}>{heatmap && <HeatmapFooter heatmap={heatmap} />}</StaleView>
+      {isFooterPinned && footer}
       <AdBanner />
     </Screen>
   );

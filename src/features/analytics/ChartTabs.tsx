@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/shared/theme/tokens';
@@ -11,7 +11,7 @@ export type ChartKind = (typeof CHART_KINDS)[number];
 
 type ChartTabsProps = { value: ChartKind; onChange: (kind: ChartKind) => void };
 
-export function ChartTabs({ value, onChange }: ChartTabsProps): ReactElement {
+export const ChartTabs = memo(function ChartTabs({ value, onChange }: ChartTabsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -35,7 +35,7 @@ export function ChartTabs({ value, onChange }: ChartTabsProps): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: SCREEN_MARGIN, borderBottomWidth: StyleSheet.hairlineWidth },

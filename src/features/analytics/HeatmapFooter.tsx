@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MINUTES_PER_HOUR } from '@/domain/logical-day';
@@ -12,19 +12,17 @@ import { TextButton } from '@/shared/ui/TextButton';
 import { useToday } from '@/stores/hooks';
 import type { Heatmap, HeatmapCell } from './use-heatmap';
 
-/** Stays below the scrolling heatmap: the selected cell if there is one, else the busiest hour and the legend. */
-export function HeatmapFooter({ heatmap }: { heatmap: Heatmap }): ReactElement {
+type HeatmapFooterProps = { heatmap: Heatmap; selectedCell: HeatmapCell | null };
+
+/** The selected cell if there is one, else the busiest hour and the legend. */
+export const HeatmapFooter = memo(function HeatmapFooter({ heatmap, selectedCell }: HeatmapFooterProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.footer, { borderColor: colors.divider }]}>
-      {heatmap.selectedCell ? (
-        <CellDetail heatmap={heatmap} cell={heatmap.selectedCell} />
-      ) : (
-        <Summary heatmap={heatmap} />
-      )}
+      {selectedCell ? <CellDetail heatmap={heatmap} cell={selectedCell} /> : <Summary heatmap={heatmap} />}
     </View>
   );
-}
+});
 
 function CellDetail({ heatmap, cell: { date, hourIndex } }: { heatmap: Heatmap; cell: HeatmapCell }): ReactElement {
   const { t } = useTranslation();

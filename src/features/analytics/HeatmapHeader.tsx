@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
@@ -13,12 +13,22 @@ import type { Heatmap } from './use-heatmap';
 const MAX_BAR_HEIGHT = 28;
 const MIN_BAR_HEIGHT = 2;
 
+type HeatmapHeaderProps = {
+  heatmap: Heatmap;
+  selectedCategoryId: string | undefined;
+  onSelectCategory: (categoryId: string) => void;
+};
+
 /** The category chips, and a bar for each hour's total above the heatmap's columns. */
-export function HeatmapHeader({ heatmap }: { heatmap: Heatmap }): ReactElement {
+export const HeatmapHeader = memo(function HeatmapHeader({
+  heatmap,
+  selectedCategoryId,
+  onSelectCategory,
+}: HeatmapHeaderProps) {
   const { t } = useTranslation();
   const { getCategoryColor } = useCategoryLookup();
   const columnWidth = getColumnWidth(useContentWidth());
-  const { categories, category, hourlyTotals, shades, selectCategory } = heatmap;
+  const { categories, hourlyTotals, shades } = heatmap;
   const maxMinutes = Math.max(1, ...hourlyTotals);
 
   return (
@@ -31,8 +41,8 @@ export function HeatmapHeader({ heatmap }: { heatmap: Heatmap }): ReactElement {
               role="radio"
               label={name}
               color={getCategoryColor(id)}
-              isSelected={id === category.id}
-              onPress={() => selectCategory(id)}
+              isSelected={id === selectedCategoryId}
+              onPress={() => onSelectCategory(id)}
             />
           ))}
         </View>
@@ -59,7 +69,7 @@ export function HeatmapHeader({ heatmap }: { heatmap: Heatmap }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },

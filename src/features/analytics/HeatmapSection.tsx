@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Point } from '@/domain/donut-geometry';
 import { HOURS_PER_DAY } from '@/domain/logical-day';
@@ -13,13 +13,25 @@ import { HeatmapGrid } from './HeatmapGrid';
 import { HourAxis } from './HourAxis';
 import { ScrubArea } from './ScrubArea';
 import { useContentWidth } from './use-content-width';
-import type { Heatmap, HeatmapCell } from './use-heatmap';
+import { isSameCell, type Heatmap, type HeatmapCell } from './use-heatmap';
 
-export function HeatmapSection({ section, heatmap }: { section: DateGroup; heatmap: Heatmap }): ReactElement {
+type HeatmapSectionProps = {
+  section: DateGroup;
+  heatmap: Heatmap;
+  selectedCell: HeatmapCell | null;
+  onSelectCell: (cell: HeatmapCell | null) => void;
+};
+
+export const HeatmapSection = memo(function HeatmapSection({
+  section,
+  heatmap,
+  selectedCell,
+  onSelectCell,
+}: HeatmapSectionProps) {
   const { colors } = useTheme();
   const { formatMonth } = useFormatters();
   const { dates, range } = section;
-  const { minutesByDate, shades, isGroupedByMonth, selectedCell, selectCell } = heatmap;
+  const { minutesByDate, shades, isGroupedByMonth } = heatmap;
   const columnWidth = getColumnWidth(useContentWidth());
   const rowHeight = getRowHeight(dates.length, isGroupedByMonth);
   const selectedRowIndex = selectedCell ? dates.indexOf(selectedCell.date) : -1;
@@ -32,7 +44,7 @@ export function HeatmapSection({ section, heatmap }: { section: DateGroup; heatm
   }
 
   function toggleCell(cell: HeatmapCell): void {
-    selectCell(cell.date === selectedCell?.date && cell.hourIndex === selectedCell.hourIndex ? null : cell);
+    onSelectCell(isSameCell(cell, selectedCell) ? null : cell);
   }
 
   return (
@@ -47,7 +59,7 @@ export function HeatmapSection({ section, heatmap }: { section: DateGroup; heatm
       )}
       <ScrubArea
         onTap={(point) => toggleCell(findNearestCell(point))}
-        onScrub={(point) => selectCell(findNearestCell(point))}
+        onScrub={(point) => onSelectCell(findNearestCell(point))}
       >
         <HeatmapGrid
           dates={dates}
@@ -73,7 +85,7 @@ export function HeatmapSection({ section, heatmap }: { section: DateGroup; heatm
       </ScrubArea>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },

@@ -1,5 +1,5 @@
 import LockIcon from '@material-symbols/svg-400/rounded/lock.svg';
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,7 +21,7 @@ import { useRangeFormatter } from './use-range-formatter';
 
 type PeriodControlsProps = { period: AnalyticsPeriod; range: DateRange; onChange: (period: AnalyticsPeriod) => void };
 
-export function PeriodControls({ period, range, onChange }: PeriodControlsProps): ReactElement {
+export const PeriodControls = memo(function PeriodControls({ period, range, onChange }: PeriodControlsProps) {
   const { t } = useTranslation();
   const today = useToday();
   const formatRange = useRangeFormatter();
@@ -76,7 +76,7 @@ export function PeriodControls({ period, range, onChange }: PeriodControlsProps)
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   kinds: { marginHorizontal: SCREEN_MARGIN },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/domain/math';
@@ -8,7 +8,7 @@ import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
 import { ScrubArea } from './ScrubArea';
-import { getPointX, getTrendLayout, CHART_HEIGHT } from './trend-layout';
+import { CHART_HEIGHT, getPointX, getTrendLayout } from './trend-layout';
 import { TrendDateAxis } from './TrendDateAxis';
 import { TrendLines } from './TrendLines';
 import { TrendTooltip } from './TrendTooltip';
@@ -18,16 +18,16 @@ import type { Series } from './use-series-lookup';
 
 type TrendChartProps = { points: readonly TrendPoint[]; grouping: DateGrouping; seriesList: readonly Series[] };
 
-export function TrendChart({ points, grouping, seriesList }: TrendChartProps): ReactElement {
+export const TrendChart = memo(function TrendChart({ points, grouping, seriesList }: TrendChartProps) {
   const { t } = useTranslation();
   const { formatDateNear, formatMonth, formatDuration } = useFormatters();
   const formatRange = useRangeFormatter();
   const today = useToday();
   const width = useContentWidth();
   const layout = getTrendLayout(width, points.length);
-  const [touchedPoint, setTouchedPoint] = useState<TrendPoint | null>(null);
+  const [requestedPoint, setRequestedPoint] = useState<TrendPoint | null>(null);
   // New data has new point objects, which clears the selection.
-  const selectedIndex = touchedPoint ? points.indexOf(touchedPoint) : -1;
+  const selectedIndex = requestedPoint ? points.indexOf(requestedPoint) : -1;
   const selectedPoint = points[selectedIndex];
   const groupingLabel = t(`analytics.trend.grouping.${grouping}`);
 
@@ -68,10 +68,10 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) => {
             const nextIndex = Math.max(0, selectedIndex) + (nativeEvent.actionName === 'increment' ? 1 : -1);
-            setTouchedPoint(points[clamp(nextIndex, 0, points.length - 1)]!);
+            setRequestedPoint(points[clamp(nextIndex, 0, points.length - 1)]!);
           }}
-          onTap={({ x }) => setTouchedPoint(findNearestPoint(x) === selectedPoint ? null : findNearestPoint(x))}
-          onScrub={({ x }) => setTouchedPoint(findNearestPoint(x))}
+          onTap={({ x }) => setRequestedPoint(findNearestPoint(x) === selectedPoint ? null : findNearestPoint(x))}
+          onScrub={({ x }) => setRequestedPoint(findNearestPoint(x))}
           style={styles.plot}
         >
           <TrendLines points={points} seriesList={seriesList} width={width} />
@@ -89,7 +89,7 @@ export function TrendChart({ points, grouping, seriesList }: TrendChartProps): R
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.sm },

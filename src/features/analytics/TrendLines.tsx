@@ -47,8 +47,8 @@ export const TrendLines = memo(function TrendLines({ points, seriesList, width }
   return (
     <View aria-hidden style={styles.chart}>
       <LineChart
-        // LineChart does not recompute its paths when only `dataSet` changes, so new values must remount it.
-        key={JSON.stringify(dataSet)}
+        // LineChart draws `dataSet`, but recomputes its paths only when `data` is a new array.
+        data={[]}
         dataSet={dataSet}
         width={plotWidth}
         height={PLOT_HEIGHT}

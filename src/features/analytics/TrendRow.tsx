@@ -1,10 +1,10 @@
 import CheckIcon from '@material-symbols/svg-400/rounded/check.svg';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLabelColor } from '@/domain/color';
 import type { PeriodTotals } from '@/domain/time-totals';
-import { getDailyAverage, getSeriesMinutes } from '@/domain/trend';
+import { getDailyAverage, getSeriesMinutes, type SeriesId } from '@/domain/trend';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { RADIUS } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
@@ -17,10 +17,10 @@ type TrendRowProps = {
   series: Series;
   totals: PeriodTotals;
   isVisible: boolean;
-  onVisibilityChange: (isVisible: boolean) => void;
+  onVisibilityChange: (id: SeriesId, isVisible: boolean) => void;
 };
 
-export function TrendRow({ series, totals, isVisible, onVisibilityChange }: TrendRowProps): ReactElement {
+export const TrendRow = memo(function TrendRow({ series, totals, isVisible, onVisibilityChange }: TrendRowProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { id, name, color, isArchived } = series;
@@ -32,7 +32,7 @@ export function TrendRow({ series, totals, isVisible, onVisibilityChange }: Tren
       role="checkbox"
       aria-checked={isVisible}
       aria-label={t('analytics.trend.rowDescription', { name, total, average })}
-      onPress={() => onVisibilityChange(!isVisible)}
+      onPress={() => onVisibilityChange(id, !isVisible)}
     >
       <SeriesRow
         name={name}
@@ -54,7 +54,7 @@ export function TrendRow({ series, totals, isVisible, onVisibilityChange }: Tren
       </SeriesRow>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: {

@@ -1,15 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
+import { rankCategoryIds } from '@/domain/allocation';
 import { chooseGrouping, listTrendPoints, type SeriesId } from '@/domain/trend';
 import { useTheme } from '@/shared/theme/use-theme';
-import { useCategories } from '@/stores/hooks';
 import { TrendChart } from './TrendChart';
 import { TrendRow } from './TrendRow';
 import type { FilteredPeriod } from './use-analytics';
 import { useSeriesLookup } from './use-series-lookup';
 
-/** More lines than this are hard to tell apart, so the others start hidden. */
-const DEFAULT_VISIBLE_COUNT = 3;
+/** More lines than this are hard to tell apart, so the categories with less time start hidden. */
+const DEFAULT_VISIBLE_COUNT = 4;
 
 type TrendViewProps = {
   period: FilteredPeriod;
@@ -18,20 +18,16 @@ type TrendViewProps = {
   onVisibilityChange: (id: SeriesId, isVisible: boolean) => void;
 };
 
-export function TrendView({ period, visibilityOverrides, onVisibilityChange }: TrendViewProps): ReactElement {
+export const TrendView = memo(function TrendView({ period, visibilityOverrides, onVisibilityChange }: TrendViewProps) {
   const { range, dailyTotals, dates, totals } = period;
   const unrecordedLineColor = useTheme().colors.textSecondary;
-  const categories = useCategories();
   const getSeries = useSeriesLookup();
   const grouping = chooseGrouping(range);
   const points = useMemo(() => listTrendPoints(dailyTotals, dates, grouping), [dailyTotals, dates, grouping]);
 
   const allSeries = useMemo(
-    () => [
-      ...categories.filter(({ id }) => totals.minutesByCategory.has(id)).map(({ id }) => getSeries(id)),
-      { ...getSeries(null), color: unrecordedLineColor },
-    ],
-    [categories, totals, getSeries, unrecordedLineColor],
+    () => [...rankCategoryIds(totals).map(getSeries), { ...getSeries(null), color: unrecordedLineColor }],
+    [totals, getSeries, unrecordedLineColor],
   );
   const visibleSeries = useMemo(
     () =>
@@ -40,19 +36,20 @@ export function TrendView({ period, visibilityOverrides, onVisibilityChange }: T
       ),
     [allSeries, visibilityOverrides],
   );
+  const plottedSeries = useDeferredValue(visibleSeries);
 
   return (
     <View>
-      <TrendChart points={points} grouping={grouping} seriesList={visibleSeries} />
+      <TrendChart points={points} grouping={grouping} seriesList={plottedSeries} />
       {allSeries.map((series) => (
         <TrendRow
           key={series.id}
           series={series}
           totals={totals}
           isVisible={visibleSeries.includes(series)}
-          onVisibilityChange={(isVisible) => onVisibilityChange(series.id, isVisible)}
+          onVisibilityChange={onVisibilityChange}
         />
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '@/shared/theme/tokens';
@@ -6,7 +6,7 @@ import { WeekdayChips } from '@/shared/ui/WeekdayChips';
 
 type WeekdayFilterProps = { value: readonly number[]; onChange: (weekdayIndexes: readonly number[]) => void };
 
-export function WeekdayFilter({ value, onChange }: WeekdayFilterProps): ReactElement {
+export const WeekdayFilter = memo(function WeekdayFilter({ value, onChange }: WeekdayFilterProps) {
   const { t } = useTranslation();
 
   return (
@@ -14,7 +14,7 @@ export function WeekdayFilter({ value, onChange }: WeekdayFilterProps): ReactEle
       <WeekdayChips value={value} onChange={onChange} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SCREEN_MARGIN },

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { readAnalyticsData, type AnalyticsData, type RangeData } from '@/database/analytics';
-import { listDatesOnWeekdays } from '@/domain/calendar-date';
-import type { DateRange } from '@/domain/calendar-date';
+import { listDatesOnWeekdays, type DateRange } from '@/domain/calendar-date';
 import { sumPeriodTotals, type PeriodTotals } from '@/domain/time-totals';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 
@@ -33,7 +32,8 @@ export function useAnalytics(range: DateRange, weekdayIndexes: readonly number[]
     read: (database) => readAnalyticsData(database, range),
     enabled: useIsFocused(),
   });
-  const { data } = query;
+  // New data renders at low priority, so that a tap interrupts it. The first data has nothing to replace.
+  const data = useDeferredValue(query.data) ?? query.data;
   const comparison = useMemo(
     () =>
       data && {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { Category } from '@/domain/category';
 import { mixColors } from '@/domain/color';
 import {
@@ -16,8 +16,8 @@ import type { FilteredPeriod } from './use-analytics';
 
 export type HeatmapCell = { date: string; hourIndex: number };
 
-type HeatmapData = {
-  /** The categories with time in the period, and the chosen one in any case. */
+export type Heatmap = {
+  /** The categories with time in the period, and the selected one in any case. */
   categories: readonly Category[];
   category: Category;
   minutesByDate: HourlyMinutesByDate;
@@ -29,7 +29,10 @@ type HeatmapData = {
   shades: readonly string[];
 };
 
-export type Heatmap = HeatmapData & {
+type HeatmapState = {
+  heatmap: Heatmap | null;
+  /** Changes at once, while `heatmap.category` follows in a deferred render. */
+  selectedCategoryId: string | undefined;
   selectedCell: HeatmapCell | null;
   selectCategory: (categoryId: string) => void;
   selectCell: (cell: HeatmapCell | null) => void;
@@ -38,6 +41,10 @@ export type Heatmap = HeatmapData & {
 /** The share of the category's color in the lightest shade. */
 const MIN_SHADE_WEIGHT = 0.3;
 
+export function isSameCell(first: HeatmapCell | null, second: HeatmapCell | null): boolean {
+  return first?.date === second?.date && first?.hourIndex === second?.hourIndex;
+}
+
 function createShades(color: string, background: string, emptyColor: string): string[] {
   const weightStep = (1 - MIN_SHADE_WEIGHT) / (MAX_SHADE_LEVEL - 1);
   const mixShade = (_: unknown, index: number): string =>
@@ -45,19 +52,20 @@ function createShades(color: string, background: string, emptyColor: string): st
   return [emptyColor, ...Array.from({ length: MAX_SHADE_LEVEL }, mixShade)];
 }
 
-/** Returns null without a `period`, and keeps the user's choices until there is one again. */
-export function useHeatmap(period: FilteredPeriod | undefined): Heatmap | null {
+/** `heatmap` is null without a `period`. The user's selection is kept until there is one again. */
+export function useHeatmap(period: FilteredPeriod | undefined): HeatmapState {
   const { colors } = useTheme();
   const allCategories = useCategories();
   const { getCategoryColor } = useCategoryLookup();
-  const [chosenCategoryId, selectCategory] = useState<string | null>(null);
-  const [touchedCell, setTouchedCell] = useState<HeatmapCell | null>(null);
+  const [requestedCategoryId, setRequestedCategoryId] = useState<string>();
+  const deferredCategoryId = useDeferredValue(requestedCategoryId);
+  const [requestedCell, setRequestedCell] = useState<HeatmapCell | null>(null);
 
-  const data = useMemo((): HeatmapData | null => {
+  const heatmap = useMemo((): Heatmap | null => {
     if (!period) return null;
     const { range, blocks, dates, totals } = period;
-    const categories = allCategories.filter(({ id }) => id === chosenCategoryId || totals.minutesByCategory.has(id));
-    const category = categories.find(({ id }) => id === chosenCategoryId) ?? categories[0];
+    const categories = allCategories.filter(({ id }) => id === deferredCategoryId || totals.minutesByCategory.has(id));
+    const category = categories.find(({ id }) => id === deferredCategoryId) ?? categories[0];
     if (!category) return null;
 
     const minutesByDate = sumMinutesByDateAndHour(blocks, category.id);
@@ -71,15 +79,19 @@ export function useHeatmap(period: FilteredPeriod | undefined): Heatmap | null {
       isGroupedByMonth,
       shades: createShades(getCategoryColor(category.id), colors.background, colors.field),
     };
-  }, [period, allCategories, chosenCategoryId, getCategoryColor, colors]);
+  }, [period, allCategories, deferredCategoryId, getCategoryColor, colors]);
 
   /** Keeps the current object for an equal cell, so that scrubbing within one cell renders nothing. */
-  function selectCell(cell: HeatmapCell | null): void {
-    setTouchedCell((current) =>
-      current?.date === cell?.date && current?.hourIndex === cell?.hourIndex ? current : cell,
-    );
-  }
+  const selectCell = useCallback(
+    (cell: HeatmapCell | null) => setRequestedCell((current) => (isSameCell(current, cell) ? current : cell)),
+    [],
+  );
 
-  const selectedCell = touchedCell && period?.dates.includes(touchedCell.date) ? touchedCell : null;
-  return data && { ...data, selectedCell, selectCategory, selectCell };
+  return {
+    heatmap,
+    selectedCategoryId: requestedCategoryId === deferredCategoryId ? heatmap?.category.id : requestedCategoryId,
+    selectedCell: requestedCell && period?.dates.includes(requestedCell.date) ? requestedCell : null,
+    selectCategory: setRequestedCategoryId,
+    selectCell,
+  };
 }

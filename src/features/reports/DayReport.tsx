@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateAverageScore, listRecordedDays, type ReportDay } from '@/domain/report-period';
 import { MIN_SAMPLE_SIZE } from '@/domain/statistics';
@@ -14,7 +14,9 @@ import { DayGoals } from './DayGoals';
 import { ScoreCard } from './ScoreCard';
 import { ScoreChange } from './ScoreChange';
 
-export function DayReport({ day, previousDays }: { day: ReportDay; previousDays: readonly ReportDay[] }): ReactElement {
+type DayReportProps = { day: ReportDay; previousDays: readonly ReportDay[] };
+
+export const DayReport = memo(function DayReport({ day, previousDays }: DayReportProps) {
   const { t } = useTranslation();
   const openDay = useOpenDay();
   const { date, score, mood, metGoalCount: metCount, recordedMinutes } = day;
@@ -57,4 +59,4 @@ export function DayReport({ day, previousDays }: { day: ReportDay; previousDays:
       {isRecorded && <CategoryTimeCard days={[day]} />}
     </>
   );
-}
+});

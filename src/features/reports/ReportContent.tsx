@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { readReportDays, readReportPeriod, REPORT_TABLES } from '@/database/reports';
 import type { Database } from '@/database/schema';
@@ -32,7 +32,25 @@ function isReportOf(report: Report, { level, date }: ReportSelection): boolean {
 
 type ReportContentProps = { selection: ReportSelection; onSelect: (selection: ReportSelection) => void };
 
-export function ReportContent({ selection, onSelect }: ReportContentProps): ReactElement {
+function ReportView({ report, selection, onSelect }: ReportContentProps & { report: Report }): ReactElement {
+  // A new report renders at low priority, so that a tap interrupts it.
+  const deferredReport = useDeferredValue(report);
+
+  // A new level starts at the top. A step within a level keeps the scroll position, to compare one card across periods.
+  return (
+    <StaleView isStale={!isReportOf(deferredReport, selection)} style={styles.fill}>
+      <ScreenScrollView key={deferredReport.level} contentContainerStyle={styles.content}>
+        {deferredReport.level === 'day' ? (
+          <DayReport {...deferredReport} />
+        ) : (
+          <PeriodReport {...deferredReport} onSelect={onSelect} />
+        )}
+      </ScreenScrollView>
+    </StaleView>
+  );
+}
+
+export const ReportContent = memo(function ReportContent({ selection, onSelect }: ReportContentProps) {
   const today = useToday();
   const query = useDatabaseQuery({
     key: ['report', selection.level, getReportRange(selection.level, selection.date).from, today],
@@ -41,19 +59,12 @@ export function ReportContent({ selection, onSelect }: ReportContentProps): Reac
     enabled: useIsFocused(),
   });
 
-  // A new level starts at the top. A step within a level keeps the scroll position, to compare one card across periods.
   return (
     <QueryView query={query}>
-      {(report) => (
-        <StaleView isStale={!isReportOf(report, selection)} style={styles.fill}>
-          <ScreenScrollView key={report.level} contentContainerStyle={styles.content}>
-            {report.level === 'day' ? <DayReport {...report} /> : <PeriodReport {...report} onSelect={onSelect} />}
-          </ScreenScrollView>
-        </StaleView>
-      )}
+      {(report) => <ReportView report={report} selection={selection} onSelect={onSelect} />}
     </QueryView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,7 +1,7 @@
 import FlagIcon from '@material-symbols/svg-400/rounded/flag.svg';
 import LockIcon from '@material-symbols/svg-400/rounded/lock.svg';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLongRangeLevel } from '@/domain/report-period';
 import { AdBanner } from '@/shared/premium/AdBanner';
@@ -19,6 +19,8 @@ export function ReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const { hasAccess, requireAccess } = useFeatureAccess('longRangeReports');
   const [selection, setSelection] = useReportSelection();
+  // A tap first renders only the controls.
+  const deferredSelection = useDeferredValue(selection);
 
   return (
     <Screen>
@@ -27,7 +29,7 @@ export function ReportsScreen(): ReactElement {
         trailing={<IconButton icon={FlagIcon} label={t('goals.title')} onPress={() => navigation.navigate('Goals')} />}
       />
       <ReportControls selection={selection} onSelect={setSelection} />
-      {isLongRangeLevel(selection.level) && !hasAccess ? (
+      {isLongRangeLevel(deferredSelection.level) && !hasAccess ? (
         <ScreenScrollView>
           <EmptyState
             icon={LockIcon}
@@ -37,7 +39,7 @@ export function ReportsScreen(): ReactElement {
           />
         </ScreenScrollView>
       ) : (
-        <ReportContent selection={selection} onSelect={setSelection} />
+        <ReportContent selection={deferredSelection} onSelect={setSelection} />
       )}
       <AdBanner />
     </Screen>

@@ -52,8 +52,10 @@ export const en = {
     recorded: 'recorded',
     recordedTotal: 'Total recorded',
     changeCaption: '± is the change from the previous period',
+    noBaseline: 'Nothing earlier to compare',
     donutDescription: '{{range}}: {{percent}}% recorded',
-    rowDescription: '{{name}}, {{total}}, {{percent}}%, {{change}} from the previous period',
+    rowDescription: '{{name}}, {{total}}, {{percent}}%',
+    changedRowDescription: '{{name}}, {{total}}, {{percent}}%, {{change}} from the previous period',
   },
 } as const;
 
@@ -107,7 +109,9 @@ export const ja: Translation<typeof en> = {
     recorded: '記録済み',
     recordedTotal: '記録の合計',
     changeCaption: '±は前の期間との差',
+    noBaseline: '比較できる記録なし',
     donutDescription: '{{range}}、{{percent}}%記録済み',
-    rowDescription: '{{name}}、{{total}}、{{percent}}%、前の期間と比べて{{change}}',
+    rowDescription: '{{name}}、{{total}}、{{percent}}%',
+    changedRowDescription: '{{name}}、{{total}}、{{percent}}%、前の期間と比べて{{change}}',
   },
 };
