@@ -19,6 +19,10 @@ function getHeatmapRows(page: Page) {
   return page.getByRole('img', { name: /^\w{3}, \w{3} \d+, \d{4}/ });
 }
 
+function tapSecondHour(page: Page, dateLabel: string) {
+  return page.getByRole('img', { name: dateLabel }).tap({ position: { x: 74, y: 10 } });
+}
+
 test.describe('a free user', () => {
   test.beforeEach(async ({ openApp, page }) => {
     await openApp({ scenario: 'demo', plan: 'free' });
@@ -65,6 +69,36 @@ test('a long range falls back to the last 7 days when premium lapses', async ({ 
 
   await expect(page.getByText('Premium has ended')).toBeVisible();
   await expect(page.getByText('Mar 4 – 10')).toBeVisible();
+});
+
+test('the trend starts with the four categories that have the most time', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+
+  await selectTab(page, 'Analytics');
+
+  const rows = page.getByRole('checkbox', { name: /in total/, checked: true });
+  await expect(rows).toContainText(['Sleep', 'Work', 'Meals', 'Study']);
+});
+
+test('Allocation shows no change from a period without blocks', async ({ openApp, page }) => {
+  const app = await openApp();
+  await app.queryDatabase(createHourlyBlocksSql(7, 2));
+  await selectTab(page, 'Analytics');
+
+  await selectTab(page, 'Allocation');
+
+  await expect(page.getByRole('group', { name: 'Work, 14h, 8%', exact: true })).toBeVisible();
+});
+
+test('an empty period does not blame the weekday filter', async ({ openApp, page }) => {
+  const app = await openApp();
+  await app.queryDatabase(createHourlyBlocksSql(1, 1));
+  await app.setNow('2027-01-20T09:00');
+  await selectTab(page, 'Analytics');
+
+  await page.getByRole('checkbox', { name: 'Monday' }).tap();
+
+  await expect(page.getByText('Nothing recorded in this period')).toBeVisible();
 });
 
 test('a block that is added on Day replaces the empty state', async ({ openApp, page }) => {
@@ -124,11 +158,18 @@ test.describe('with 2 hours of Work on each of the last 10 days', () => {
     await expect(page.getByText('Busiest hour').locator('..')).toContainText('05:00 – 06:00');
   });
 
-  test('a heatmap cell shows its minutes and leads to its day', async ({ page }) => {
+  test('a heatmap cell shows its minutes', async ({ page }) => {
     await selectTab(page, 'Time Slots');
 
-    await page.getByRole('img', { name: 'Sat, Jan 9, 2027' }).tap({ position: { x: 74, y: 10 } });
+    await tapSecondHour(page, 'Sat, Jan 9, 2027');
+
     await expect(page.getByText('60mSat, Jan 906:00 – 07:00')).toBeVisible();
+  });
+
+  test('a heatmap cell leads to its day', async ({ page }) => {
+    await selectTab(page, 'Time Slots');
+    await tapSecondHour(page, 'Sat, Jan 9, 2027');
+
     await page.getByRole('button', { name: 'Open day' }).tap();
 
     await expect(page.getByRole('radio', { name: /Sat, Jan 9/ })).toBeChecked();

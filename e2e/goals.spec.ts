@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addBlock, draftBlock, pressStepper, saveBlock } from './support/day';
+import { addBlock, draftBlock, pressStepper } from './support/day';
 import { expect, test } from './support/fixtures';
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -50,11 +50,26 @@ test('acceptance 4: 1h of Study against a 2h goal is unmet and scores 1', async 
   await expect(getButton(page, /^Study At least 2h 1h 1h to go/)).toBeVisible();
 });
 
-test('a starter goal is added with one tap and survives a relaunch', async ({ openApp, page }) => {
-  const app = await openApp();
+test('a starter goal is added with one tap', async ({ openApp, page }) => {
+  await openApp();
   await getButton(page, 'Goals').tap();
   await getButton(page, /Study/).tap();
-  await expect(page.getByText('0 of 1 met today')).toBeVisible();
+  await expect(page.getByText('0 of 1 on track today')).toBeVisible();
+});
+
+test('a goal that is met by a later block is Planned until that block ends', async ({ openApp, page }) => {
+  const app = await openApp({ now: '2027-01-13T09:59' });
+  await addGoal(page, { category: 'Study', type: 'At least', value: '1h' });
+  await addBlock(page, { hour: 9, duration: '1h', category: 'Study' });
+  await getButton(page, 'Goals').tap();
+  await expect(getButton(page, 'At least 1h Daily 1h Planned')).toBeVisible();
+  await app.advanceMinutes(1);
+  await expect(getButton(page, 'At least 1h Daily 1h Reached')).toBeVisible();
+});
+
+test('a goal survives a relaunch', async ({ openApp, page }) => {
+  const app = await openApp();
+  await addGoal(page, { category: 'Study', type: 'At least', value: '1h' });
   await app.relaunch();
   await getButton(page, 'Goals').tap();
   await expect(getButton(page, /^At least 1h Daily/)).toBeVisible();
@@ -121,16 +136,16 @@ test('a paused goal leaves today’s count', async ({ openApp, page }) => {
   await openStudyGoal(page);
   await getButton(page, 'Pause goal').tap();
   await getButton(page, 'Back').tap();
-  await expect(page.getByText('2 of 3 met today')).toBeVisible();
+  await expect(page.getByText('2 of 3 on track today')).toBeVisible();
 });
 
 test('a deleted goal comes back with Undo', async ({ openApp, page }) => {
   await openApp({ scenario: 'demo' });
   await openStudyGoal(page);
   await getButton(page, 'Delete goal').tap();
-  await expect(page.getByText('2 of 3 met today')).toBeVisible();
+  await expect(page.getByText('2 of 3 on track today')).toBeVisible();
   await getButton(page, 'Undo').tap();
-  await expect(page.getByText('3 of 4 met today')).toBeVisible();
+  await expect(page.getByText('3 of 4 on track today')).toBeVisible();
 });
 
 test('the detail names the weekday on which the goal is missed', async ({ openApp, page }) => {
@@ -148,13 +163,18 @@ test('the block editor says when the draft reaches a goal', async ({ openApp, pa
   await expect(editor.getByText('Reaches your 2h goal')).toBeVisible();
 });
 
-test('a limit is shown as exceeded in the block editor and the list', async ({ openApp, page }) => {
+test('the block editor says when the draft exceeds a limit', async ({ openApp, page }) => {
   await openApp();
   await addGoal(page, { category: 'Free time', type: 'At most', value: '1h' });
   const editor = await draftBlock(page, { hour: 9, duration: '1h', category: 'Free time' });
   await pressStepper(page, 'Increase End', 2);
   await expect(editor.getByText('10m over your limit')).toBeVisible();
-  await saveBlock(page);
+});
+
+test('the list shows by how much a limit is exceeded', async ({ openApp, page }) => {
+  await openApp();
+  await addGoal(page, { category: 'Free time', type: 'At most', value: '1h' });
+  await addBlock(page, { hour: 9, duration: '3h', category: 'Free time' });
   await getButton(page, 'Goals').tap();
-  await expect(getButton(page, 'At most 1h Daily 1h 10m 10m over')).toBeVisible();
+  await expect(getButton(page, 'At most 1h Daily 3h 2h over')).toBeVisible();
 });

@@ -47,7 +47,19 @@ test('a week’s average leaves out its planned days', async ({ openApp, page })
   await openApp({ scenario: 'demo', plan: 'free' });
   await openReport(page, 'Week');
   await expect(page.getByText('From 3 recorded days')).toBeVisible();
+});
+
+test('a week is compared with the week before', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo', plan: 'free' });
+  await openReport(page, 'Week');
   await expect(page.getByText(/(above|below|Same as) the week before/)).toBeVisible();
+});
+
+test('a week report shows the time toward a weekly total', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await openReport(page, 'Week');
+  await getButton(page, 'Previous').tap();
+  await expect(getButton(page, /^Exercise 5h a week \d+h( \d+m)? Reached Met$/)).toBeVisible();
 });
 
 test('Month opens the paywall for a free user', async ({ openApp, page }) => {

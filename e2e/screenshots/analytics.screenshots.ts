@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 import { createHourlyBlocksSql } from '../../tests/support/hourly-blocks-sql';
-import type { AppDriver } from '../support/app-driver';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
-type Context = { page: Page; app: AppDriver; t: TFunction };
-type Step = (context: Context) => Promise<unknown>;
+type Step = (context: StepContext) => Promise<unknown>;
 
 /** Opens the Analytics tab, then runs `steps` in order. */
 function openAnalytics(...steps: Step[]): Step {
@@ -26,9 +22,15 @@ function selectPeriod(kind: 'month' | 'year' | 'custom'): Step {
 const selectAllTime: Step = async ({ page, t }) => {
   await page.getByRole('button', { name: t('analytics.customRange.allTime') }).tap();
 };
+const selectStartElevenYearsAgo: Step = async ({ page, t }) => {
+  const sheet = page.getByRole('dialog');
+  const previousYear = sheet.getByRole('button', { name: t('analytics.customRange.previousYear') });
+  for (let year = 0; year < 11; year += 1) await previousYear.tap();
+  await sheet.getByRole('radio', { name: /Jan 4|1月4日/ }).tap();
+};
 const applyRange: Step = ({ page }) => page.getByRole('dialog').getByRole('button').last().tap();
-const touchTrend: Step = ({ page }) => page.getByRole('slider').tap();
-const touchCell: Step = ({ page }) => page.getByRole('img', { name: /2027/ }).nth(4).tap();
+const tapTrend: Step = ({ page }) => page.getByRole('slider').tap();
+const tapCell: Step = ({ page }) => page.getByRole('img', { name: /2027/ }).nth(4).tap();
 const scrollDown: Step = async ({ page }) => {
   await page.mouse.move(10, 300);
   await page.mouse.wheel(0, 420);
@@ -41,7 +43,7 @@ function toggleSeries(count: number): Step {
   };
 }
 
-const keepSunday: Step = async ({ page, t }) => {
+const selectOnlySunday: Step = async ({ page, t }) => {
   const chips = page.getByRole('group', { name: t('analytics.weekdays') }).getByRole('checkbox');
   for (let index = 0; index < 6; index += 1) await chips.nth(index).tap();
 };
@@ -59,18 +61,20 @@ const tenYears = [selectPeriod('custom'), selectAllTime, applyRange];
 
 defineScreenshots('analytics', {
   'trend-free': { plan: 'free', steps: openAnalytics() },
-  'trend-touched': { plan, steps: openAnalytics(selectPeriod('month'), touchTrend) },
+  'trend-tooltip': { plan, steps: openAnalytics(selectPeriod('month'), tapTrend) },
   'trend-year': { plan, scenario: 'one-year', steps: openAnalytics(selectPeriod('year')) },
   'trend-ten-years': { plan, scenario: 'ten-years', steps: openAnalytics(...tenYears) },
-  'trend-one-day': { plan, steps: openAnalytics(keepSunday) },
+  'trend-one-day': { plan, steps: openAnalytics(selectOnlySunday) },
   'trend-one-category': {
     plan,
     scenario: 'empty',
     steps: (context) => fillWeek(context).then(() => openAnalytics()(context)),
   },
-  'trend-no-series': { plan, steps: openAnalytics(toggleSeries(3)) },
-  'trend-crowded': { plan, scenario: 'crowded', steps: openAnalytics(toggleSeries(12), touchTrend) },
-  'time-slots-week': { plan, steps: openAnalytics(timeSlots, touchCell) },
+  'trend-no-series': { plan, steps: openAnalytics(toggleSeries(4)) },
+  'trend-crowded': { plan, scenario: 'crowded', steps: openAnalytics(toggleSeries(12), tapTrend) },
+  'time-slots-week': { plan, steps: openAnalytics(timeSlots, tapCell) },
+  'time-slots-free': { plan: 'free', steps: openAnalytics(timeSlots) },
+  'time-slots-crowded': { plan, scenario: 'crowded', steps: openAnalytics(timeSlots, scrollDown) },
   'time-slots-month': { plan, steps: openAnalytics(selectPeriod('month'), timeSlots) },
   'time-slots-year': {
     plan,
@@ -82,7 +86,7 @@ defineScreenshots('analytics', {
   'allocation-year': {
     plan,
     scenario: 'ten-years',
-    steps: openAnalytics(selectPeriod('year'), keepSunday, allocation, scrollDown),
+    steps: openAnalytics(selectPeriod('year'), selectOnlySunday, allocation, scrollDown),
   },
   'allocation-crowded': { plan, scenario: 'crowded', steps: openAnalytics(allocation, scrollDown) },
   'allocation-full': {
@@ -91,6 +95,7 @@ defineScreenshots('analytics', {
     steps: (context) => fillWeek(context).then(() => openAnalytics(allocation)(context)),
   },
   'custom-range': { plan, steps: openAnalytics(selectPeriod('custom')) },
+  'custom-range-too-long': { plan, steps: openAnalytics(selectPeriod('custom'), selectStartElevenYearsAgo) },
   'premium-lapsed': { plan, steps: openAnalytics(selectPeriod('month'), ({ app }) => app.setNow('2028-02-01T09:00')) },
   error: {
     steps: async (context) => {
@@ -103,7 +108,7 @@ defineScreenshots('analytics', {
     scenario: 'empty',
     async steps(context) {
       await context.app.queryDatabase(createHourlyBlocksSql(1, 1));
-      await openAnalytics(keepSunday)(context);
+      await openAnalytics(selectOnlySunday)(context);
     },
   },
 });

@@ -1,25 +1,22 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-import { defineScreenshots } from '../support/screenshots';
-
-type Context = { page: Page; t: TFunction };
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().tap();
 
-const openGoals = ({ page, t }: Context) => tapButton(page, t('goals.title'));
+const openGoals = ({ page, t }: StepContext) => tapButton(page, t('goals.title'));
 
-async function openEditor(context: Context) {
+async function openEditor(context: StepContext) {
   await openGoals(context);
   await tapButton(context.page, context.t('goals.add'));
 }
 
-async function openDetail(context: Context, rule = /At least 2h|2時間以上/) {
+async function openDetail(context: StepContext, rule = /At least 2h|2時間以上/) {
   await openGoals(context);
   await tapButton(context.page, rule);
 }
 
-async function scrollDetailToEnd(context: Context) {
+async function scrollDetailToEnd(context: StepContext) {
   await openDetail(context);
   await context.page.getByText(context.t('goals.detail.footnote')).scrollIntoViewIfNeeded();
 }
@@ -27,7 +24,7 @@ async function scrollDetailToEnd(context: Context) {
 defineScreenshots('goals', {
   empty: { scenario: 'empty', steps: openGoals },
   list: { steps: openGoals },
-  'list-exceeded': { now: '2027-01-10T21:00', scenario: 'one-week', steps: openGoals },
+  'list-every-type': { now: '2027-01-10T21:00', scenario: 'one-week', steps: openGoals },
   'list-crowded': { scenario: 'crowded', use12h: true, steps: openGoals },
   editor: { steps: openEditor },
   'editor-time': {
@@ -68,8 +65,24 @@ defineScreenshots('goals', {
       await tapButton(page, /^(Study At least|勉強 2時間)/);
     },
   },
+  'editor-no-days': {
+    async steps(context) {
+      const { page, t } = context;
+      await openEditor(context);
+      await page.getByRole('radio', { name: t('goals.days.weekends') }).tap();
+      for (const weekdayIndex of [5, 6]) await page.getByRole('checkbox').nth(weekdayIndex).tap();
+    },
+  },
   'editor-crowded': { scenario: 'crowded', steps: openEditor },
   detail: { steps: openDetail },
+  'detail-calendar': {
+    async steps(context) {
+      await openDetail(context);
+      await context.page.getByRole('radio', { name: /Jan 8, Missed|1月8日.*未達成/ }).tap();
+      const heading = context.page.getByRole('heading', { name: context.t('goals.obstacles.title') });
+      await heading.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+    },
+  },
   'detail-obstacles': { plan: 'premium', steps: scrollDetailToEnd },
   'detail-time': { steps: (context) => openDetail(context, /End by|までに終了/) },
   'detail-weekly': { steps: (context) => openDetail(context, /a week|週に/) },

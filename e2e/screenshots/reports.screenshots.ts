@@ -1,14 +1,12 @@
-import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { ReportLevel } from '@/domain/report-period';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
-type Context = { page: Page; t: TFunction };
 type Options = { isPrevious?: boolean; heading?: (t: TFunction) => string };
 
 /** Returns the steps that open a report, optionally of the previous period and scrolled to a card. */
 function createSteps(level: ReportLevel, { isPrevious, heading }: Options = {}) {
-  return async ({ page, t }: Context) => {
+  return async ({ page, t }: StepContext) => {
     await page.getByRole('tab', { name: t('common.tabs.Reports') }).tap();
     await page.getByRole('radio', { name: t(`reports.levels.${level}`), exact: true }).tap();
     if (isPrevious) await page.getByRole('button', { name: t('common.previous'), exact: true }).tap();
@@ -32,6 +30,22 @@ defineScreenshots('reports', {
     },
   },
   week: { plan: 'free', steps: createSteps('week', { isPrevious: true }) },
+  'week-goals': {
+    async steps(context) {
+      await createSteps('week', { isPrevious: true })(context);
+      const weeklyGoal = context.page.getByRole('button', { name: /a week|週に/ });
+      await weeklyGoal.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    },
+  },
+  'week-last-year': {
+    now: '2026-12-23T14:20',
+    async steps(context) {
+      await createSteps('week')(context);
+      await context.app.setNow('2027-01-04T09:00');
+      for (let week = 0; week < 2; week += 1)
+        await context.page.getByRole('button', { name: context.t('common.previous'), exact: true }).tap();
+    },
+  },
   'week-empty': { scenario: 'empty', steps: createSteps('week') },
   'week-crowded': { scenario: 'crowded', steps: createSteps('week', TIME_CARD) },
   month: { plan: 'premium', steps: createSteps('month', { isPrevious: true }) },
@@ -46,6 +60,12 @@ defineScreenshots('reports', {
     scenario: 'one-year',
     plan: 'premium',
     steps: createSteps('year', { ...TIME_CARD, isPrevious: true }),
+  },
+  error: {
+    async steps(context) {
+      await context.app.queryDatabase('ALTER TABLE blocks RENAME TO unreadableBlocks');
+      await createSteps('day')(context);
+    },
   },
   'year-lapsed': {
     plan: 'premium',

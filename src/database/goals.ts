@@ -29,7 +29,7 @@ export async function writeGoalRevision(transaction: Database, revision: GoalRev
   await insertRows(transaction, 'goalRevisions', [toGoalRevisionRow(revision)]);
 }
 
-/** Replaces the whole history of `goalId` with `revisions`, which may be empty. */
+/** Replaces every revision of `goalId` with `revisions`, which may be empty. */
 export async function replaceGoalRevisions(
   transaction: Database,
   goalId: string,

@@ -14,8 +14,8 @@ function listValues(rules: readonly GoalRule[], type: 'min' | 'max', weekdayInde
     .map((rule) => rule.valueMin);
 }
 
-function findMinAboveMax(draft: GoalRule, siblings: readonly GoalRule[]): GoalConflict | undefined {
-  for (const other of siblings) {
+function findMinAboveMax(draft: GoalRule, categoryRules: readonly GoalRule[]): GoalConflict | undefined {
+  for (const other of categoryRules) {
     const [minimum, maximum] = draft.type === 'min' ? [draft, other] : [other, draft];
     const isPair = minimum.type === 'min' && maximum.type === 'max' && (draft.days & other.days) !== 0;
     if (isPair && minimum.valueMin > maximum.valueMin) {
@@ -24,12 +24,12 @@ function findMinAboveMax(draft: GoalRule, siblings: readonly GoalRule[]): GoalCo
   }
 }
 
-function findWeeklyAboveMax(draft: GoalRule, siblings: readonly GoalRule[]): GoalConflict | undefined {
+function findWeeklyAboveMax(draft: GoalRule, categoryRules: readonly GoalRule[]): GoalConflict | undefined {
   const allowedMinutes = WEEKDAY_INDEXES.reduce(
-    (total, index) => total + Math.min(MINUTES_PER_DAY, ...listValues([draft, ...siblings], 'max', index)),
+    (total, index) => total + Math.min(MINUTES_PER_DAY, ...listValues([draft, ...categoryRules], 'max', index)),
     0,
   );
-  const weeklyRule = (draft.type === 'max' ? siblings : [draft]).find(
+  const weeklyRule = (draft.type === 'max' ? categoryRules : [draft]).find(
     (rule) => rule.type === 'weeklyTotal' && rule.valueMin > allowedMinutes,
   );
   return weeklyRule && { kind: 'weeklyAboveMax', weeklyMinutes: weeklyRule.valueMin, allowedMinutes };
@@ -49,8 +49,8 @@ function findMinimumsAboveDay(draft: GoalRule, others: readonly GoalRule[]): Goa
   return totalMinutes === undefined ? undefined : { kind: 'minimumsAboveDay', totalMinutes };
 }
 
-function findDuplicate(draft: GoalRule, siblings: readonly GoalRule[]): GoalConflict | undefined {
-  const isDuplicate = siblings.some(
+function findDuplicate(draft: GoalRule, categoryRules: readonly GoalRule[]): GoalConflict | undefined {
+  const isDuplicate = categoryRules.some(
     (other) => other.type === draft.type && other.valueMin === draft.valueMin && (other.days & draft.days) !== 0,
   );
   return isDuplicate ? { kind: 'duplicate' } : undefined;
@@ -59,11 +59,11 @@ function findDuplicate(draft: GoalRule, siblings: readonly GoalRule[]): GoalConf
 /** Finds why `draft` cannot be met together with the active ones of `otherGoals`, or repeats one of them. */
 export function findGoalConflict(draft: GoalRule, otherGoals: readonly Goal[]): GoalConflict | undefined {
   const others = otherGoals.filter((goal) => goal.active);
-  const siblings = others.filter((goal) => goal.categoryId === draft.categoryId);
+  const categoryRules = others.filter((goal) => goal.categoryId === draft.categoryId);
   return (
-    findMinAboveMax(draft, siblings) ??
-    findWeeklyAboveMax(draft, siblings) ??
+    findMinAboveMax(draft, categoryRules) ??
+    findWeeklyAboveMax(draft, categoryRules) ??
     findMinimumsAboveDay(draft, others) ??
-    findDuplicate(draft, siblings)
+    findDuplicate(draft, categoryRules)
   );
 }

@@ -6,7 +6,7 @@ import { sortByStart } from './minute-range';
 import { splitAtDayEnd } from './overnight';
 
 /** An `endMin` above 1440 in `content` is an overnight draft. `replaced` holds the stored blocks being edited. */
-export type BlockDraft = { date: string; content: BlockContent; replaced: readonly Block[] };
+export type BlockChange = { date: string; content: BlockContent; replaced: readonly Block[] };
 
 export type GoalEffect = GoalResult & { isMetWithoutDraft: boolean };
 
@@ -15,7 +15,7 @@ export type GoalEffect = GoalResult & { isMetWithoutDraft: boolean };
  * `endBy` uses the date on which the draft ends.
  */
 export function listDraftEffects(
-  { date, content, replaced }: BlockDraft,
+  { date, content, replaced }: BlockChange,
   blocksByDate: BlocksByDate,
   revisions: readonly GoalRevision[],
 ): GoalEffect[] {

@@ -15,6 +15,8 @@ export type DayMeasurement = {
   blocks: readonly BlockContent[];
   recordedMinutes: number;
   minutesByCategory: MinutesByCategory;
+  /** The blocks of each date in the week, Monday first. */
+  weekBlockLists: readonly (readonly BlockContent[])[];
   /** Over the whole Monday–Sunday week, later dates included. */
   weekMinutesByCategory: MinutesByCategory;
   earliestStartByCategory: MinutesByCategory;
@@ -84,6 +86,7 @@ function measureDays(range: DateRange, blocksByDate: EvaluationInput['blocksByDa
         blocks,
         recordedMinutes: sumDurations(blocks),
         minutesByCategory: sumMinutesByCategory(blocks),
+        weekBlockLists,
         weekMinutesByCategory,
         ...findStartsAndEnds(blocks, blockLists[index - 1]!.at(-1), blockLists[index + 1]![0]),
       });

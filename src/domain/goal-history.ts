@@ -1,6 +1,8 @@
-import { addDays, DAYS_PER_WEEK, WEEKDAY_INDEXES } from './calendar-date';
-import type { Goal } from './goal';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, WEEKDAY_INDEXES } from './calendar-date';
+import { isLowerBoundType, type Goal } from './goal';
 import { isTargetExceeded, type DayEvaluation, type DayMeasurement, type GoalResult } from './goal-evaluation';
+import { MINUTES_PER_DAY } from './logical-day';
+import { clamp } from './math';
 import { calculateMean } from './statistics';
 
 /** `pending` is an unmet goal whose day or week is not over, and that more blocks can still meet. */
@@ -26,10 +28,32 @@ export type GoalStatistics = {
   bestRun: number;
 };
 
-export function getGoalStatus(result: GoalResult, day: DayMeasurement, today: string): GoalStatus {
+function getGoalStatus(result: GoalResult, day: DayMeasurement, today: string): GoalStatus {
   if (result.isMet) return 'met';
-  const isOpen = result.goal.type === 'weeklyTotal' ? addDays(day.weekStart, DAYS_PER_WEEK) > today : day.date >= today;
-  return isOpen && !isTargetExceeded(result) ? 'pending' : 'missed';
+  const isInProgress =
+    result.goal.type === 'weeklyTotal' ? addDays(day.weekStart, DAYS_PER_WEEK) > today : day.date >= today;
+  return isInProgress && !isTargetExceeded(result) ? 'pending' : 'missed';
+}
+
+export function createGoalOutcome(result: GoalResult, day: DayMeasurement, today: string): GoalOutcome {
+  return { day, result, status: getGoalStatus(result, day, today) };
+}
+
+/** Whether a minimum or a weekly total is met only by counting time after `minute` of `today`. */
+export function isMetByPlannedTime({ day, result }: GoalOutcome, today: string, minute: number): boolean {
+  const { type, categoryId, valueMin } = result.goal;
+  if (!result.isMet || !isLowerBoundType(type)) return false;
+
+  const todayIndex = countDaysBetween(day.weekStart, today);
+  let elapsedMinutes = 0;
+  for (const weekdayIndex of type === 'weeklyTotal' ? WEEKDAY_INDEXES : [day.weekdayIndex]) {
+    const minutesSinceDayStart = (todayIndex - weekdayIndex) * MINUTES_PER_DAY + minute;
+    for (const block of day.weekBlockLists[weekdayIndex]!) {
+      if (block.categoryId !== categoryId) continue;
+      elapsedMinutes += clamp(minutesSinceDayStart, block.startMin, block.endMin) - block.startMin;
+    }
+  }
+  return elapsedMinutes < valueMin;
 }
 
 /** Each category and type of a goal has its own history, since the results of another measure something else. */
@@ -55,7 +79,7 @@ export function listGoalHistories(days: readonly DayEvaluation[], today: string)
     for (const result of day.goalResults) {
       const { outcomes } = historyByGoal.get(result.goal) ?? addRevision(result.goal);
       if (result.goal.type === 'weeklyTotal' && outcomes.at(-1)?.day.weekStart === day.weekStart) outcomes.pop();
-      outcomes.push({ day, result, status: getGoalStatus(result, day, today) });
+      outcomes.push(createGoalOutcome(result, day, today));
     }
   }
   return [...historyByKey.values()];

@@ -1,3 +1,4 @@
+import { getRangeEndingOn } from './analytics-period';
 import {
   addDays,
   addMonths,
@@ -44,7 +45,7 @@ export function stepReportDate(level: ReportLevel, date: string, direction: -1 |
 }
 
 export function getRecentRange(today: string): DateRange {
-  return { from: addDays(today, 1 - RECENT_DAY_COUNT), to: today };
+  return getRangeEndingOn(today, RECENT_DAY_COUNT);
 }
 
 /** The part of `range` from `firstRecordedDate` up to `today`; null when that is empty. */

@@ -7,8 +7,7 @@ import {
   MONTHS_PER_YEAR,
   type DateRange,
 } from './calendar-date';
-import type { Goal } from './goal';
-import { calculateGoalStatistics, listGoalHistories, type GoalStatistics } from './goal-history';
+import { calculateGoalStatistics, listGoalHistories, type GoalHistory, type GoalStatistics } from './goal-history';
 import { MOOD_LEVELS, type MoodLevel } from './mood';
 import {
   calculateAverageScore,
@@ -26,7 +25,7 @@ import {
 } from './statistics';
 import type { MinutesByCategory } from './time-totals';
 
-export type GoalSummary = GoalStatistics & { goal: Goal };
+export type GoalSummary = GoalStatistics & GoalHistory;
 
 /** A day of a week, a week of a month (clipped to the month), or a month of a year. */
 export type ScoreBucket = { range: DateRange; score: number | null };
@@ -145,9 +144,9 @@ function listMoodSummaries(recordedDays: readonly ReportDay[]): MoodSummary[] {
 export function summarizePeriod(level: PeriodLevel, period: ReportPeriod, today: string): PeriodSummary | null {
   const recordedDays = listRecordedDays(period.days);
   if (recordedDays.length === 0) return null;
-  const goals = listGoalHistories(period.days, today).map(({ goal, outcomes }) => ({
-    goal,
-    ...calculateGoalStatistics(outcomes),
+  const goals = listGoalHistories(period.days, today).map((history) => ({
+    ...history,
+    ...calculateGoalStatistics(history.outcomes),
   }));
   return {
     periodScore: calculatePeriodScore(recordedDays),

@@ -31,11 +31,11 @@ async function pauseIfArchived(transaction: Database, revision: GoalRevision): P
 async function readGoal(
   transaction: Database,
   goalId: string,
-): Promise<{ latest: GoalRevision; history: GoalRevision[] }> {
-  const history = (await listGoalRevisions(transaction)).filter(({ id }) => id === goalId);
-  const [latest] = listLatestGoals(history);
+): Promise<{ latest: GoalRevision; revisions: GoalRevision[] }> {
+  const revisions = (await listGoalRevisions(transaction)).filter(({ id }) => id === goalId);
+  const [latest] = listLatestGoals(revisions);
   if (!latest) throw new RuleError({ code: 'notFound' });
-  return { latest, history };
+  return { latest, revisions };
 }
 
 export async function createGoalStore({ databaseStore, clockStore }: StoreDependencies): Promise<GoalStore> {
@@ -50,8 +50,8 @@ export async function createGoalStore({ databaseStore, clockStore }: StoreDepend
     });
   }
 
-  function createUndo(goalId: string, history: readonly GoalRevision[]): Undo {
-    return () => write(['goalRevisions'], (transaction) => replaceGoalRevisions(transaction, goalId, history));
+  function createUndo(goalId: string, revisions: readonly GoalRevision[]): Undo {
+    return () => write(['goalRevisions'], (transaction) => replaceGoalRevisions(transaction, goalId, revisions));
   }
 
   const store = createStore<GoalState>(() => ({
@@ -75,12 +75,12 @@ export async function createGoalStore({ databaseStore, clockStore }: StoreDepend
 
     deleteGoal: (goalId) =>
       write(['goalRevisions'], async (transaction) => {
-        const { latest, history } = await readGoal(transaction, goalId);
+        const { latest, revisions } = await readGoal(transaction, goalId);
         const today = getToday();
-        const hasScoredPastDay = history.some(({ effectiveFrom }) => effectiveFrom < today);
+        const hasScoredPastDay = revisions.some(({ effectiveFrom }) => effectiveFrom < today);
         if (hasScoredPastDay) await writeGoalRevision(transaction, { ...latest, deleted: true, effectiveFrom: today });
         else await replaceGoalRevisions(transaction, goalId, []);
-        return createUndo(goalId, history);
+        return createUndo(goalId, revisions);
       }),
   }));
 

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { readAnalyticsData } from '@/database/analytics';
 import { insertRows } from '@/database/insert-rows';
 import { readReportDays } from '@/database/reports';
+import type { Database } from '@/database/schema';
 import { getRangeEndingOn } from '@/domain/analytics-period';
-import { listDates } from '@/domain/calendar-date';
+import { listDates, type DateRange } from '@/domain/calendar-date';
+import { sumDayTotals } from '@/domain/statistics';
 import { sumPeriodTotals } from '@/domain/time-totals';
 import { CATEGORY_IDS, createBlocksArbitrary, listMinuteCategories } from '../support/block-arbitraries';
 import { createHourlyBlocksSql } from '../support/hourly-blocks-sql';
@@ -28,7 +30,18 @@ test('1,825 days of twelve one-hour blocks are half recorded', async () => {
   });
 });
 
-test('Analytics and Reports both agree with a minute-by-minute count', async () => {
+async function readAnalyticsTotals(database: Database, range: DateRange) {
+  return sumPeriodTotals((await readAnalyticsData(database, range)).current.dailyTotals, listDates(range));
+}
+
+async function readReportTotals(database: Database, range: DateRange) {
+  return sumDayTotals(await readReportDays(database, range));
+}
+
+test.each([
+  ['Analytics', readAnalyticsTotals],
+  ['Reports', readReportTotals],
+])('the totals of %s equal a minute-by-minute count', async (_name, readTotals) => {
   const { database } = (await createTestStores()).databaseStore.getState();
   const range = getRangeEndingOn(TODAY, 7);
   const dates = listDates(range);
@@ -46,13 +59,11 @@ test('Analytics and Reports both agree with a minute-by-minute count', async () 
       await insertRows(database, 'blocks', rows);
       const minutes = dates.flatMap((date) => listMinuteCategories(blocks, date));
 
-      const analyticsTotals = sumPeriodTotals((await readAnalyticsData(database, range)).current.dailyTotals, dates);
-      const reportDays = await readReportDays(database, range);
+      const { minutesByCategory } = await readTotals(database, range);
 
       for (const categoryId of CATEGORY_IDS) {
         const expected = minutes.filter((id) => id === categoryId).length;
-        expect(analyticsTotals.minutesByCategory.get(categoryId) ?? 0).toBe(expected);
-        expect(reportDays.reduce((sum, day) => sum + (day.minutesByCategory.get(categoryId) ?? 0), 0)).toBe(expected);
+        expect(minutesByCategory.get(categoryId) ?? 0).toBe(expected);
       }
     }),
     { seed: 20270113, numRuns: 20 },

@@ -1,5 +1,4 @@
 import { findCopyConflicts, getUpcomingWeeks } from '@/domain/block-copy';
-import { listDatesOnWeekdays } from '@/domain/calendar-date';
 import { createBlock } from '../support/block-factory';
 import { describeInTimeZones } from '../support/time-zones';
 
@@ -48,13 +47,8 @@ describe('findCopyConflicts', () => {
   });
 });
 
-describeInTimeZones('listDatesOnWeekdays', () => {
-  test('lists each weekday once a week from tomorrow, across a daylight-saving change', () => {
-    expect(listDatesOnWeekdays(getUpcomingWeeks('2026-10-19', 2), [6, 0])).toEqual([
-      '2026-10-25',
-      '2026-10-26',
-      '2026-11-01',
-      '2026-11-02',
-    ]);
+describeInTimeZones('getUpcomingWeeks', () => {
+  test('covers whole weeks from tomorrow, across a daylight-saving change', () => {
+    expect(getUpcomingWeeks('2026-10-19', 2)).toEqual({ from: '2026-10-20', to: '2026-11-02' });
   });
 });

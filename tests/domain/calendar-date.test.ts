@@ -1,4 +1,12 @@
-import { addDays, addMonths, countDaysBetween, getMonthRange, getWeekRange, listDates } from '@/domain/calendar-date';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getMonthRange,
+  getWeekRange,
+  listDates,
+  listDatesOnWeekdays,
+} from '@/domain/calendar-date';
 import { describeInTimeZones } from '../support/time-zones';
 
 describeInTimeZones('calendar dates', () => {
@@ -30,5 +38,10 @@ describeInTimeZones('calendar dates', () => {
 
   test('a year lists 365 distinct dates', () => {
     expect(new Set(listDates({ from: '2026-01-01', to: '2026-12-31' })).size).toBe(365);
+  });
+
+  test('the dates on two weekdays stay a week apart across a daylight-saving change', () => {
+    const dates = listDatesOnWeekdays({ from: '2026-10-22', to: '2026-11-02' }, [6, 0]);
+    expect(dates).toEqual(['2026-10-25', '2026-10-26', '2026-11-01', '2026-11-02']);
   });
 });

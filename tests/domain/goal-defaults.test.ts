@@ -15,8 +15,14 @@ test('a duration does not depend on the day start', () => {
   expect(getInitialGoalValue('min', 5)).toBe(60);
 });
 
-test('starters leave out categories that are missing, archived or have a goal', () => {
-  const categories = [createCategory('study'), createCategory('work'), createCategory('sleep', true)];
-  const starters = listStarterGoals(categories, [createRevision({ categoryId: 'study' })], 0);
-  expect(starters.map(({ categoryId }) => categoryId)).toEqual(['work']);
+test('only an existing category gets a starter goal', () => {
+  expect(listStarterGoals([createCategory('study')], [], 0)).toMatchObject([{ categoryId: 'study' }]);
+});
+
+test('an archived category gets no starter goal', () => {
+  expect(listStarterGoals([createCategory('study', true)], [], 0)).toEqual([]);
+});
+
+test('a category that has a goal gets no starter goal', () => {
+  expect(listStarterGoals([createCategory('study')], [createRevision({ categoryId: 'study' })], 0)).toEqual([]);
 });

@@ -2,30 +2,30 @@ import { getBlockContent, groupBlocksByDate, type Block } from '@/domain/block';
 import { addDays } from '@/domain/calendar-date';
 import { DAY_MASKS, type GoalRevision } from '@/domain/goal';
 import { listDraftEffects, selectMainEffects } from '@/domain/goal-effects';
-import { createBlock, createRevision, MONDAY } from './goal-fixtures';
+import { createRevision, createStudyBlock, MONDAY } from './goal-fixtures';
 
 function listEffects(
   [startMin, endMin]: [number, number],
   revisions: GoalRevision[],
   { stored = [], replaced = [] }: { stored?: Block[]; replaced?: Block[] } = {},
 ) {
-  const content = getBlockContent(createBlock(MONDAY, startMin, endMin));
+  const content = getBlockContent(createStudyBlock(MONDAY, startMin, endMin));
   return listDraftEffects({ date: MONDAY, content, replaced }, groupBlocksByDate(stored), revisions);
 }
 
 test('the draft adds to the stored blocks', () => {
-  expect(listEffects([540, 600], [createRevision()], { stored: [createBlock(MONDAY, 700, 760)] })).toMatchObject([
+  expect(listEffects([540, 600], [createRevision()], { stored: [createStudyBlock(MONDAY, 700, 760)] })).toMatchObject([
     { actualMin: 120, isMet: true, isMetWithoutDraft: false },
   ]);
 });
 
 test('an edited block is not counted twice', () => {
-  const stored = [createBlock(MONDAY, 540, 600)];
+  const stored = [createStudyBlock(MONDAY, 540, 600)];
   expect(listEffects([540, 630], [createRevision()], { stored, replaced: stored })).toMatchObject([{ actualMin: 90 }]);
 });
 
 test('a draft before the stored blocks is the earliest start', () => {
-  const stored = [createBlock(MONDAY, 700, 760)];
+  const stored = [createStudyBlock(MONDAY, 700, 760)];
   expect(listEffects([540, 600], [createRevision({ type: 'startBy' })], { stored })).toMatchObject([
     { actualMin: 540 },
   ]);
@@ -54,7 +54,7 @@ describe('an overnight draft of 23:00–07:00', () => {
   });
 
   test('replaces both stored parts', () => {
-    const stored = [createBlock(MONDAY, 1320, 1440), createBlock(addDays(MONDAY, 1), 0, 480)];
+    const stored = [createStudyBlock(MONDAY, 1320, 1440), createStudyBlock(addDays(MONDAY, 1), 0, 480)];
     const effects = listEffects([1380, 1860], [createRevision({ type: 'weeklyTotal' })], { stored, replaced: stored });
     expect(effects).toMatchObject([{ actualMin: 480 }]);
   });

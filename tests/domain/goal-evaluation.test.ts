@@ -4,7 +4,7 @@ import { DAY_MASKS, type GoalRevision, type GoalType } from '@/domain/goal';
 import { evaluateDay, evaluateDays } from '@/domain/goal-evaluation';
 import { toLogicalMinute } from '@/domain/logical-day';
 import { describeInTimeZones } from '../support/time-zones';
-import { createBlock, createRevision, evaluateMinutes, MONDAY } from './goal-fixtures';
+import { createRevision, createStudyBlock, evaluateMinutes, MONDAY } from './goal-fixtures';
 
 const SUNDAY_BEFORE = addDays(MONDAY, -1);
 const TUESDAY = addDays(MONDAY, 1);
@@ -16,10 +16,10 @@ function evaluateMonday(goal: Partial<GoalRevision>, blocks: Block[]) {
 
 describe('Study 09:00–10:00 and 14:00–15:00, between blocks of another category', () => {
   const blocks = [
-    createBlock(MONDAY, 60, 120, { categoryId: 'work' }),
-    createBlock(MONDAY, 540, 600),
-    createBlock(MONDAY, 840, 900),
-    createBlock(MONDAY, 1000, 1100, { categoryId: 'work' }),
+    createStudyBlock(MONDAY, 60, 120, { categoryId: 'work' }),
+    createStudyBlock(MONDAY, 540, 600),
+    createStudyBlock(MONDAY, 840, 900),
+    createStudyBlock(MONDAY, 1000, 1100, { categoryId: 'work' }),
   ];
 
   test.each<[GoalType, number, number, boolean]>([
@@ -50,8 +50,8 @@ test.each<[GoalType, number | null, boolean]>([
 
 describe('an overnight pair of 23:45–06:30 every night', () => {
   const blocks = [SUNDAY_BEFORE, MONDAY].flatMap((date) => [
-    createBlock(date, 1425, 1440),
-    createBlock(addDays(date, 1), 0, 390),
+    createStudyBlock(date, 1425, 1440),
+    createStudyBlock(addDays(date, 1), 0, 390),
   ]);
 
   test.each<[GoalType, number, number, boolean]>([
@@ -75,14 +75,17 @@ describe('an overnight pair of 23:45–06:30 every night', () => {
   });
 
   test('the day boundary is an end when the next block has another title', () => {
-    const unpairedBlocks = [createBlock(MONDAY, 1425, 1440), createBlock(TUESDAY, 0, 390, { title: 'Other' })];
+    const unpairedBlocks = [
+      createStudyBlock(MONDAY, 1425, 1440),
+      createStudyBlock(TUESDAY, 0, 390, { title: 'Other' }),
+    ];
     expect(evaluateMonday({ type: 'endBy' }, unpairedBlocks)?.actualMin).toBe(1440);
   });
 });
 
 describe('with a day start of 05:00, a block of 23:00–01:00', () => {
   const toMinute = (clockMinute: number) => toLogicalMinute(clockMinute, 5);
-  const blocks = [createBlock(MONDAY, toMinute(23 * 60), toMinute(60))];
+  const blocks = [createStudyBlock(MONDAY, toMinute(23 * 60), toMinute(60))];
 
   test.each<[string, GoalType, number, boolean]>([
     ['end by 01:00', 'endBy', 1200, true],
@@ -100,7 +103,7 @@ describe('with a day start of 05:00, a block of 23:00–01:00', () => {
 
 describeInTimeZones('weekly totals', () => {
   test('follow Monday–Sunday weeks across a new year', () => {
-    const blocks = ['2026-12-28', '2027-01-03', '2027-01-04'].map((date) => createBlock(date, 0, 60));
+    const blocks = ['2026-12-28', '2027-01-03', '2027-01-04'].map((date) => createStudyBlock(date, 0, 60));
     const days = evaluateDays(
       { from: '2026-12-28', to: '2027-01-04' },
       { blocksByDate: groupBlocksByDate(blocks), revisions: [createRevision({ type: 'weeklyTotal' })] },

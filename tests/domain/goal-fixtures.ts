@@ -20,7 +20,7 @@ export function createRevision(fields: Partial<GoalRevision> = {}): GoalRevision
   };
 }
 
-export function createBlock(date: string, startMin: number, endMin: number, fields: Partial<Block> = {}): Block {
+export function createStudyBlock(date: string, startMin: number, endMin: number, fields: Partial<Block> = {}): Block {
   const id = `${date}/${startMin}`;
   return {
     id,
@@ -40,7 +40,7 @@ export function evaluateMinutes(minutesByDay: Record<string, number>[], revision
   const blocks = minutesByDay.flatMap((minutesByCategory, dayIndex) => {
     let endMin = 0;
     return Object.entries(minutesByCategory).map(([categoryId, minutes]) =>
-      createBlock(addDays(MONDAY, dayIndex), endMin, (endMin += minutes), { categoryId }),
+      createStudyBlock(addDays(MONDAY, dayIndex), endMin, (endMin += minutes), { categoryId }),
     );
   });
   const range = { from: MONDAY, to: addDays(MONDAY, minutesByDay.length - 1) };

@@ -1,8 +1,11 @@
 import { addDays } from '@/domain/calendar-date';
 import { DAY_MASKS } from '@/domain/goal';
+import { evaluateGoal } from '@/domain/goal-evaluation';
 import {
   calculateGoalStatistics,
   calculateMeanActual,
+  createGoalOutcome,
+  isMetByPlannedTime,
   listGoalHistories,
   listGoalOutcomes,
 } from '@/domain/goal-history';
@@ -69,4 +72,26 @@ test('the mean actual value includes days with 0 minutes', () => {
 test('a history carries the goal’s last definition', () => {
   const revisions = [createRevision(), createRevision({ valueMin: 60, effectiveFrom: addDays(MONDAY, 1) })];
   expect(listGoalHistories(evaluateMinutes([{}, {}], revisions), MONDAY)).toMatchObject([{ goal: { valueMin: 60 } }]);
+});
+
+describe('with Study 00:00–02:00 on Monday and Tuesday', () => {
+  const [monday] = evaluateMinutes([{ study: 120 }, { study: 120 }], []);
+
+  test.each([
+    ['min', 120, 0, 119, true],
+    ['min', 120, 0, 120, false],
+    ['min', 120, 1, 0, false],
+    ['min', 125, 0, 0, false],
+    ['max', 120, 0, 0, false],
+    ['weeklyTotal', 180, 1, 59, true],
+    ['weeklyTotal', 180, 1, 60, false],
+    ['weeklyTotal', 180, 7, 0, false],
+  ] as const)(
+    '%s %i, %i days after Monday at minute %i: isMetByPlannedTime is %s',
+    (type, valueMin, dayCount, minute, expected) => {
+      const today = addDays(MONDAY, dayCount);
+      const outcome = createGoalOutcome(evaluateGoal(createRevision({ type, valueMin }), monday!), monday!, today);
+      expect(isMetByPlannedTime(outcome, today, minute)).toBe(expected);
+    },
+  );
 });

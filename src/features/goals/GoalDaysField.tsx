@@ -13,10 +13,10 @@ type GoalDaysFieldProps = { label: string; days: number; onChange: (days: number
 
 export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [isCustomChosen, setIsCustomChosen] = useState(false);
+  const [isCustomSelected, setIsCustomSelected] = useState(false);
 
   function selectSegment(segment: DayPreset | 'custom'): void {
-    setIsCustomChosen(segment === 'custom');
+    setIsCustomSelected(segment === 'custom');
     if (segment !== 'custom') onChange(DAY_MASKS[segment]);
   }
 
@@ -27,7 +27,7 @@ export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): Re
       </Text>
       <SegmentedControl
         options={SEGMENTS.map((value) => ({ value, label: t(`goals.days.${value}`) }))}
-        value={isCustomChosen ? 'custom' : (findDayPreset(days) ?? 'custom')}
+        value={isCustomSelected ? 'custom' : (findDayPreset(days) ?? 'custom')}
         onChange={selectSegment}
       />
       <WeekdayChips value={toWeekdayIndexes(days)} onChange={(indexes) => onChange(toDayMask(indexes))} />

@@ -16,9 +16,10 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { QueryView } from '@/shared/ui/QueryView';
 import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
 import { TextButton } from '@/shared/ui/TextButton';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useToday } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
+import type { Undo } from '@/stores/toast-store';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 import { GoalActions, PausedBanner } from './GoalActions';
 import { GoalEditorSheet } from './GoalEditorSheet';
@@ -69,20 +70,20 @@ export function GoalDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { goalId } = useRoute<RouteProp<RootParamList, 'GoalDetail'>>().params;
-  const { goalStore, toastStore } = useStores();
-  const runExclusiveAction = useExclusiveAction();
+  const { goalStore } = useStores();
+  const runUndoableAction = useUndoableAction();
   // Keeps the content on screen from the deletion until the screen has closed.
   const [deletedGoal, setDeletedGoal] = useState<Goal>();
   const goal = useGoals().find(({ id }) => id === goalId) ?? deletedGoal;
 
-  async function deleteGoal(): Promise<void> {
+  async function deleteGoal(): Promise<Undo> {
     setDeletedGoal(goal);
     const undo = await goalStore.getState().deleteGoal(goalId);
     navigation.goBack();
-    toastStore.getState().showToast({ message: t('goals.detail.deleted'), undo });
+    return undo;
   }
 
-  if (goal) return <GoalDetail goal={goal} onDelete={() => runExclusiveAction(deleteGoal)} />;
+  if (goal) return <GoalDetail goal={goal} onDelete={() => runUndoableAction(t('goals.detail.deleted'), deleteGoal)} />;
   return (
     <Screen>
       <AppBar title={t('goals.title')} leading={<BackButton />} />

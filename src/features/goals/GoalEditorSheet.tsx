@@ -19,7 +19,7 @@ import { useSubmit } from '@/shared/ui/use-submit';
 import { useCategories, useDayStartHour, useToday } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 import { GoalDaysField } from './GoalDaysField';
-import { GoalReadback } from './GoalReadback';
+import { GoalDraftSummary } from './GoalDraftSummary';
 import { GoalTargetFields } from './GoalTargetFields';
 
 /** Without a `goal` it creates one. */
@@ -79,7 +79,7 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
 
   const footer = (
     <>
-      <GoalReadback rule={rule} conflict={conflict} note={formatNote()} />
+      <GoalDraftSummary rule={rule} conflict={conflict} note={formatNote()} />
       {errorMessage && <Banner message={errorMessage} isError />}
       <Button
         label={t(conflict ? 'goals.editor.saveAnyway' : 'common.save')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isGoalTracked, type Goal } from '@/domain/goal';
 import { evaluateGoal } from '@/domain/goal-evaluation';
-import { findDayOutcome, getGoalStatus, type GoalOutcome } from '@/domain/goal-history';
+import { createGoalOutcome, findDayOutcome, type GoalOutcome } from '@/domain/goal-history';
 import { RECENT_DAY_COUNT, type ReportPeriod } from '@/domain/report-period';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { GoalResultValue } from '@/shared/goals/GoalResultValue';
@@ -21,8 +21,7 @@ import { GoalGauge } from './GoalGauge';
 function findWeeklyProgress(goal: Goal, { days, range }: ReportPeriod, date: string): GoalOutcome | undefined {
   const day = days.at(-1);
   if (!day || date !== range.to || !isGoalTracked(goal, day.weekdayIndex)) return undefined;
-  const result = evaluateGoal(goal, day);
-  return { day, result, status: getGoalStatus(result, day, date) };
+  return createGoalOutcome(evaluateGoal(goal, day), day, date);
 }
 
 /** The days of `period`, which ends today, above the result of the selected one. That row opens its day. */
@@ -33,15 +32,15 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
   const color = useCategoryLookup().getCategoryColor(goal.categoryId);
   const openDay = useOpenDay();
   const today = period.range.to;
-  const [chosenDate, setChosenDate] = useState<string>();
-  const selectedDate = chosenDate ?? today;
+  const [requestedDate, setRequestedDate] = useState<string>();
+  const selectedDate = requestedDate ?? today;
   const outcomeByDate = new Map(period.days.map((day) => [day.date, findDayOutcome(goal, day, today)]));
-  const selected = outcomeByDate.get(selectedDate);
-  const shown = selected ?? findWeeklyProgress(goal, period, selectedDate);
+  const scoredOutcome = outcomeByDate.get(selectedDate);
+  const outcome = scoredOutcome ?? findWeeklyProgress(goal, period, selectedDate);
 
   function formatSubtitle(): string {
-    if (selected) return formatRule(selected.result.goal);
-    if (shown) return t('goals.detail.weekTotal');
+    if (scoredOutcome) return formatRule(scoredOutcome.result.goal);
+    if (outcome) return t('goals.detail.weekTotal');
     return t(period.days.length === 0 ? 'goals.detail.nothingRecorded' : 'goals.status.notApplicable');
   }
 
@@ -52,15 +51,15 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
         color={color}
         getStatus={(date) => outcomeByDate.get(date)?.status ?? 'notApplicable'}
         selectedDate={selectedDate}
-        onSelect={setChosenDate}
+        onSelect={setRequestedDate}
       />
       <Divider />
       <ListRow
         title={selectedDate === today ? t('common.today') : formatDate(selectedDate)}
         subtitle={formatSubtitle()}
         isStrong
-        leading={<GoalGauge goal={shown?.result.goal ?? goal} result={shown?.result} />}
-        trailing={shown && <GoalResultValue {...shown} />}
+        leading={<GoalGauge goal={outcome?.result.goal ?? goal} result={outcome?.result} />}
+        trailing={outcome && <GoalResultValue outcome={outcome} />}
         onPress={() => openDay(selectedDate)}
         style={styles.row}
       />

@@ -54,7 +54,7 @@ export function GoalList({ goals }: { goals: readonly Goal[] }): ReactElement {
                     <GoalRow
                       key={goal.id}
                       goal={goal}
-                      today={day}
+                      day={day}
                       onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
                     />
                   ))}

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isGoalTracked, type Goal } from '@/domain/goal';
 import { evaluateGoal, type DayMeasurement } from '@/domain/goal-evaluation';
-import { getGoalStatus } from '@/domain/goal-history';
+import { createGoalOutcome } from '@/domain/goal-history';
 import { GoalResultValue } from '@/shared/goals/GoalResultValue';
 import { useGoalFormatters } from '@/shared/goals/use-goal-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { ListRow } from '@/shared/ui/ListRow';
 import { GoalGauge } from './GoalGauge';
 
-type GoalRowProps = { goal: Goal; today: DayMeasurement; onPress: () => void };
+type GoalRowProps = { goal: Goal; day: DayMeasurement; onPress: () => void };
 
-export function GoalRow({ goal, today, onPress }: GoalRowProps): ReactElement {
+/** The progress of `goal` on `day`, which is today. */
+export function GoalRow({ goal, day, onPress }: GoalRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatRule, formatSchedule } = useGoalFormatters();
-  const result = isGoalTracked(goal, today.weekdayIndex) ? evaluateGoal(goal, today) : undefined;
+  const result = isGoalTracked(goal, day.weekdayIndex) ? evaluateGoal(goal, day) : undefined;
 
   return (
     <ListRow
@@ -25,7 +26,7 @@ export function GoalRow({ goal, today, onPress }: GoalRowProps): ReactElement {
       color={goal.active ? 'text' : 'textSecondary'}
       leading={<GoalGauge goal={goal} result={result} />}
       value={result ? undefined : t(goal.active ? 'goals.notToday' : 'goals.paused')}
-      trailing={result ? <GoalResultValue result={result} status={getGoalStatus(result, today, today.date)} /> : null}
+      trailing={result ? <GoalResultValue outcome={createGoalOutcome(result, day, day.date)} /> : null}
       onPress={onPress}
       style={styles.row}
     />

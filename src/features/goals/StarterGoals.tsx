@@ -11,27 +11,28 @@ import { ColorDot } from '@/shared/ui/ColorDot';
 import { Icon } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
+import { useUndoableAction } from '@/shared/ui/use-undoable-action';
 import { useCategories, useDayStartHour } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
+import type { Undo } from '@/stores/toast-store';
 
 /** The suggestions stay after the first tap, until the user has this many goals. */
 const ESTABLISHED_GOAL_COUNT = 4;
 
 export function StarterGoals(): ReactElement | null {
   const { t } = useTranslation();
-  const { goalStore, toastStore, services } = useStores();
+  const { goalStore, services } = useStores();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
   const { formatRule, formatSchedule } = useGoalFormatters();
-  const runExclusiveAction = useExclusiveAction();
+  const runUndoableAction = useUndoableAction();
   const goals = useGoals();
   const starters = listStarterGoals(useCategories(), goals, useDayStartHour());
   if (starters.length === 0 || goals.length >= ESTABLISHED_GOAL_COUNT) return null;
 
-  async function addGoal(rule: GoalRule): Promise<void> {
+  async function addGoal(rule: GoalRule): Promise<Undo> {
     const undo = await goalStore.getState().createGoal(rule);
     services.haptics.trigger('success');
-    toastStore.getState().showToast({ message: t('goals.starters.added'), undo });
+    return undo;
   }
 
   return (
@@ -48,7 +49,7 @@ export function StarterGoals(): ReactElement | null {
               <Icon source={AddIcon} color="accent" />
             </View>
           }
-          onPress={() => runExclusiveAction(() => addGoal(rule))}
+          onPress={() => runUndoableAction(t('goals.starters.added'), () => addGoal(rule))}
         />
       ))}
     </RowGroup>

@@ -3,15 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayEvaluation } from '@/domain/goal-evaluation';
-import { getGoalStatus } from '@/domain/goal-history';
+import { createGoalOutcome } from '@/domain/goal-history';
 import { GOAL_POINTS, RECORDING_POINTS } from '@/domain/score';
-import { GoalResultValue } from '@/shared/goals/GoalResultValue';
 import { useGoalComparator } from '@/shared/goals/use-goals';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { useToday } from '@/stores/hooks';
-import { GoalStatusIcon } from './GoalStatusIcon';
-import { ReportGoalRow } from './ReportGoalRow';
+import { GoalOutcomeRow } from './GoalOutcomeRow';
 
 export function DayGoals({ day }: { day: DayEvaluation }): ReactElement {
   const { t } = useTranslation();
@@ -37,15 +35,9 @@ export function DayGoals({ day }: { day: DayEvaluation }): ReactElement {
   const results = [...day.goalResults].sort((first, second) => compareGoals(first.goal, second.goal));
   return (
     <RowGroup footnote={t('reports.score.formula', { goalPoints: GOAL_POINTS, recordingPoints: RECORDING_POINTS })}>
-      {results.map((result) => {
-        const status = getGoalStatus(result, day, today);
-        return (
-          <ReportGoalRow key={result.goal.id} goal={result.goal}>
-            <GoalResultValue result={result} status={status} />
-            <GoalStatusIcon status={status} />
-          </ReportGoalRow>
-        );
-      })}
+      {results.map((result) => (
+        <GoalOutcomeRow key={result.goal.id} outcome={createGoalOutcome(result, day, today)} />
+      ))}
     </RowGroup>
   );
 }

@@ -2,11 +2,13 @@ import InsightIcon from '@material-symbols/svg-400/rounded/lightbulb.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Category } from '@/domain/category';
 import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import type { MoodSummary } from '@/domain/report-summary';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
+import { ColorDot } from '@/shared/ui/ColorDot';
 import { FactRow } from '@/shared/ui/FactRow';
 import { MoodIcon } from '@/shared/ui/MoodIcon';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
@@ -14,7 +16,9 @@ import { Text } from '@/shared/ui/Text';
 import { TitledCard } from '@/shared/ui/TitledCard';
 import { useCategories } from '@/stores/hooks';
 
-/** The bar is the mean day of that mood, in the colours of the time card above it. */
+const MAX_LEGEND_CATEGORY_COUNT = 8;
+
+/** The bar is the mean day of that mood. */
 function MoodRow({ level, dayCount, averageScore, meanMinutes }: MoodSummary): ReactElement {
   const { t } = useTranslation();
   const { getCategoryColor } = useCategoryLookup();
@@ -29,11 +33,37 @@ function MoodRow({ level, dayCount, averageScore, meanMinutes }: MoodSummary): R
         <View style={styles.texts}>
           <Text>{t(`common.mood.level${level}`)}</Text>
           <Text variant="caption" color="textSecondary">
-            {t('reports.mood.summary', { days: t('goals.counts.days', { count: dayCount }), score: averageScore })}
+            {t('reports.mood.summary', { count: dayCount, score: averageScore })}
           </Text>
         </View>
         <ProgressBar segments={segments} height={12} />
       </View>
+    </View>
+  );
+}
+
+/** Names the categories with the widest segments, in the order of the bars. */
+function CategoryLegend({ summaries }: { summaries: readonly MoodSummary[] }): ReactElement {
+  const { getCategoryColor } = useCategoryLookup();
+  const categories = useCategories();
+  const getMaxMinutes = ({ id }: Category): number =>
+    Math.max(...summaries.map(({ meanMinutes }) => meanMinutes.get(id) ?? 0));
+  const namedCategories = categories
+    .filter((category) => getMaxMinutes(category) > 0)
+    .sort((first, second) => getMaxMinutes(second) - getMaxMinutes(first))
+    .slice(0, MAX_LEGEND_CATEGORY_COUNT)
+    .sort((first, second) => first.sortOrder - second.sortOrder);
+
+  return (
+    <View aria-hidden style={styles.legend}>
+      {namedCategories.map(({ id, name }) => (
+        <View key={id} style={styles.legendItem}>
+          <ColorDot color={getCategoryColor(id)} size={8} />
+          <Text variant="microRegular" color="textSecondary" numberOfLines={1} style={styles.legendName}>
+            {name}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -51,6 +81,7 @@ export function MoodCard({ summaries }: { summaries: readonly MoodSummary[] }): 
       {summaries.map((summary) => (
         <MoodRow key={summary.level} {...summary} />
       ))}
+      {summaries.length > 0 && <CategoryLegend summaries={summaries} />}
       {summaries.map(
         ({ level, longerCategory }) =>
           longerCategory && (
@@ -73,4 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   details: { flex: 1, gap: SPACING.xs },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  legendItem: { maxWidth: '47%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  legendName: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export const PeriodReport = memo(function PeriodReport({ level, period, onSelect
       />
       {level === 'month' && <ScoreCalendar period={period} onPress={(date) => onSelect({ level: 'day', date })} />}
       <HighlightsCard highlights={summary.highlights} />
-      {summary.goals.length > 0 && <PeriodGoals summaries={summary.goals} />}
+      {summary.goals.length > 0 && <PeriodGoals level={level} summaries={summary.goals} />}
       <AiReviewCard kind={AI_REVIEW_KINDS[level]} range={range} />
       <CategoryTimeCard days={days} />
       <MoodCard summaries={summary.moods} />

@@ -37,8 +37,7 @@ export function ReportControls({ selection: { level, date }, onSelect }: ReportC
   const clampToToday = (otherDate: string): string => (otherDate < today ? otherDate : today);
 
   function stepPeriod(direction: -1 | 1): void {
-    const nextDate = stepReportDate(level, date, direction);
-    onSelect({ level, date: direction === 1 ? clampToToday(nextDate) : nextDate });
+    onSelect({ level, date: clampToToday(stepReportDate(level, date, direction)) });
   }
 
   function selectLevel(nextLevel: ReportLevel): void {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { listDraftEffects, selectMainEffects, type BlockDraft, type GoalEffect } from '@/domain/goal-effects';
+import { listDraftEffects, selectMainEffects, type BlockChange, type GoalEffect } from '@/domain/goal-effects';
 import { getTargetDistance, isTargetExceeded } from '@/domain/goal-evaluation';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Icon } from '@/shared/ui/Icon';
@@ -49,7 +49,7 @@ function EffectLine({ effect }: { effect: GoalEffect }): ReactElement {
 }
 
 /** The number of lines depends on the goals and not on the draft's times, so a moving slider keeps the height. */
-export function DraftGoalEffects(draft: BlockDraft): ReactElement | null {
+export function DraftGoalEffects(draft: BlockChange): ReactElement | null {
   const { dayStore, goalStore } = useStores();
   const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
   const revisions = useStore(goalStore, (state) => state.revisions);

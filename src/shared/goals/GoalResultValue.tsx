@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isTargetExceeded, type GoalResult } from '@/domain/goal-evaluation';
-import type { GoalStatus } from '@/domain/goal-history';
+import { useStore } from 'zustand';
+import { isTargetExceeded } from '@/domain/goal-evaluation';
+import { isMetByPlannedTime, type GoalOutcome } from '@/domain/goal-history';
 import { Text } from '@/shared/ui/Text';
+import { useStores } from '@/stores/stores-context';
 import { useGoalFormatters } from './use-goal-formatters';
 
 /** The actual value above its distance from the target, for the trailing edge of a row. */
-export function GoalResultValue({ result, status }: { result: GoalResult; status: GoalStatus }): ReactElement {
+export function GoalResultValue({ outcome }: { outcome: GoalOutcome }): ReactElement {
+  const { t } = useTranslation();
   const { formatValue, formatDistance } = useGoalFormatters();
+  const isPlanned = useStore(useStores().clockStore, ({ today, minute }) => isMetByPlannedTime(outcome, today, minute));
+  const { result, status } = outcome;
+
   return (
     <View style={styles.value}>
       {result.actualMin !== null && (
@@ -16,7 +23,7 @@ export function GoalResultValue({ result, status }: { result: GoalResult; status
         </Text>
       )}
       <Text variant="caption" color={isTargetExceeded(result) ? 'danger' : 'textSecondary'} align="right">
-        {formatDistance(result, status)}
+        {isPlanned ? t('goals.planned') : formatDistance(result, status)}
       </Text>
     </View>
   );

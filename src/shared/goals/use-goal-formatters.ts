@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findDayPreset, toWeekdayIndexes, type GoalRule, type GoalType } from '@/domain/goal';
+import { DAY_MASKS, findDayPreset, toWeekdayIndexes, type GoalRule, type GoalType } from '@/domain/goal';
 import { getTargetDistance, type GoalResult } from '@/domain/goal-evaluation';
 import type { GoalStatistics, GoalStatus } from '@/domain/goal-history';
 import { toPercent } from '@/domain/statistics';
@@ -17,7 +17,7 @@ export type GoalFormatters = {
   formatRule(rule: GoalRule): string;
   /** "Study · At least 2h". */
   formatNamedRule(rule: GoalRule): string;
-  /** "Weekdays", "Mon, Thu", or for `weeklyTotal` "Scored on weekends". */
+  /** "Weekdays", "Mon, Thu", or for `weeklyTotal` "Mon – Sun" and "Scored on weekends". */
   formatSchedule(rule: GoalRule): string;
   /** "Spend at least 2h on Study every day." */
   formatSentence(rule: GoalRule): string;
@@ -46,6 +46,11 @@ function getDistanceKey({ goal, actualMin, isMet }: GoalResult, status: GoalStat
   }
 }
 
+/** A weekly total that counts in every day's score, whose days need no mention. */
+function isWholeWeekRule({ type, days }: GoalRule): boolean {
+  return type === 'weeklyTotal' && days === DAY_MASKS.daily;
+}
+
 function createGoalFormatters(
   t: TFunction,
   { formatDuration, formatTime, formatEndTime, formatWeekday }: Formatters,
@@ -72,16 +77,20 @@ function createGoalFormatters(
   return {
     formatValue,
     formatRule,
-    formatSchedule: ({ type, days }) =>
-      type === 'weeklyTotal' ? t('goals.scoredDays', { days: formatDaysInSentence(days) }) : formatDays(days),
+    formatSchedule(rule) {
+      if (rule.type !== 'weeklyTotal') return formatDays(rule.days);
+      return isWholeWeekRule(rule)
+        ? t('goals.wholeWeek')
+        : t('goals.scoredDays', { days: formatDaysInSentence(rule.days) });
+    },
     formatOutcomeCount: (type, count) =>
       t(type === 'weeklyTotal' ? 'goals.counts.weeks' : 'goals.counts.days', { count }),
     formatNamedRule: (rule) => t('goals.named', { category: getCategoryName(rule.categoryId), rule: formatRule(rule) }),
-    formatSentence: ({ categoryId, type, valueMin, days }) =>
-      t(`goals.sentences.${type}`, {
-        target: formatValue(type, valueMin),
-        days: formatDaysInSentence(days),
-        category: getCategoryName(categoryId),
+    formatSentence: (rule) =>
+      t(`goals.sentences.${isWholeWeekRule(rule) ? 'wholeWeek' : rule.type}`, {
+        target: formatValue(rule.type, rule.valueMin),
+        days: formatDaysInSentence(rule.days),
+        category: getCategoryName(rule.categoryId),
       }),
     formatDistance: (result, status) =>
       t(`goals.distance.${getDistanceKey(result, status)}`, {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import type { ReportSelection } from '@/features/reports/use-report-selection';
 import { ReportContent } from '@/features/reports/ReportContent';
+import type { ReportSelection } from '@/features/reports/use-report-selection';
 import { renderWithProviders } from '../../support/render-with-providers';
 
 jest.mock('@react-navigation/native', () => ({

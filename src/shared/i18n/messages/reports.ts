@@ -13,7 +13,7 @@ export const en = {
     goalCount: '{{metCount}} of {{applicableCount}}',
     noGoals: 'No goals',
     recorded: 'Recorded',
-    recordedPerDay: 'Time a day',
+    recordedPerDay: 'Daily time',
     basis_one: 'From {{count}} recorded day',
     basis_other: 'From {{count}} recorded days',
     formula: 'Goals count for {{goalPoints}} points, and recorded time for {{recordingPoints}}.',
@@ -63,7 +63,8 @@ export const en = {
   mood: {
     title: 'Mood and time',
     caption: 'Your average day in each mood',
-    summary: '{{days}} · average score {{score}}',
+    summary_one: '{{count}} day · average score {{score}}',
+    summary_other: '{{count}} days · average score {{score}}',
     longer: {
       level1: 'On bad days you spent {{duration}} more on {{category}}.',
       level2: 'On okay days you spent {{duration}} more on {{category}}.',
@@ -141,7 +142,7 @@ export const ja: Translation<typeof en> = {
   mood: {
     title: '気分と時間の使い方',
     caption: '気分ごとの平均的な1日',
-    summary: '{{days}}・平均{{score}}点',
+    summary_other: '{{count}}日間・平均{{score}}点',
     longer: {
       level1: '気分がいまいちの日は「{{category}}」が{{duration}}長めです。',
       level2: '気分がふつうの日は「{{category}}」が{{duration}}長めです。',

@@ -7,6 +7,7 @@ import type { GoalConflict } from '@/domain/goal-conflict';
 import { useGoalFormatters } from '@/shared/goals/use-goal-formatters';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/shared/theme/tokens';
+import { useIsShortScreen } from '@/shared/theme/use-is-short-screen';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
@@ -17,13 +18,14 @@ const TEXT_HEIGHT = 2 * TYPOGRAPHY.bodyStrong.lineHeight + 2 * TYPOGRAPHY.captio
 const PADDING = SPACING.sm;
 const GAP = 2;
 
-type GoalReadbackProps = { rule: GoalRule; conflict: GoalConflict | undefined; note: string };
+type GoalDraftSummaryProps = { rule: GoalRule; conflict: GoalConflict | undefined; note: string };
 
 /** The draft as a sentence, above `conflict` if there is one and otherwise `note`. */
-export function GoalReadback({ rule, conflict, note }: GoalReadbackProps): ReactElement {
+export function GoalDraftSummary({ rule, conflict, note }: GoalDraftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const { formatDuration } = useFormatters();
   const { formatSentence } = useGoalFormatters();
 
@@ -48,7 +50,8 @@ export function GoalReadback({ rule, conflict, note }: GoalReadbackProps): React
 
   useAnnouncement(rule.days === 0 ? t('common.errors.weekdayRequired') : conflict && formatConflict(conflict));
 
-  const minHeight = TEXT_HEIGHT * fontScale + GAP + 2 * PADDING;
+  // The sheet fills a short screen, where the footer's height does not move the content.
+  const minHeight = isShortScreen ? undefined : TEXT_HEIGHT * fontScale + GAP + 2 * PADDING;
   return (
     <View style={[styles.box, { minHeight, backgroundColor: colors.field }]}>
       {rule.days === 0 ? (
