@@ -158,6 +158,12 @@ test.describe('with 2 hours of Work on each of the last 10 days', () => {
     await expect(page.getByText('Busiest hour').locator('..')).toContainText('05:00 – 06:00');
   });
 
+  test('the heatmap starts with the latest date', async ({ page }) => {
+    await selectTab(page, 'Time Slots');
+
+    await expect(getHeatmapRows(page).first()).toHaveAccessibleName(/^Wed, Jan 13/);
+  });
+
   test('a heatmap cell shows its minutes', async ({ page }) => {
     await selectTab(page, 'Time Slots');
 

@@ -30,7 +30,7 @@ const selectStartElevenYearsAgo: Step = async ({ page, t }) => {
 };
 const applyRange: Step = ({ page }) => page.getByRole('dialog').getByRole('button').last().tap();
 const tapTrend: Step = ({ page }) => page.getByRole('slider').tap();
-const tapCell: Step = ({ page }) => page.getByRole('img', { name: /2027/ }).nth(4).tap();
+const tapCell: Step = ({ page }) => page.getByRole('img', { name: /2027/ }).nth(2).tap();
 const scrollDown: Step = async ({ page }) => {
   await page.mouse.move(10, 300);
   await page.mouse.wheel(0, 420);

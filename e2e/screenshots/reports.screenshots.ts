@@ -37,13 +37,10 @@ defineScreenshots('reports', {
       await weeklyGoal.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     },
   },
-  'week-last-year': {
-    now: '2026-12-23T14:20',
+  'week-long-ago': {
     async steps(context) {
-      await createSteps('week')(context);
-      await context.app.setNow('2027-01-04T09:00');
-      for (let week = 0; week < 2; week += 1)
-        await context.page.getByRole('button', { name: context.t('common.previous'), exact: true }).tap();
+      await createSteps('week', { isPrevious: true })(context);
+      await context.app.setNow('2028-01-13T14:20');
     },
   },
   'week-empty': { scenario: 'empty', steps: createSteps('week') },

@@ -8,7 +8,7 @@ import { splitAtDayEnd } from './overnight';
 /** An `endMin` above 1440 in `content` is an overnight draft. `replaced` holds the stored blocks being edited. */
 export type BlockChange = { date: string; content: BlockContent; replaced: readonly Block[] };
 
-export type GoalEffect = GoalResult & { isMetWithoutDraft: boolean };
+export type GoalEffect = GoalResult & { resultWithoutDraft: GoalResult };
 
 /**
  * The results that the goals of the draft's category would have once it is saved, ordered by type.
@@ -35,14 +35,19 @@ export function listDraftEffects(
         .filter((goal) => goal.categoryId === content.categoryId)
         .filter((goal) => index === (goal.type === 'endBy' ? parts.length - 1 : 0))
         .filter((goal) => isGoalTracked(goal, after.weekdayIndex))
-        .map((goal) => ({ ...evaluateGoal(goal, after), isMetWithoutDraft: evaluateGoal(goal, before).isMet }));
+        .map((goal) => ({ ...evaluateGoal(goal, after), resultWithoutDraft: evaluateGoal(goal, before) }));
     })
     .sort((first, second) => createGoalComparator([])(first.goal, second.goal));
 }
 
+/** Whether other blocks alone exceed the target, by as much as with the draft. */
+export function isExceededByOtherBlocks(effect: GoalEffect): boolean {
+  return isTargetExceeded(effect) && effect.actualMin === effect.resultWithoutDraft.actualMin;
+}
+
 function getPriority(effect: GoalEffect): number {
   if (isTargetExceeded(effect)) return 3;
-  if (effect.isMet !== effect.isMetWithoutDraft) return 2;
+  if (effect.isMet !== effect.resultWithoutDraft.isMet) return 2;
   return effect.isMet ? 0 : 1;
 }
 

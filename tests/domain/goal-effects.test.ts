@@ -1,7 +1,7 @@
 import { getBlockContent, groupBlocksByDate, type Block } from '@/domain/block';
 import { addDays } from '@/domain/calendar-date';
 import { DAY_MASKS, type GoalRevision } from '@/domain/goal';
-import { listDraftEffects, selectMainEffects } from '@/domain/goal-effects';
+import { isExceededByOtherBlocks, listDraftEffects, selectMainEffects } from '@/domain/goal-effects';
 import { createRevision, createStudyBlock, MONDAY } from './goal-fixtures';
 
 function listEffects(
@@ -15,7 +15,7 @@ function listEffects(
 
 test('the draft adds to the stored blocks', () => {
   expect(listEffects([540, 600], [createRevision()], { stored: [createStudyBlock(MONDAY, 700, 760)] })).toMatchObject([
-    { actualMin: 120, isMet: true, isMetWithoutDraft: false },
+    { actualMin: 120, isMet: true, resultWithoutDraft: { isMet: false } },
   ]);
 });
 
@@ -42,6 +42,20 @@ test.each<[string, Partial<GoalRevision>]>([
 test('a weekly total has an effect on a day that it does not score', () => {
   expect(listEffects([540, 600], [createRevision({ type: 'weeklyTotal', days: DAY_MASKS.weekends })])).toHaveLength(1);
 });
+
+test.each([
+  [1200, true],
+  [1380, false],
+])(
+  'beside a block that ends late at 23:00, a draft from minute %i: isExceededByOtherBlocks is %s',
+  (startMin, expected) => {
+    const stored = [createStudyBlock(MONDAY, 1320, 1380)];
+    const [effect] = listEffects([startMin, startMin + 60], [createRevision({ type: 'endBy', valueMin: 1080 })], {
+      stored,
+    });
+    expect(isExceededByOtherBlocks(effect!)).toBe(expected);
+  },
+);
 
 describe('an overnight draft of 23:00–07:00', () => {
   test.each([

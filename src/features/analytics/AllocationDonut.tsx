@@ -7,11 +7,11 @@ import type { PeriodTotals } from '@/domain/time-totals';
 import { getDailyAverage } from '@/domain/trend';
 import { ArcLayer, type Arc } from '@/shared/donut-chart/ArcLayer';
 import { DonutChart } from '@/shared/donut-chart/DonutChart';
+import { useRangeFormatter } from '@/shared/i18n/use-range-formatter';
 import { SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Text } from '@/shared/ui/Text';
 import type { FilteredPeriod } from './use-analytics';
-import { useRangeFormatter } from './use-range-formatter';
 import type { Series } from './use-series-lookup';
 
 type AllocationDonutProps = {

@@ -10,6 +10,7 @@ import {
   type PeriodKind,
 } from '@/domain/analytics-period';
 import type { DateRange } from '@/domain/calendar-date';
+import { useRangeFormatter } from '@/shared/i18n/use-range-formatter';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
@@ -17,7 +18,6 @@ import { PeriodStepper } from '@/shared/ui/PeriodStepper';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
 import { useToday } from '@/stores/hooks';
 import { CustomRangeSheet } from './CustomRangeSheet';
-import { useRangeFormatter } from './use-range-formatter';
 
 type PeriodControlsProps = { period: AnalyticsPeriod; range: DateRange; onChange: (period: AnalyticsPeriod) => void };
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/domain/math';
 import { getDailyAverage, type DateGrouping, type TrendPoint } from '@/domain/trend';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { useRangeFormatter } from '@/shared/i18n/use-range-formatter';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Text } from '@/shared/ui/Text';
 import { useToday } from '@/stores/hooks';
@@ -13,7 +14,6 @@ import { TrendDateAxis } from './TrendDateAxis';
 import { TrendLines } from './TrendLines';
 import { TrendTooltip } from './TrendTooltip';
 import { useContentWidth } from './use-content-width';
-import { useRangeFormatter } from './use-range-formatter';
 import type { Series } from './use-series-lookup';
 
 type TrendChartProps = { points: readonly TrendPoint[]; grouping: DateGrouping; seriesList: readonly Series[] };

@@ -22,7 +22,7 @@ export type Heatmap = {
   category: Category;
   minutesByDate: HourlyMinutesByDate;
   hourlyTotals: HourlyMinutes;
-  /** One section for a short range. A long range has one per month, the latest first. */
+  /** One section for a short range. A long range has one per month. Sections and their dates are latest first. */
   sections: readonly DateGroup[];
   isGroupedByMonth: boolean;
   /** The fill of each shade level. */
@@ -70,12 +70,13 @@ export function useHeatmap(period: FilteredPeriod | undefined): HeatmapState {
 
     const minutesByDate = sumMinutesByDateAndHour(blocks, category.id);
     const isGroupedByMonth = chooseGrouping(range) !== 'day';
+    const groups = isGroupedByMonth ? groupDates(dates, 'month').reverse() : [{ range, dates }];
     return {
       categories,
       category,
       minutesByDate,
       hourlyTotals: sumMinutesByHour(minutesByDate, dates),
-      sections: isGroupedByMonth ? groupDates(dates, 'month').reverse() : [{ range, dates: [...dates] }],
+      sections: groups.map((group) => ({ ...group, dates: [...group.dates].reverse() })),
       isGroupedByMonth,
       shades: createShades(getCategoryColor(category.id), colors.background, colors.field),
     };

@@ -9,6 +9,7 @@ import {
   type ReportLevel,
 } from '@/domain/report-period';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { useRangeFormatter } from '@/shared/i18n/use-range-formatter';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
@@ -22,14 +23,15 @@ type ReportControlsProps = { selection: ReportSelection; onSelect: (selection: R
 
 export function ReportControls({ selection: { level, date }, onSelect }: ReportControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateNear, formatDateRange, formatMonth, formatYear } = useFormatters();
+  const { formatDateNear, formatMonth, formatYear } = useFormatters();
+  const formatRange = useRangeFormatter();
   const { hasAccess, requireAccess } = useFeatureAccess('longRangeReports');
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const range = getReportRange(level, date);
   const labels: Record<ReportLevel, string> = {
     day: formatDateNear(date, today),
-    week: formatDateRange(range, range.to.slice(0, 4) < today.slice(0, 4)),
+    week: formatRange(range),
     month: formatMonth(date),
     year: formatYear(date),
   };

@@ -5,7 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { listDraftEffects, selectMainEffects, type BlockChange, type GoalEffect } from '@/domain/goal-effects';
+import { isTimeOfDayType } from '@/domain/goal';
+import {
+  isExceededByOtherBlocks,
+  listDraftEffects,
+  selectMainEffects,
+  type BlockChange,
+  type GoalEffect,
+} from '@/domain/goal-effects';
 import { getTargetDistance, isTargetExceeded } from '@/domain/goal-evaluation';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Icon } from '@/shared/ui/Icon';
@@ -31,10 +38,12 @@ function EffectLine({ effect }: { effect: GoalEffect }): ReactElement {
   function formatEffect(): string {
     const distance = getTargetDistance(effect);
     if (distance === null) return t('goals.effects.notCounted', { target });
+    if (isTimeOfDayType(type) && isExceededByOtherBlocks(effect))
+      return t(`goals.effects.${type}.alreadyMissed`, { target });
     if (!effect.isMet) return t(`goals.effects.${type}.unmet`, { target, distance: formatDuration(distance) });
     // A limit stays met only if the draft keeps to it. The other types can be met by earlier blocks alone.
     const isLimit = type === 'max' || type === 'endBy';
-    if (!isLimit && effect.isMetWithoutDraft) return t(`goals.effects.${type}.alreadyMet`, { target });
+    if (!isLimit && effect.resultWithoutDraft.isMet) return t(`goals.effects.${type}.alreadyMet`, { target });
     return t(`goals.effects.${type}.met`, { target });
   }
 

@@ -74,9 +74,14 @@ export const en = {
     startBy: {
       met: 'On time for your {{target}} start',
       alreadyMet: 'Your {{target}} start goal is already met',
+      alreadyMissed: 'Your {{target}} start is already missed',
       unmet: '{{distance}} late for your {{target}} start',
     },
-    endBy: { met: 'On time for your {{target}} finish', unmet: '{{distance}} past your {{target}} finish' },
+    endBy: {
+      met: 'On time for your {{target}} finish',
+      alreadyMissed: 'Your {{target}} finish is already missed',
+      unmet: '{{distance}} past your {{target}} finish',
+    },
     notCounted: 'Doesn’t count toward your {{target}} goal',
   },
   editor: {
@@ -84,7 +89,7 @@ export const en = {
     editTitle: 'Edit goal',
     type: 'Goal',
     duration: 'Time',
-    timeOfDay: 'By',
+    timeOfDay: 'Time',
     days: 'Days',
     scoredDays: 'Days it counts in your score',
     startDate: 'Counts from',
@@ -211,9 +216,14 @@ export const ja: Translation<typeof en> = {
     startBy: {
       met: '開始目標の{{target}}に間に合います',
       alreadyMet: '開始目標の{{target}}は達成済みです',
+      alreadyMissed: '開始目標の{{target}}はすでに未達成です',
       unmet: '開始目標の{{target}}より{{distance}}遅れます',
     },
-    endBy: { met: '終了目標の{{target}}に間に合います', unmet: '終了目標の{{target}}を{{distance}}過ぎます' },
+    endBy: {
+      met: '終了目標の{{target}}に間に合います',
+      alreadyMissed: '終了目標の{{target}}はすでに未達成です',
+      unmet: '終了目標の{{target}}を{{distance}}過ぎます',
+    },
     notCounted: '{{target}}の目標には数えられません',
   },
   editor: {
