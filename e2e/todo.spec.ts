@@ -35,7 +35,7 @@ test('acceptance 7: 15 days after install, ToDos are readable and adding opens t
   await app.relaunch({ now: '2027-01-28T14:20' });
   await openTodoTab(page);
   await expect(page.getByText(FIRST_TODO)).toBeVisible();
-  await expect(page.getByText('Your ToDos are read-only.')).toBeVisible();
+  await expect(page.getByText('Read-only without Premium')).toBeVisible();
   await tapButton(page, 'Add a ToDo');
   await expect(getPaywall(page)).toContainText('Keep your ToDo lists going');
 });

@@ -26,6 +26,12 @@ async function openNewestEntry(context: StepContext) {
   await context.page.getByRole('img', { name: /2027/ }).first().tap();
 }
 
+async function writeOverlongEntry(context: StepContext) {
+  await openTodayEntry(context);
+  await context.page.getByRole('textbox').fill('Lorem ipsum dolor sit amet. '.repeat(360));
+  await context.page.getByText(context.t('memo.editor.savedAsDraft')).waitFor();
+}
+
 defineScreenshots('memo', {
   'day-rows': {
     steps: ({ page, t }) => page.getByRole('button', { name: t('memo.day.none') }).scrollIntoViewIfNeeded(),
@@ -39,6 +45,13 @@ defineScreenshots('memo', {
   'memos-empty': { scenario: 'empty', steps: openFreeMemos },
   search: { steps: (context) => searchMemos(context, context.language === 'ja' ? 'た' : 'the') },
   'search-empty': { steps: (context) => searchMemos(context, 'zzz') },
+  'search-too-long': { steps: (context) => searchMemos(context, 'a'.repeat(101)) },
+  'journal-draft': {
+    async steps(context) {
+      await writeOverlongEntry(context);
+      await context.page.getByRole('button', { name: context.t('common.back') }).tap();
+    },
+  },
   calendar: {
     async steps(context) {
       await openTab(context);
@@ -61,13 +74,7 @@ defineScreenshots('memo', {
   editor: { steps: openNewestEntry },
   'editor-new': { steps: openTodayEntry },
   'editor-locked': { plan: 'free', steps: openNewestEntry },
-  'editor-too-long': {
-    async steps(context) {
-      await openTodayEntry(context);
-      await context.page.getByRole('textbox').fill('Lorem ipsum dolor sit amet. '.repeat(360));
-      await context.page.getByText(context.t('memo.editor.savedAsDraft')).waitFor();
-    },
-  },
+  'editor-too-long': { steps: writeOverlongEntry },
   'editor-save-failed': {
     async steps(context) {
       await openTodayEntry(context);

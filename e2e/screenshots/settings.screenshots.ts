@@ -20,12 +20,6 @@ async function openCustomBackground(context: StepContext, hexText: string) {
   await page.getByRole('button', { name: t('common.save') }).tap();
 }
 
-async function openCategory(context: StepContext, ...names: string[]) {
-  const name = context.language === 'en' ? 'Study' : '勉強';
-  await tapFromSettings(context, context.t('categories.title'), name, ...names);
-}
-
-const categoriesSteps = (context: StepContext) => tapFromSettings(context, context.t('categories.title'));
 const dayStartSteps = (context: StepContext) => tapFromSettings(context, context.t('settings.dayStart.title'));
 
 defineScreenshots('settings', {
@@ -60,16 +54,5 @@ defineScreenshots('settings', {
   'license-text': {
     steps: (context) =>
       tapFromSettings(context, context.t('settings.about.title'), context.t('settings.about.licenses'), 'Pretendard'),
-  },
-});
-
-defineScreenshots('categories', {
-  list: { steps: categoriesSteps },
-  crowded: { scenario: 'crowded', steps: categoriesSteps },
-  new: { steps: (context) => tapFromSettings(context, context.t('categories.title'), context.t('categories.add')) },
-  edit: { steps: (context) => openCategory(context) },
-  'confirm-archive': { steps: (context) => openCategory(context, context.t('categories.delete')) },
-  archived: {
-    steps: (context) => openCategory(context, context.t('categories.delete'), context.t('categories.archive.confirm')),
   },
 });

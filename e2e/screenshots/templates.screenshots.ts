@@ -1,43 +1,47 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-import { defineScreenshots } from '../support/screenshots';
-
-type Context = { page: Page; t: TFunction };
+import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
 /** Template cards and preset rows are the only buttons of their screens whose text contains a digit. */
 const getListItems = (page: Page) => page.getByRole('button', { name: /\d/ });
 
-async function chooseFromMenu({ page, t }: Context, item: string) {
+async function chooseFromMenu({ page, t }: StepContext, item: string) {
   await tapButton(page, t('day.menu'));
   await tapButton(page, item);
 }
 
-async function openList(context: Context) {
+async function openList(context: StepContext) {
   await chooseFromMenu(context, context.t('day.templates'));
 }
 
-async function openDetail(context: Context) {
+async function openDetail(context: StepContext) {
   await openList(context);
   await getListItems(context.page).first().tap();
 }
 
-async function showUsage(context: Context) {
+/** Opens the first template, then taps the button with each of `names` in turn. */
+async function tapFromDetail(context: StepContext, ...names: string[]) {
   await openDetail(context);
-  await context.page.getByTestId('usage-calendar').evaluate((calendar) => calendar.scrollIntoView());
+  for (const name of names) await tapButton(context.page, name);
 }
 
-async function openTargetDates(context: Context) {
+async function showUsage(context: StepContext) {
   await openDetail(context);
-  await tapButton(context.page, context.t('templates.apply.action'));
+  await context.page
+    .getByText(context.t('templates.usage.removeUpcomingNote'))
+    .evaluate((note) => note.scrollIntoView());
 }
 
-async function pickWeekdays({ page, t }: Context) {
+function openTargetDates(context: StepContext) {
+  return tapFromDetail(context, context.t('templates.apply.action'));
+}
+
+async function pickWeekdays({ page, t }: StepContext) {
   await page.getByRole('radio', { name: t('templates.dates.weekly') }).tap();
   for (const index of [0, 3, 5]) await page.getByRole('dialog').getByRole('checkbox').nth(index).tap();
 }
 
-async function openPresets(context: Context) {
+async function openPresets(context: StepContext) {
   await chooseFromMenu(context, context.t('day.presets'));
 }
 
@@ -57,7 +61,24 @@ defineScreenshots('templates', {
   list: { steps: openList },
   'list-crowded': { scenario: 'crowded', steps: openList },
   'list-empty': { scenario: 'categories-only', steps: openList },
+  'list-new': {
+    async steps(context) {
+      await openList(context);
+      await tapButton(context.page, context.t('templates.add'));
+    },
+  },
   detail: { steps: openDetail },
+  'detail-menu': { steps: (context) => tapFromDetail(context, context.t('common.more')) },
+  'detail-duplicate': {
+    steps: (context) => tapFromDetail(context, context.t('common.more'), context.t('templates.duplicate')),
+  },
+  'detail-new-todo': { steps: (context) => tapFromDetail(context, context.t('templates.todos.add')) },
+  'detail-overnight-block': {
+    async steps(context) {
+      await openDetail(context);
+      await context.page.getByText('23:00 – 06:30').tap();
+    },
+  },
   'detail-crowded': { scenario: 'crowded', use12h: true, steps: openDetail },
   'detail-usage': { steps: showUsage },
   'detail-locked': {
@@ -82,6 +103,10 @@ defineScreenshots('templates', {
   },
   save: { steps: (context) => chooseFromMenu(context, context.t('day.saveTemplate')) },
   apply: { steps: (context) => chooseFromMenu(context, context.t('day.applyTemplate')) },
+  'apply-empty': {
+    scenario: 'categories-only',
+    steps: (context) => chooseFromMenu(context, context.t('day.applyTemplate')),
+  },
   conflict: {
     async steps(context) {
       await chooseFromMenu(context, context.t('day.applyTemplate'));
@@ -131,6 +156,12 @@ defineScreenshots('presets', {
   list: { steps: openPresets },
   crowded: { scenario: 'crowded', steps: openPresets },
   empty: { scenario: 'categories-only', steps: openPresets },
+  new: {
+    async steps(context) {
+      await openPresets(context);
+      await tapButton(context.page, context.t('presets.add'));
+    },
+  },
   editor: {
     async steps(context) {
       await openPresets(context);

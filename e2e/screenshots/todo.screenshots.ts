@@ -38,6 +38,25 @@ defineScreenshots('todo', {
   empty: { scenario: 'empty', steps: openTab },
   date: { steps: openDateView },
   'date-empty': { scenario: 'empty', steps: openDateView },
+  'date-overdue': {
+    async steps(context) {
+      await context.app.setNow('2027-01-14T09:00');
+      await openDateView(context);
+    },
+  },
+  repeats: {
+    plan: 'premium',
+    async steps(context) {
+      await context.app.queryDatabase(
+        `INSERT INTO todos SELECT todos.id || days.value, groupId, text, 0, date(date, days.value || ' days'), 10 + days.value
+         FROM todos, json_each('[7, 14]') AS days WHERE todos.id = 'todo-work-0'`,
+      );
+      await tapButton(context, context.t('todo.repeats', { count: 2 }));
+    },
+  },
+  collapsed: {
+    steps: (context) => tapButton(context, new RegExp(context.t('todo.group.label', { name: '.+', count: 3 }))),
+  },
   completed: { plan: 'premium', steps: (context) => tapButton(context, context.t('todo.completed', { count: 1 })) },
   composer: {
     steps: (context) => composeTodo(context, context.language === 'ja' ? '資料を印刷する' : 'Print the slides'),
@@ -52,6 +71,12 @@ defineScreenshots('todo', {
     },
   },
   editor: { steps: openEditor },
+  'editor-calendar': {
+    async steps(context) {
+      await openEditor(context);
+      await context.page.getByRole('radio', { name: context.t('todo.otherDate') }).tap();
+    },
+  },
   'editor-crowded': { scenario: 'crowded', steps: openEditor },
   'editor-new-blank': {
     scenario: 'empty',

@@ -1,7 +1,7 @@
 import CheckIcon from '@material-symbols/svg-400/rounded/check.svg';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { suggestColorIndex, type Category } from '@/domain/category';
+import { canRemoveCategory, suggestColorIndex, type Category } from '@/domain/category';
 import { getLabelColor } from '@/domain/color';
 import { MAX_NAME_LENGTH } from '@/domain/text';
 import { ColorSwatch, SwatchGrid } from '@/shared/appearance/ColorSwatch';
@@ -30,6 +30,7 @@ export function CategoryEditorSheet({ category, onClose }: CategoryEditorSheetPr
   const [initial] = useState(() => category ?? { name: '', colorIndex: suggestColorIndex(categories, palette.length) });
   const [name, setName] = useState(initial.name);
   const [colorIndex, setColorIndex] = useState(initial.colorIndex);
+  const isLastCategory = category !== undefined && !canRemoveCategory(categories, category.id);
 
   const { submit, errorMessage, clearError } = useSubmit(async () => {
     const { addCategory, editCategory } = categoryStore.getState();
@@ -39,15 +40,11 @@ export function CategoryEditorSheet({ category, onClose }: CategoryEditorSheetPr
 
   return (
     <Sheet
-      title={category ? t('categories.edit') : t('categories.new')}
+      title={t(category ? 'categories.edit' : 'categories.new')}
       onClose={onClose}
       hasUnsavedChanges={name !== initial.name || colorIndex !== initial.colorIndex}
-      footer={
-        <>
-          <Button label={t('common.save')} onPress={submit} />
-          {category && <RemoveCategoryButton category={category} onRemoved={onClose} />}
-        </>
-      }
+      headerTrailing={category && !isLastCategory && <RemoveCategoryButton category={category} onRemoved={onClose} />}
+      footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <TextField
         label={t('categories.name')}
@@ -61,6 +58,7 @@ export function CategoryEditorSheet({ category, onClose }: CategoryEditorSheetPr
           setName(text);
           clearError();
         }}
+        onSubmitEditing={submit}
       />
       <Text variant="captionStrong" color="textSecondary">
         {t('categories.color')}
@@ -82,6 +80,11 @@ export function CategoryEditorSheet({ category, onClose }: CategoryEditorSheetPr
           );
         })}
       </SwatchGrid>
+      {isLastCategory && (
+        <Text variant="caption" color="textSecondary">
+          {t('categories.last')}
+        </Text>
+      )}
     </Sheet>
   );
 }

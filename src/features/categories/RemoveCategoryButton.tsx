@@ -1,12 +1,11 @@
+import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCategoryUsed } from '@/database/categories';
-import { canRemoveCategory, type Category } from '@/domain/category';
-import { Text } from '@/shared/ui/Text';
-import { TextButton } from '@/shared/ui/TextButton';
+import type { Category } from '@/domain/category';
+import { IconButton } from '@/shared/ui/IconButton';
 import { useConfirm } from '@/shared/ui/use-confirm';
-import { useRunAction } from '@/shared/ui/use-run-action';
-import { useCategories } from '@/stores/hooks';
+import { useExclusiveAction } from '@/shared/ui/use-exclusive-action';
 import { useStores } from '@/stores/stores-context';
 
 type RemoveCategoryButtonProps = { category: Category; onRemoved: () => void };
@@ -15,9 +14,8 @@ type RemoveCategoryButtonProps = { category: Category; onRemoved: () => void };
 export function RemoveCategoryButton({ category: { id, name }, onRemoved }: RemoveCategoryButtonProps): ReactElement {
   const { t } = useTranslation();
   const { categoryStore, databaseStore, toastStore } = useStores();
-  const categories = useCategories();
   const confirm = useConfirm();
-  const runAction = useRunAction();
+  const runExclusively = useExclusiveAction();
 
   function confirmArchive(): Promise<boolean> {
     return confirm({
@@ -29,20 +27,20 @@ export function RemoveCategoryButton({ category: { id, name }, onRemoved }: Remo
 
   async function removeCategory(): Promise<void> {
     if ((await isCategoryUsed(databaseStore.getState().database, id)) && !(await confirmArchive())) return;
-    onRemoved();
     const removal = await categoryStore.getState().removeCategory(id);
+    onRemoved();
     toastStore.getState().showToast({
       message: t(`categories.${removal.kind}`, { name }),
       undo: removal.kind === 'deleted' ? removal.undo : undefined,
     });
   }
 
-  if (!canRemoveCategory(categories, id)) {
-    return (
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('categories.last')}
-      </Text>
-    );
-  }
-  return <TextButton label={t('categories.delete')} color="danger" onPress={() => runAction(removeCategory)} />;
+  return (
+    <IconButton
+      icon={DeleteIcon}
+      color="danger"
+      label={t('categories.delete')}
+      onPress={() => runExclusively(removeCategory)}
+    />
+  );
 }

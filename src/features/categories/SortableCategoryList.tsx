@@ -1,4 +1,4 @@
-import DragIcon from '@material-symbols/svg-400/rounded/drag_handle.svg';
+import DragIcon from '@material-symbols/svg-400/rounded/drag_indicator.svg';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -72,7 +72,7 @@ export function SortableCategoryList({ categories, scrollRef, onEdit }: Sortable
             }
             style={styles.handle}
           >
-            <Icon source={DragIcon} color="textSecondary" />
+            <Icon source={DragIcon} size={20} color="textSecondary" />
           </View>
         </Sortable.Handle>
       </View>

@@ -1,4 +1,3 @@
-import DeleteIcon from '@material-symbols/svg-400/rounded/delete.svg';
 import JournalIcon from '@material-symbols/svg-400/rounded/book_2.svg';
 import MemoIcon from '@material-symbols/svg-400/rounded/edit_note.svg';
 import NoMatchIcon from '@material-symbols/svg-400/rounded/search_off.svg';
@@ -11,12 +10,10 @@ import { PlanNotice } from '@/shared/notes/PlanNotice';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
-import { MenuSheet } from '@/shared/ui/MenuSheet';
 import { QueryView } from '@/shared/ui/QueryView';
-import { useRunAction } from '@/shared/ui/use-run-action';
 import { useToday } from '@/stores/hooks';
+import { MemoMenuSheet } from './MemoMenuSheet';
 import { MemoRow } from './MemoRow';
-import { useDeleteMemo } from './use-delete-memo';
 import { useMemoPage, type MemoSection } from './use-memo-page';
 
 type MemoListProps = { section: MemoSection; query: string; isSearchOpen: boolean };
@@ -30,8 +27,6 @@ export function MemoList({ section, query, isSearchOpen }: MemoListProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const runAction = useRunAction();
-  const deleteMemo = useDeleteMemo();
   const { requireAccess } = useFeatureAccess('memo');
   const { result, loadMore } = useMemoPage(section, query);
   const listRef = useRef<FlatList<MemoListItem>>(null);
@@ -87,20 +82,7 @@ export function MemoList({ section, query, isSearchOpen }: MemoListProps): React
             ListEmptyComponent={filter.kind === 'search' ? noMatchState : emptyState}
           />
           {items.length > 0 && !isSearchOpen && <FloatingAddButton {...addAction} />}
-          {menuMemo && (
-            <MenuSheet
-              title={t(menuMemo.date === null ? 'memo.title' : 'memo.journal')}
-              items={[
-                {
-                  icon: DeleteIcon,
-                  label: t(menuMemo.date === null ? 'memo.deleteMemo' : 'memo.deleteEntry'),
-                  isDestructive: true,
-                  onPress: () => requireAccess(() => runAction(() => deleteMemo(menuMemo))),
-                },
-              ]}
-              onClose={() => setMenuMemo(null)}
-            />
-          )}
+          {menuMemo && <MemoMenuSheet memo={menuMemo} onClose={() => setMenuMemo(null)} />}
         </>
       )}
     </QueryView>

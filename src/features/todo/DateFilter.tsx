@@ -30,7 +30,7 @@ export function DateFilter({ date, onChange }: DateFilterProps): ReactElement {
       />
       {date !== null && (
         <PeriodStepper
-          label={formatDateNear(date, today)}
+          label={date === today ? `${t('common.today')} · ${formatDateNear(date, today)}` : formatDateNear(date, today)}
           previousLabel={t('todo.previousDay')}
           nextLabel={t('todo.nextDay')}
           onStep={(direction) => onChange(addDays(date, direction))}

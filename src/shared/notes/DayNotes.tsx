@@ -1,6 +1,6 @@
 import TodoIcon from '@material-symbols/svg-400/rounded/checklist.svg';
 import ChevronRightIcon from '@material-symbols/svg-400/rounded/chevron_right.svg';
-import JournalIcon from '@material-symbols/svg-400/rounded/edit_note.svg';
+import JournalIcon from '@material-symbols/svg-400/rounded/book_2.svg';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

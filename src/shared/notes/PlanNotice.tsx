@@ -21,8 +21,8 @@ export function PlanNotice({ feature }: { feature: 'todo' | 'memo' }): ReactElem
     return (
       <Banner
         icon={LockIcon}
-        message={t(`${feature}.locked`)}
-        action={{ label: t('todo.trial.seePlans'), onPress: openPaywall }}
+        message={t('todo.planNotice.locked')}
+        action={{ label: t('todo.planNotice.seePlans'), onPress: openPaywall }}
         style={styles.banner}
       />
     );
@@ -30,10 +30,10 @@ export function PlanNotice({ feature }: { feature: 'todo' | 'memo' }): ReactElem
   return (
     <Touchable onPress={openPaywall} style={styles.trialLine}>
       <Text variant="caption" color="textSecondary" style={styles.trialText}>
-        {t('todo.trial.daysLeft', { count: remainingTrialDays })}
+        {t('todo.planNotice.trialDaysLeft', { count: remainingTrialDays })}
       </Text>
       <Text variant="captionStrong" color="accent" isCompact>
-        {t('todo.trial.seePlans')}
+        {t('todo.planNotice.seePlans')}
       </Text>
     </Touchable>
   );

@@ -13,7 +13,6 @@ export const en = {
   deleteEntry: 'Delete journal entry',
   memoDeleted: 'Memo deleted',
   entryDeleted: 'Journal entry deleted',
-  locked: 'Your memos are read-only. Editing needs Premium.',
   search: {
     label: 'Search journal and memos',
     clear: 'Clear search',
@@ -22,7 +21,7 @@ export const en = {
   },
   empty: {
     journalTitle: 'Start your journal',
-    journalMessage: 'One entry for each day. A line or two is enough.',
+    journalMessage: 'One entry for each day.\nA line or two is enough.',
     freeTitle: 'No memos yet',
     freeMessage: 'Keep ideas, lists and anything else that has no date.',
   },
@@ -59,7 +58,6 @@ export const ja: Translation<typeof en> = {
   deleteEntry: '日記を削除',
   memoDeleted: 'メモを削除しました',
   entryDeleted: '日記を削除しました',
-  locked: '閲覧のみ。編集はプレミアム限定です。',
   search: {
     label: '日記とメモを検索',
     clear: '検索をクリア',

@@ -39,17 +39,17 @@ export const en = {
   },
   empty: {
     title: 'Nothing to do yet',
-    message: 'Write down what’s on your mind, and give it a date to see it with that day’s plan.',
+    message: 'Give a ToDo a date to see it with that day’s plan.',
     dateTitle: 'Nothing on this date',
     dateMessage: 'ToDos with this date also appear under the day’s blocks.',
   },
   day: { progress: '{{doneCount}} of {{count}} done', allDone: 'All done', none: 'Nothing on this date' },
-  trial: {
-    daysLeft_one: '{{count}} day left in your free trial',
-    daysLeft_other: '{{count}} days left in your free trial',
+  planNotice: {
+    trialDaysLeft_one: '{{count}} day left in your free trial',
+    trialDaysLeft_other: '{{count}} days left in your free trial',
+    locked: 'Read-only without Premium',
     seePlans: 'See plans',
   },
-  locked: 'Your ToDos are read-only. Editing needs Premium.',
 } as const;
 
 export const ja: Translation<typeof en> = {
@@ -95,6 +95,9 @@ export const ja: Translation<typeof en> = {
     dateMessage: '日付をつけたToDoは、その日の予定の下にも表示されます。',
   },
   day: { progress: '{{doneCount}}/{{count}} 完了', allDone: 'すべて完了しました', none: 'この日のToDoはありません' },
-  trial: { daysLeft_other: '無料体験は残り{{count}}日', seePlans: 'プランを見る' },
-  locked: '閲覧のみ。編集はプレミアム限定です。',
+  planNotice: {
+    trialDaysLeft_other: '無料体験は残り{{count}}日',
+    locked: '無料プランでは閲覧のみです',
+    seePlans: 'プランを見る',
+  },
 };
