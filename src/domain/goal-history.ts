@@ -25,7 +25,7 @@ export type GoalStatistics = {
   successRate: number;
   /** The met outcomes since the last missed one. Dates on which the goal does not apply leave a run intact. */
   currentRun: number;
-  bestRun: number;
+  longestRun: number;
 };
 
 function getGoalStatus(result: GoalResult, day: DayMeasurement, today: string): GoalStatus {
@@ -98,16 +98,22 @@ export function findDayOutcome(goal: Goal, day: DayEvaluation, today: string): G
 export function calculateGoalStatistics(outcomes: readonly GoalOutcome[]): GoalStatistics {
   let metCount = 0;
   let currentRun = 0;
-  let bestRun = 0;
+  let longestRun = 0;
   for (const { status } of outcomes) {
     if (status === 'missed') currentRun = 0;
     if (status !== 'met') continue;
     metCount += 1;
     currentRun += 1;
-    bestRun = Math.max(bestRun, currentRun);
+    longestRun = Math.max(longestRun, currentRun);
   }
   const applicableCount = outcomes.length;
-  return { applicableCount, metCount, successRate: applicableCount && metCount / applicableCount, currentRun, bestRun };
+  return {
+    applicableCount,
+    metCount,
+    successRate: applicableCount && metCount / applicableCount,
+    currentRun,
+    longestRun,
+  };
 }
 
 /** In the unit of the goal's `valueMin`; null when no outcome has an actual value. */

@@ -111,14 +111,18 @@ function listHighlights(recordedDays: readonly ReportDay[], summaries: readonly 
   ).length;
   if (dayCount > 0) highlights.push({ kind: 'allGoalsMet', dayCount });
 
-  const regularGoals = summaries.filter(({ metCount }) => metCount >= MIN_SAMPLE_SIZE);
-  const bestGoal = findMaxBy(regularGoals, ({ successRate }) => successRate);
+  const repeatedlyMetGoals = summaries.filter(({ metCount }) => metCount >= MIN_SAMPLE_SIZE);
+  const bestGoal = findMaxBy(repeatedlyMetGoals, ({ successRate }) => successRate);
   if (bestGoal) highlights.push({ kind: 'bestGoal', summary: bestGoal });
 
-  const longestRun = findMaxBy(regularGoals, ({ bestRun }) => bestRun);
+  const longestRunGoal = findMaxBy(repeatedlyMetGoals, ({ longestRun }) => longestRun);
   // The run of a goal that was never missed repeats its success count.
-  if (longestRun && longestRun.bestRun >= MIN_SAMPLE_SIZE && !(longestRun === bestGoal && bestGoal.successRate === 1)) {
-    highlights.push({ kind: 'longestRun', summary: longestRun });
+  if (
+    longestRunGoal &&
+    longestRunGoal.longestRun >= MIN_SAMPLE_SIZE &&
+    !(longestRunGoal === bestGoal && bestGoal.successRate === 1)
+  ) {
+    highlights.push({ kind: 'longestRun', summary: longestRunGoal });
   }
   return highlights;
 }

@@ -32,8 +32,11 @@ test('the success rate of no outcomes is 0', () => {
   expect(calculateGoalStatistics([]).successRate).toBe(0);
 });
 
-test('a missed day ends the current run and keeps the best one', () => {
-  expect(calculateGoalStatistics(listOutcomes([120, 120, 120, 5, 120]))).toMatchObject({ currentRun: 1, bestRun: 3 });
+test('a missed day ends the current run and keeps the longest one', () => {
+  expect(calculateGoalStatistics(listOutcomes([120, 120, 120, 5, 120]))).toMatchObject({
+    currentRun: 1,
+    longestRun: 3,
+  });
 });
 
 test('a minimum that is not reached yet today keeps the run', () => {

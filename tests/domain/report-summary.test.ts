@@ -52,7 +52,7 @@ test.each([
   { kind: 'bestDay', date: '2027-01-05', score: 80 },
   { kind: 'allGoalsMet', dayCount: 4 },
   { kind: 'bestGoal', summary: { successRate: 0.8 } },
-  { kind: 'longestRun', summary: { bestRun: 3 } },
+  { kind: 'longestRun', summary: { longestRun: 3 } },
 ])('a week with one missed day has the highlight %j', (expected) => {
   const summary = summarizeDays('week', [MET_DAY, { study: 480 }, MET_DAY, MISSED_DAY, MET_DAY]);
   expect(summary?.highlights.find(({ kind }) => kind === expected.kind)).toMatchObject(expected);

@@ -35,6 +35,11 @@ function createArcs(totals: PeriodTotals, seriesList: readonly Series[]): Arc[] 
   return arcs;
 }
 
+/** Leaves the space after the dash as the only one at which a range can wrap. */
+function keepDatesUnbroken(rangeLabel: string): string {
+  return rangeLabel.replace(/([^–]) /g, '$1\u00a0');
+}
+
 export function AllocationDonut({
   period: { range, totals },
   seriesList,
@@ -73,7 +78,7 @@ export function AllocationDonut({
         </DonutChart>
       </View>
       <Text variant="caption" color={isPrimary ? 'text' : 'textSecondary'} align="center">
-        {rangeLabel}
+        {keepDatesUnbroken(rangeLabel)}
       </Text>
       {showsDayCount && (
         <Text variant="microRegular" color="textSecondary" align="center">

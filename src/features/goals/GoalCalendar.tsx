@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK, getWeekdayIndex, listDates, type DateRange } from '@/domain/calendar-date';
@@ -14,6 +14,32 @@ const LEGEND_STATUSES = ['met', 'missed', 'pending'] as const;
 /** Just under a seventh, so that rounding never wraps the last cell of a row. */
 const CELL_WIDTH_PERCENT = 99.99 / DAYS_PER_WEEK;
 
+type StatusCellProps = {
+  date: string;
+  status: DayStatus;
+  color: string;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+};
+
+const StatusCell = memo(function StatusCell({ date, status, color, isSelected, onSelect }: StatusCellProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(date)}, ${t(`goals.status.${status}`)}`}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isSelected && { backgroundColor: colors.field, borderColor: colors.divider }]}
+    >
+      <StatusDisc status={status} color={color} size={33} label={Number(date.slice(8))} />
+    </Touchable>
+  );
+});
+
 type GoalCalendarProps = {
   range: DateRange;
   color: string;
@@ -24,8 +50,6 @@ type GoalCalendarProps = {
 
 export function GoalCalendar({ range, color, getStatus, selectedDate, onSelect }: GoalCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatDate } = useFormatters();
 
   return (
     <View style={styles.calendar}>
@@ -33,19 +57,14 @@ export function GoalCalendar({ range, color, getStatus, selectedDate, onSelect }
       <View role="radiogroup" style={styles.grid}>
         <View style={{ width: `${getWeekdayIndex(range.from) * CELL_WIDTH_PERCENT}%` }} />
         {listDates(range).map((date) => (
-          <Touchable
+          <StatusCell
             key={date}
-            role="radio"
-            aria-checked={date === selectedDate}
-            aria-label={`${formatDate(date)}, ${t(`goals.status.${getStatus(date)}`)}`}
-            onPress={() => onSelect(date)}
-            style={[
-              styles.cell,
-              date === selectedDate && { backgroundColor: colors.field, borderColor: colors.divider },
-            ]}
-          >
-            <StatusDisc status={getStatus(date)} color={color} size={33} label={Number(date.slice(8))} />
-          </Touchable>
+            date={date}
+            status={getStatus(date)}
+            color={color}
+            isSelected={date === selectedDate}
+            onSelect={onSelect}
+          />
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
@@ -74,6 +93,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+    marginTop: SPACING.xs,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

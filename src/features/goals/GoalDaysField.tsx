@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAY_MASKS, DAY_PRESETS, findDayPreset, toDayMask, toWeekdayIndexes, type DayPreset } from '@/domain/goal';
@@ -11,7 +11,7 @@ const SEGMENTS = [...DAY_PRESETS, 'custom'] as const;
 
 type GoalDaysFieldProps = { label: string; days: number; onChange: (days: number) => void };
 
-export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): ReactElement {
+export const GoalDaysField = memo(function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps) {
   const { t } = useTranslation();
   const [isCustomSelected, setIsCustomSelected] = useState(false);
 
@@ -33,7 +33,7 @@ export function GoalDaysField({ label, days, onChange }: GoalDaysFieldProps): Re
       <WeekdayChips value={toWeekdayIndexes(days)} onChange={(indexes) => onChange(toDayMask(indexes))} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { marginBottom: SPACING.xs },

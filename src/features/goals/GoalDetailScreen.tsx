@@ -27,11 +27,22 @@ import { GoalHistoryCard } from './GoalHistoryCard';
 import { GoalObstaclesCard } from './GoalObstaclesCard';
 import { GoalSummaryCard } from './GoalSummaryCard';
 
-function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): ReactElement {
+/** Owns the editor's state, so that opening it does not render the detail again. */
+function EditButton({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
+
+  return (
+    <>
+      <TextButton label={t('common.edit')} onPress={() => setIsEditorOpen(true)} style={styles.edit} />
+      {isEditorOpen && <GoalEditorSheet goal={goal} onClose={() => setIsEditorOpen(false)} />}
+    </>
+  );
+}
+
+function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): ReactElement {
   const { getCategoryName } = useCategoryLookup();
   const today = useToday();
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
   const query = useDatabaseQuery({
     key: ['recentGoalResults', today],
     tables: REPORT_TABLES,
@@ -41,11 +52,7 @@ function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): R
 
   return (
     <Screen>
-      <AppBar
-        title={getCategoryName(goal.categoryId)}
-        leading={<BackButton />}
-        trailing={<TextButton label={t('common.edit')} onPress={() => setIsEditorOpen(true)} style={styles.edit} />}
-      />
+      <AppBar title={getCategoryName(goal.categoryId)} leading={<BackButton />} trailing={<EditButton goal={goal} />} />
       <QueryView query={query}>
         {(period) => {
           const outcomes = listGoalOutcomes(goal, period.days, today);
@@ -61,7 +68,6 @@ function GoalDetail({ goal, onDelete }: { goal: Goal; onDelete: () => void }): R
           );
         }}
       </QueryView>
-      {isEditorOpen && <GoalEditorSheet goal={goal} onClose={() => setIsEditorOpen(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -59,12 +59,15 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
     onClose();
   });
 
-  const changeRule = (changes: Partial<GoalRule>): void => setRule((current) => ({ ...current, ...changes }));
+  // Stable handlers keep the memoized fields from rendering while the slider moves.
+  const changeCategory = useCallback((categoryId: string) => setRule((current) => ({ ...current, categoryId })), []);
+  const changeDays = useCallback((days: number) => setRule((current) => ({ ...current, days })), []);
+  const changeValue = (valueMin: number): void => setRule((current) => ({ ...current, valueMin }));
 
   function changeType(type: GoalType): void {
     if (type === rule.type) return;
     const valueMin = type === initialRule.type ? initialRule.valueMin : getInitialGoalValue(type, dayStartHour);
-    changeRule({ type, valueMin });
+    setRule({ ...rule, type, valueMin });
   }
 
   function formatNote(): string {
@@ -97,16 +100,12 @@ export function GoalEditorSheet({ goal, onClose }: GoalEditorSheetProps): ReactE
         footer={footer}
         onClose={onClose}
       >
-        <CategoryPicker value={rule.categoryId} onChange={(categoryId) => changeRule({ categoryId })} />
-        <GoalTargetFields
-          rule={rule}
-          onTypeChange={changeType}
-          onValueChange={(valueMin) => changeRule({ valueMin })}
-        />
+        <CategoryPicker value={rule.categoryId} onChange={changeCategory} />
+        <GoalTargetFields rule={rule} onTypeChange={changeType} onValueChange={changeValue} />
         <GoalDaysField
           label={t(rule.type === 'weeklyTotal' ? 'goals.editor.scoredDays' : 'goals.editor.days')}
           days={rule.days}
-          onChange={(days) => changeRule({ days })}
+          onChange={changeDays}
         />
         {!goal && (
           <ListRow

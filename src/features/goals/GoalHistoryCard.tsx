@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isGoalTracked, type Goal } from '@/domain/goal';
@@ -34,7 +34,10 @@ export function GoalHistoryCard({ goal, period }: { goal: Goal; period: ReportPe
   const today = period.range.to;
   const [requestedDate, setRequestedDate] = useState<string>();
   const selectedDate = requestedDate ?? today;
-  const outcomeByDate = new Map(period.days.map((day) => [day.date, findDayOutcome(goal, day, today)]));
+  const outcomeByDate = useMemo(
+    () => new Map(period.days.map((day) => [day.date, findDayOutcome(goal, day, today)])),
+    [goal, period, today],
+  );
   const scoredOutcome = outcomeByDate.get(selectedDate);
   const outcome = scoredOutcome ?? findWeeklyProgress(goal, period, selectedDate);
 

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readReportDays, REPORT_TABLES } from '@/database/reports';
@@ -17,7 +17,7 @@ import { GoalRow } from './GoalRow';
 import { StarterGoals } from './StarterGoals';
 
 /** Today's progress of `goals`, grouped by category in their order. */
-export function GoalList({ goals }: { goals: readonly Goal[] }): ReactElement {
+export const GoalList = memo(function GoalList({ goals }: { goals: readonly Goal[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
@@ -66,7 +66,7 @@ export function GoalList({ goals }: { goals: readonly Goal[] }): ReactElement {
       )}
     </QueryView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },

@@ -84,8 +84,8 @@ export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: read
           value={allTime && formatOutcomeCount(goal.type, allTime.currentRun)}
         />
         <Statistic
-          label={t('goals.detail.bestRun')}
-          value={allTime && formatOutcomeCount(goal.type, allTime.bestRun)}
+          label={t('goals.detail.longestRun')}
+          value={allTime && formatOutcomeCount(goal.type, allTime.longestRun)}
         />
         <Statistic
           label={t('goals.detail.allTime')}

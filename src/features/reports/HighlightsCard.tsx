@@ -38,8 +38,8 @@ export function HighlightsCard({ highlights }: { highlights: readonly Highlight[
           value: formatPercent(highlight.summary.successRate),
         };
       case 'longestRun': {
-        const { goal, bestRun } = highlight.summary;
-        return { subject: formatNamedRule(goal), value: formatOutcomeCount(goal.type, bestRun) };
+        const { goal, longestRun } = highlight.summary;
+        return { subject: formatNamedRule(goal), value: formatOutcomeCount(goal.type, longestRun) };
       }
     }
   }
