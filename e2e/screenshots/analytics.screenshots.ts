@@ -94,7 +94,7 @@ defineScreenshots('analytics', {
     scenario: 'empty',
     steps: (context) => fillWeek(context).then(() => openAnalytics(allocation)(context)),
   },
-  'custom-range': { plan, steps: openAnalytics(selectPeriod('custom')) },
+  'custom-range': { plan, steps: openAnalytics(selectPeriod('month'), selectPeriod('custom')) },
   'custom-range-too-long': { plan, steps: openAnalytics(selectPeriod('custom'), selectStartElevenYearsAgo) },
   'premium-lapsed': { plan, steps: openAnalytics(selectPeriod('month'), ({ app }) => app.setNow('2028-02-01T09:00')) },
   error: {

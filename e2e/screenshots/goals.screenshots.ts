@@ -84,8 +84,8 @@ defineScreenshots('goals', {
     },
   },
   'detail-obstacles': { plan: 'premium', steps: scrollDetailToEnd },
-  'detail-time': { steps: (context) => openDetail(context, /End by|までに終了/) },
-  'detail-weekly': { steps: (context) => openDetail(context, /a week|週に/) },
+  'detail-time': { steps: (context) => openDetail(context, /End by|までに終/) },
+  'detail-weekly': { steps: (context) => openDetail(context, /a week|週5時間/) },
   'detail-paused': {
     async steps(context) {
       await openDetail(context);

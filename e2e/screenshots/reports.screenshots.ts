@@ -33,7 +33,7 @@ defineScreenshots('reports', {
   'week-goals': {
     async steps(context) {
       await createSteps('week', { isPrevious: true })(context);
-      const weeklyGoal = context.page.getByRole('button', { name: /a week|週に/ });
+      const weeklyGoal = context.page.getByRole('button', { name: /a week|週5時間/ });
       await weeklyGoal.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     },
   },

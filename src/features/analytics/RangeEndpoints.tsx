@@ -44,8 +44,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   field: {
     flex: 1,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 6,
+    padding: 6,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,
     borderColor: 'transparent',

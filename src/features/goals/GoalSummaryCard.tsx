@@ -8,6 +8,7 @@ import { calculateGoalStatistics, calculateMeanActual, getHistoryKey, type GoalO
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { formatPercent, useGoalFormatters } from '@/shared/goals/use-goal-formatters';
 import { SPACING } from '@/shared/theme/tokens';
+import { useIsNarrowScreen } from '@/shared/theme/use-is-narrow-screen';
 import { Card } from '@/shared/ui/Card';
 import { Divider } from '@/shared/ui/Divider';
 import { ProgressRing } from '@/shared/ui/ProgressRing';
@@ -36,6 +37,7 @@ export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: read
   const { formatRule, formatSchedule, formatValue, formatMetCount, formatOutcomeCount } = useGoalFormatters();
   const color = useCategoryLookup().getCategoryColor(goal.categoryId);
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const { data: allTime } = useDatabaseQuery({
     key: ['goalStatistics', getHistoryKey(goal), today],
     tables: REPORT_TABLES,
@@ -50,13 +52,13 @@ export function GoalSummaryCard({ goal, outcomes }: { goal: Goal; outcomes: read
     <Card style={styles.card}>
       <View style={styles.header}>
         <ProgressRing
-          size={104}
-          thickness={11}
+          size={isNarrow ? 84 : 104}
+          thickness={isNarrow ? 9 : 11}
           progress={recent.successRate}
           color={color}
           label={`${t('goals.detail.successRate')}: ${rateText}`}
         >
-          <Text variant="title" allowFontScaling={false}>
+          <Text variant={isNarrow ? 'heading' : 'title'} allowFontScaling={false}>
             {rateText}
           </Text>
         </ProgressRing>

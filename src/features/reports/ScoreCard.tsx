@@ -1,17 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MINUTES_PER_DAY } from '@/domain/logical-day';
 import { MAX_SCORE } from '@/domain/score';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
+import { useIsNarrowScreen } from '@/shared/theme/use-is-narrow-screen';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Card } from '@/shared/ui/Card';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { ProgressRing } from '@/shared/ui/ProgressRing';
 import { Text } from '@/shared/ui/Text';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 function ScorePart({ label, value, share }: { label: string; value: string; share: number }): ReactElement {
   const { colors } = useTheme();
@@ -43,8 +42,7 @@ export function ScoreCard({ score, isAverage, goals, recordedMinutes, children }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDuration } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / Math.max(1, fontScale) < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Card style={styles.card}>

@@ -164,9 +164,10 @@ export const ja: Translation<typeof en> = {
   rules: {
     min: '{{target}}以上',
     max: '{{target}}以内',
-    startBy: '{{target}}までに開始',
-    endBy: '{{target}}までに終了',
-    weeklyTotal: '週に{{target}}以上',
+    // A word joiner keeps the last character from wrapping alone.
+    startBy: '{{target}}までに開\u2060始',
+    endBy: '{{target}}までに終\u2060了',
+    weeklyTotal: '週{{target}}以上',
   },
   named: '{{category}}・{{rule}}',
   sentences: {
@@ -250,7 +251,7 @@ export const ja: Translation<typeof en> = {
   detail: {
     recentDays: '過去{{count}}日間',
     recentResult: '{{result}}達成',
-    noResults: '対象の日はまだありません',
+    noResults: 'まだ記録がありません',
     nothingRecorded: '予定を追加すると集計が始まります',
     weekTotal: '今週の合計',
     successRate: '達成率',
