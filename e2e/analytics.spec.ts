@@ -80,6 +80,21 @@ test('the trend starts with the four categories that have the most time', async 
   await expect(rows).toContainText(['Sleep', 'Work', 'Meals', 'Study']);
 });
 
+test('a chart tab is selected before its chart replaces the previous one', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await selectTab(page, 'Analytics');
+  await page.getByRole('slider').waitFor();
+
+  const firstCommit = await page.getByRole('tab', { name: 'Allocation' }).evaluate(async (tab: HTMLElement) => {
+    tab.click();
+    // React commits the urgent update of a click in a microtask.
+    await Promise.resolve();
+    return { isSelected: tab.ariaSelected, hasTrend: document.querySelector('[role=slider]') !== null };
+  });
+
+  expect(firstCommit).toEqual({ isSelected: 'true', hasTrend: true });
+});
+
 test('Allocation shows no change from a period without blocks', async ({ openApp, page }) => {
   const app = await openApp();
   await app.queryDatabase(createHourlyBlocksSql(7, 2));

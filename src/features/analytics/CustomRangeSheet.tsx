@@ -1,59 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { findFirstBlockDate } from '@/database/blocks';
-import {
-  countRangeDays,
-  getEarliestCustomStart,
-  getRangeEndingOn,
-  MAX_CUSTOM_YEAR_COUNT,
-} from '@/domain/analytics-period';
-import { getYearRange, type DateRange } from '@/domain/calendar-date';
+import { StyleSheet } from 'react-native';
+import { countRangeDays, getEarliestCustomStart, MAX_CUSTOM_YEAR_COUNT } from '@/domain/analytics-period';
+import type { DateRange } from '@/domain/calendar-date';
 import { SPACING } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
-import { Chip } from '@/shared/ui/Chip';
 import { Sheet } from '@/shared/ui/Sheet';
-import { useToday } from '@/stores/hooks';
-import { useDatabaseQuery } from '@/stores/use-database-query';
 import { RangeCalendar } from './RangeCalendar';
 import { RangeEndpoints } from './RangeEndpoints';
-
-const SHORTCUT_DAY_COUNT = 90;
+import { RangeShortcuts } from './RangeShortcuts';
 
 type CustomRangeSheetProps = { initialRange: DateRange; onSelect: (range: DateRange) => void; onClose: () => void };
 
-function useShortcuts(): { label: string; range: DateRange }[] {
-  const { t } = useTranslation();
-  const today = useToday();
-  const { data: firstDate } = useDatabaseQuery({
-    key: ['firstBlockDate'],
-    tables: ['blocks'],
-    read: findFirstBlockDate,
-  });
-
-  const shortcuts = [
-    {
-      label: t('analytics.customRange.lastDays', { dayCount: SHORTCUT_DAY_COUNT }),
-      range: getRangeEndingOn(today, SHORTCUT_DAY_COUNT),
-    },
-    { label: t('analytics.customRange.thisYear'), range: { from: getYearRange(today).from, to: today } },
-  ];
-  if (!firstDate || firstDate > today) return shortcuts;
-  const earliestStart = getEarliestCustomStart(today);
-  const longestShortcut =
-    firstDate < earliestStart
-      ? {
-          label: t('analytics.customRange.lastYears', { yearCount: MAX_CUSTOM_YEAR_COUNT }),
-          range: { from: earliestStart, to: today },
-        }
-      : { label: t('analytics.customRange.allTime'), range: { from: firstDate, to: today } };
-  return [...shortcuts, longestShortcut];
-}
-
 export function CustomRangeSheet({ initialRange, onSelect, onClose }: CustomRangeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const shortcuts = useShortcuts();
   const [range, setRange] = useState(initialRange);
   const [endpoint, setEndpoint] = useState<keyof DateRange>('from');
   const [month, setMonth] = useState(initialRange.from);
@@ -98,16 +59,7 @@ export function CustomRangeSheet({ initialRange, onSelect, onClose }: CustomRang
         </>
       }
     >
-      <View style={styles.shortcuts}>
-        {shortcuts.map((shortcut) => (
-          <Chip
-            key={shortcut.label}
-            label={shortcut.label}
-            isSelected={shortcut.range.from === range.from && shortcut.range.to === range.to}
-            onPress={() => editRange(shortcut.range, 'from')}
-          />
-        ))}
-      </View>
+      <RangeShortcuts value={range} onSelect={(shortcutRange) => editRange(shortcutRange, 'from')} />
       <RangeEndpoints range={range} value={endpoint} onChange={(nextEndpoint) => editRange(range, nextEndpoint)} />
       <RangeCalendar range={range} month={month} onMonthChange={setMonth} onSelectDate={selectDate} />
     </Sheet>
@@ -116,5 +68,4 @@ export function CustomRangeSheet({ initialRange, onSelect, onClose }: CustomRang
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { DAY_MASKS, getGoalRule, isSameRule, type Goal, type GoalRule, type GoalType } from '@/domain/goal';
+import { DAY_MASKS, getGoalRule, isSameRule, type Goal, type GoalType } from '@/domain/goal';
 import { findGoalConflict } from '@/domain/goal-conflict';
 import { getInitialGoalValue } from '@/domain/goal-defaults';
 import { getHistoryKey } from '@/domain/goal-history';

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,6 @@ import { StarterGoals } from './StarterGoals';
 /** Today's progress of `goals`, grouped by category in their order. */
 export const GoalList = memo(function GoalList({ goals }: { goals: readonly Goal[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { getCategoryName, getCategoryColor } = useCategoryLookup();
   const today = useToday();
   const query = useDatabaseQuery({
@@ -51,12 +50,7 @@ export const GoalList = memo(function GoalList({ goals }: { goals: readonly Goal
                 {goals
                   .filter((goal) => goal.categoryId === categoryId)
                   .map((goal) => (
-                    <GoalRow
-                      key={goal.id}
-                      goal={goal}
-                      day={day}
-                      onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
-                    />
+                    <GoalRow key={goal.id} goal={goal} day={day} />
                   ))}
               </RowGroup>
             </View>

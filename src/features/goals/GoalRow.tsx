@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isGoalTracked, type Goal } from '@/domain/goal';
@@ -10,11 +11,12 @@ import { SPACING } from '@/shared/theme/tokens';
 import { ListRow } from '@/shared/ui/ListRow';
 import { GoalGauge } from './GoalGauge';
 
-type GoalRowProps = { goal: Goal; day: DayMeasurement; onPress: () => void };
+type GoalRowProps = { goal: Goal; day: DayMeasurement };
 
 /** The progress of `goal` on `day`, which is today. */
-export function GoalRow({ goal, day, onPress }: GoalRowProps): ReactElement {
+export const GoalRow = memo(function GoalRow({ goal, day }: GoalRowProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatRule, formatSchedule } = useGoalFormatters();
   const result = isGoalTracked(goal, day.weekdayIndex) ? evaluateGoal(goal, day) : undefined;
 
@@ -27,11 +29,11 @@ export function GoalRow({ goal, day, onPress }: GoalRowProps): ReactElement {
       leading={<GoalGauge goal={goal} result={result} />}
       value={result ? undefined : t(goal.active ? 'goals.notToday' : 'goals.paused')}
       trailing={result ? <GoalResultValue outcome={createGoalOutcome(result, day, day.date)} /> : null}
-      onPress={onPress}
+      onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
       style={styles.row}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.md, paddingVertical: 10 },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -21,7 +21,10 @@ import type { ReportSelection } from './use-report-selection';
 
 type ReportControlsProps = { selection: ReportSelection; onSelect: (selection: ReportSelection) => void };
 
-export function ReportControls({ selection: { level, date }, onSelect }: ReportControlsProps): ReactElement {
+export const ReportControls = memo(function ReportControls({
+  selection: { level, date },
+  onSelect,
+}: ReportControlsProps) {
   const { t } = useTranslation();
   const { formatDateNear, formatMonth, formatYear } = useFormatters();
   const formatRange = useRangeFormatter();
@@ -82,7 +85,7 @@ export function ReportControls({ selection: { level, date }, onSelect }: ReportC
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.lg },
