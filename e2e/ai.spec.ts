@@ -128,7 +128,7 @@ test('a used-up quota says when to try again', async ({ openApp, page }) => {
   await writeFirstReview(page);
   await stubError(page, '/ai', 429, { code: 'ai_quota_exceeded', retryAfterSeconds: 9000 });
   await getButton(page, 'Regenerate').tap();
-  await expect(page.getByText('daily limit for AI comments. Try again in 3 hours.')).toBeVisible();
+  await expect(page.getByText('daily limit for AI reviews. Try again in 3 hours.')).toBeVisible();
 });
 
 test('a free user gets the paywall', async ({ openApp, page }) => {

@@ -12,7 +12,10 @@ const SUBSCRIBER = { plan: 'premium', signedIn: true, offline: true } as const;
 
 async function scrollToHeading(page: Page, name: string) {
   const heading = page.getByRole('heading', { name });
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await heading.evaluate((element) => {
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView({ block: 'start' });
+  });
 }
 
 async function openReview({ page, t }: StepContext) {

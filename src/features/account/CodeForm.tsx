@@ -62,6 +62,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
       <TextField
         key={resendCount}
         label={t('account.code.label')}
+        placeholder="––––––"
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

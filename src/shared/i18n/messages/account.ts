@@ -13,8 +13,8 @@ export const en = {
   signedOut: {
     title: 'Keep your days safe',
     message: 'Sign in with just your email address. There is no password to remember.',
-    backup: 'Automatic cloud backup',
-    ai: 'AI reviews of your time',
+    backup: 'Cloud backup',
+    ai: 'AI reviews',
     restore: 'Restore on a new phone',
     footnote: 'Everything else works without an account, and stays on this device.',
   },
@@ -62,8 +62,8 @@ export const en = {
     code_expired: 'That code has expired. Send a new one.',
     code_attempts_exceeded: 'Too many wrong tries. Send a new code.',
     ai_failed: 'The AI couldn’t finish this time.',
-    ai_unavailable: 'AI comments aren’t available right now.',
-    ai_quota_exceeded: 'You’ve reached the daily limit for AI comments. Try again in {{delay}}.',
+    ai_unavailable: 'AI reviews aren’t available right now.',
+    ai_quota_exceeded: 'You’ve reached the daily limit for AI reviews. Try again in {{delay}}.',
   },
 } as const;
 
@@ -77,7 +77,7 @@ export const ja: Translation<typeof en> = {
   expired: 'ログインの有効期限が切れたため、バックアップを停止しています。この端末のデータはそのままです。',
   signedOut: {
     title: '毎日の記録を守りましょう',
-    message: 'メールアドレスだけでログインできます。パスワードは不要です。',
+    message: 'メールアドレスだけでログイン。\nパスワードは不要です。',
     backup: '自動バックアップ',
     ai: 'AIレビュー',
     restore: '機種変更時のデータ復元',
@@ -85,7 +85,7 @@ export const ja: Translation<typeof en> = {
   },
   email: {
     title: 'メールアドレスを入力',
-    message: '6桁の確認コードをお送りします。はじめての方は、そのままアカウントが作成されます。',
+    message: '6桁の確認コードをお送りします。初回はアカウントも作成されます。',
     label: 'メールアドレス',
     submit: 'コードを送信',
   },
@@ -108,12 +108,12 @@ export const ja: Translation<typeof en> = {
   deletion: {
     title: 'アカウントを削除しますか？',
     message:
-      'アカウントとクラウドのバックアップを完全に削除します。この端末のデータは残ります。\n\nサブスクリプションは解約されません。解約はストアから行ってください。',
+      'アカウントとクラウドのバックアップを完全に削除します。この端末のデータは削除されません。\n\nサブスクリプションは解約されません。解約はストアから行ってください。',
     confirmLabel: 'アカウントを削除',
     done: 'アカウントを削除しました',
   },
   errors: {
-    network_error: '通信環境を確認して、もう一度お試しください。',
+    network_error: '通信環境をご確認ください。',
     timeout: 'サーバーから応答がありません。もう一度お試しください。',
     server: 'サーバーで問題が発生しています。しばらくしてからお試しください。',
     server_busy: 'サーバーが混み合っています。少し待ってからお試しください。',
@@ -122,11 +122,11 @@ export const ja: Translation<typeof en> = {
     premium_required: 'サブスクリプションを確認できませんでした。設定から購入を復元してください。',
     invalid_email: 'name@example.com の形式で入力してください。',
     mail_unavailable: 'メールを送信できませんでした。しばらくしてからお試しください。',
-    code_incorrect_other: 'コードが正しくありません。あと{{count}}回入力できます。',
+    code_incorrect_other: 'コードが正しくありません（残り{{count}}回）。',
     code_expired: 'コードの有効期限が切れています。再送信してください。',
     code_attempts_exceeded: '入力回数が上限に達しました。コードを再送信してください。',
-    ai_failed: 'コメントを作成できませんでした。',
-    ai_unavailable: '現在、AIコメントはご利用いただけません。',
-    ai_quota_exceeded: 'AIコメントの1日の上限に達しました。{{delay}}後にまたご利用いただけます。',
+    ai_failed: '作成できませんでした。',
+    ai_unavailable: '現在、AIレビューはご利用いただけません。',
+    ai_quota_exceeded: 'AIの1日の利用上限に達しました。{{delay}}後にお試しください。',
   },
 };

@@ -5,7 +5,7 @@ export const en = {
   lastBackup: 'Last backup: {{time}}',
   noBackup: 'No backup yet',
   unknownBackup: 'Not checked yet',
-  automatic: 'Your planner and settings are backed up automatically after you make changes.',
+  automatic: 'Changes to your planner and settings are backed up automatically.',
   locked: 'Backing up needs Premium. Restoring a backup is always free.',
   upload: 'Back up now',
   uploaded: 'Backup complete',
@@ -29,16 +29,16 @@ export const en = {
     confirmLabel: 'Replace backup',
   },
   conflict: {
-    paused: 'Nothing is uploaded until you choose.',
+    paused: 'Paused until you choose',
     cloud: 'Cloud backup',
     device: 'This device',
     keepDevice: 'Back up this device instead',
     unseenBackup: {
       title: 'We found your backup',
-      message: 'Restore it to pick up where you left off.',
+      message: 'Pick up where you left off.',
     },
     changedBackup: {
-      title: 'Which copy do you want?',
+      title: 'Choose a copy',
       message: 'Another device has changed your backup since this one last used it.',
     },
     otherAccount: {
@@ -47,7 +47,7 @@ export const en = {
     },
   },
   errors: {
-    check: 'Couldn’t check your backup. {{reason}}',
+    check: 'Couldn’t reach your backup. {{reason}}',
     upload: 'Couldn’t back up. {{reason}}',
     restore: 'Couldn’t restore. {{reason}}',
     truncated: 'The download was incomplete. Nothing was changed. Please try again.',
@@ -64,7 +64,7 @@ export const ja: Translation<typeof en> = {
   lastBackup: '前回：{{time}}',
   noBackup: 'バックアップはまだありません',
   unknownBackup: '未確認',
-  automatic: 'データや設定を変更すると、自動でバックアップされます。',
+  automatic: 'データと設定は自動でバックアップされます。',
   locked: 'バックアップはプレミアムの機能です。復元はいつでも無料で行えます。',
   upload: '今すぐバックアップ',
   uploaded: 'バックアップしました',
