@@ -10,9 +10,15 @@ import type { Stores } from '@/stores/create-stores';
 import { StoresContext } from '@/stores/stores-context';
 import { ErrorBoundary } from './ErrorBoundary';
 
+/** Nothing waits for a connection: database reads need none, and requests report its absence themselves. */
+function createQueryClient(): QueryClient {
+  const options = { networkMode: 'always' } as const;
+  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+}
+
 /** Requires `GestureHandlerRootView` and `SafeAreaProvider` ancestors. */
 export function AppProviders({ stores, children }: PropsWithChildren<{ stores: Stores }>): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createQueryClient);
 
   function closeSheets(): void {
     stores.sheetStore.setState({ sheet: null, paywall: null });

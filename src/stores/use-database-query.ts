@@ -23,7 +23,6 @@ export function useDatabaseQuery<Data>({ key, tables, read, enabled }: DatabaseQ
     queryFn: () => read(databaseStore.getState().database),
     enabled,
     placeholderData: keepPreviousData,
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

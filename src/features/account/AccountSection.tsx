@@ -29,7 +29,6 @@ export function AccountSection(): ReactElement {
   const email = useSetting('email');
   const isSignedIn = useSessionStatus() === 'signedIn';
   const deletion = useMutation({
-    networkMode: 'always',
     mutationFn: () => accountStore.getState().deleteAccount(),
     onSuccess: () => showToast({ message: t('account.deletion.done') }),
     onError: (error) => showToast({ message: getRequestErrorMessage(error, t), isError: true }),

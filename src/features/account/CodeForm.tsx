@@ -28,12 +28,10 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
   const [resendCount, setResendCount] = useState(0);
 
   const signIn = useMutation({
-    networkMode: 'always',
     mutationFn: (digits: string) => accountStore.getState().signIn(email, digits),
     onSettled: (_data, error) => services.haptics.trigger(error ? 'error' : 'success'),
   });
   const resend = useMutation({
-    networkMode: 'always',
     mutationFn: () => accountStore.getState().requestCode(email, language),
     onSuccess() {
       restart();

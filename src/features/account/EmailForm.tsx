@@ -19,7 +19,6 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
   const language = useLanguage();
   const [text, setText] = useState(defaultEmail);
   const request = useMutation({
-    networkMode: 'always',
     async mutationFn(email: string | null) {
       if (email === null) throw new ApiError('invalid_email');
       await accountStore.getState().requestCode(email, language);

@@ -52,7 +52,6 @@ export function PaywallSheet({ request }: { request: PaywallRequest }): ReactEle
   const plansQuery = useQuery({
     queryKey: ['plans'],
     queryFn: subscriptionStore.getState().getPlans,
-    networkMode: 'always',
     gcTime: 0,
     retry: false,
   });

@@ -17,7 +17,6 @@ export function AiReportSheet({ comment, onClose }: { comment: AiComment; onClos
   const { colors } = useTheme();
   const { aiStore, toastStore } = useStores();
   const report = useMutation({
-    networkMode: 'always',
     mutationFn: (reason: AiReportReason) => aiStore.getState().reportComment(comment, reason),
     onSuccess: () => toastStore.getState().showToast({ message: t('ai.report.sent') }),
   });

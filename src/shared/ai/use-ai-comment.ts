@@ -66,7 +66,6 @@ export function useAiComment(subject: AiSubject): AiCommentState {
   const mutationKey = ['generateComment', subject];
   const generation = useMutation({
     mutationKey,
-    networkMode: 'always',
     async mutationFn(agreedProviderName: string | null) {
       if (agreedProviderName !== null) await aiStore.getState().grantConsent(agreedProviderName);
       return aiStore.getState().generateComment(subject, language);

@@ -44,7 +44,7 @@ export function Banner({ message, isError, icon, action, style }: BannerProps): 
           {message}
         </Text>
       </View>
-      {action && <TextButton {...action} variant="captionStrong" color={color} />}
+      {action && <TextButton {...action} variant="captionStrong" color={color} style={styles.action} />}
     </View>
   );
 }
@@ -56,17 +56,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    alignContent: 'center',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    rowGap: SPACING.sm,
+    padding: SPACING.md,
     borderRadius: RADIUS.field,
   },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  message: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The touch target reaches into the banner's padding.
+  action: { marginVertical: -SPACING.md },
   text: { flex: 1 },
 });

@@ -7,7 +7,9 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { ColorDot } from './ColorDot';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const MARKER_WIDTH = 10;
 
 type ChipProps = {
   label: string;
@@ -20,6 +22,7 @@ type ChipProps = {
   /** Shares its row equally with its siblings. */
   isStretched?: boolean;
   accessibilityLabel?: string;
+  onLayout?: TouchableProps['onLayout'];
   style?: StyleProp<ViewStyle>;
 };
 
@@ -32,6 +35,7 @@ export function Chip({
   color,
   isStretched,
   accessibilityLabel,
+  onLayout,
   style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +48,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.target, isStretched && styles.stretchedTarget, style]}
     >
       <View
@@ -54,9 +59,10 @@ export function Chip({
           isSelected && !color && { borderColor: colors.accent },
         ]}
       >
-        {color && (
+        {color && !isSelected && <ColorDot color={color} size={MARKER_WIDTH} />}
+        {color && isSelected && (
           <View style={styles.marker}>
-            {isSelected ? <Icon source={CheckIcon} size={15} fill={selectedTextColor} /> : <ColorDot color={color} />}
+            <Icon source={CheckIcon} size={15} fill={selectedTextColor} />
           </View>
         )}
         <Text variant="captionStrong" isCompact style={[styles.label, isSelected && { color: selectedTextColor }]}>
@@ -82,6 +88,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   stretchedPill: { paddingHorizontal: 0 },
-  marker: { width: 10, alignItems: 'center' },
+  marker: { width: MARKER_WIDTH, alignItems: 'center' },
   label: { flexShrink: 1 },
 });

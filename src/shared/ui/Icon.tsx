@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType } from 'react';
 import type { SvgProps } from 'react-native-svg';
 import type { ColorName } from '@/shared/theme/theme';
 import { useTheme } from '@/shared/theme/use-theme';
@@ -15,7 +15,7 @@ type IconProps = {
 };
 
 /** Decorative: the control or the text beside it carries the meaning. */
-export function Icon({ source: Source, size = 24, color = 'text', fill }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ source: Source, size = 24, color = 'text', fill }: IconProps) {
   const { colors } = useTheme();
   return <Source width={size} height={size} fill={fill ?? colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/shared/theme/theme';
 import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TYPOGRAPHY } from '@/shared/theme/tokens';
@@ -14,7 +14,7 @@ export type TextProps = NativeTextProps & {
   isCompact?: boolean;
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -22,7 +22,7 @@ export function Text({
   isCompact,
   style,
   ...props
-}: TextProps): ReactElement {
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -32,7 +32,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
