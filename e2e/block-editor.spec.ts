@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/app-driver';
 import { addBlock, draftBlock, pressStepper, saveBlock, tapRing } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { dragBy } from './support/touch';
 
 const SELECT_BLOCKS = 'SELECT date, startMin, endMin FROM blocks ORDER BY date, startMin';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function draftOverlappingBlock(page: Page) {
   await addBlock(page, { hour: 9, duration: '3h', category: 'Work' });
@@ -33,7 +32,7 @@ test('an overlap offers the nearest free range', async ({ openApp, page }) => {
   await draftOverlappingBlock(page);
   await getButton(page, 'Use 12:00 – 14:00').tap();
   await saveBlock(page);
-  await expect(page.getByTestId('block-list')).toContainText('12:00 – 14:00 · Work');
+  await expect(page.getByTestId('block-list')).toContainText('Work12:00 – 14:00');
 });
 
 test('a preset block takes three taps', async ({ openApp, page }) => {
@@ -139,6 +138,123 @@ test('a tap outside the editor closes it', async ({ openApp, page }) => {
   await draftBlock(page, { hour: 11 });
   await page.touchscreen.tap(200, 10);
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test.describe('the time picker', () => {
+  async function pickTime(page: Page, label: string, hour: string, minute: string) {
+    await page.getByRole('button', { name: `Choose ${label}` }).tap();
+    await page.getByRole('radio', { name: hour, exact: true }).first().tap();
+    await page.getByRole('radio', { name: minute, exact: true }).tap();
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(1);
+  }
+
+  test('sets an exact range', async ({ openApp, page }) => {
+    const app = await openApp();
+    await draftBlock(page, { hour: 9 });
+    await pickTime(page, 'Start', '10', ':40');
+    await pickTime(page, 'End', '12', ':10');
+    await saveBlock(page);
+    expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([{ date: '2027-01-13', startMin: 640, endMin: 730 }]);
+  });
+
+  test('Done changes only the hour', async ({ openApp, page }) => {
+    await openApp();
+    await draftBlock(page, { hour: 9 });
+    await page.getByRole('button', { name: 'Choose Start' }).tap();
+    await page.getByRole('radio', { name: '15', exact: true }).tap();
+    await getButton(page, 'Done').tap();
+    await expect(page.getByRole('group', { name: 'Start' })).toContainText('15:00');
+  });
+
+  test('picks clock times after a 05:00 day start', async ({ openApp, page }) => {
+    const app = await openApp({ dayStartHour: 5, use12h: true });
+    await draftBlock(page, { hour: 22, dayStartHour: 5 });
+    await pickTime(page, 'End', '6', ':00');
+    await getButton(page, 'End next day').tap();
+    await saveBlock(page);
+    expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([
+      { date: '2027-01-13', startMin: 1020, endMin: 1440 },
+      { date: '2027-01-14', startMin: 0, endMin: 60 },
+    ]);
+  });
+});
+
+test.describe('changing the date', () => {
+  async function pickDate(page: Page, name: string) {
+    await page.getByRole('button', { name: /^Date/ }).tap();
+    await page.getByRole('dialog', { name: 'Choose a date' }).getByRole('radio', { name }).tap();
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(1);
+  }
+
+  test('moves the block', async ({ openApp, page }) => {
+    const app = await openApp();
+    await addBlock(page, { hour: 9 });
+    await tapRing(page, '09:30');
+    await pickDate(page, 'Fri, Jan 29');
+    await saveBlock(page);
+    expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([{ date: '2027-01-29', startMin: 540, endMin: 600 }]);
+  });
+
+  test('takes Day to the saved block', async ({ openApp, page }) => {
+    await openApp();
+    await draftBlock(page, { hour: 9 });
+    await pickDate(page, 'Fri, Jan 29');
+    await saveBlock(page);
+    await expect(page.getByRole('heading').first()).toHaveText('Fri, Jan 29');
+  });
+
+  test('checks for overlaps on a date that Day has not loaded', async ({ openApp, page }) => {
+    await openApp();
+    await draftBlock(page, { hour: 9, title: 'Exam' });
+    await pickDate(page, 'Fri, Jan 29');
+    await saveBlock(page);
+    await getButton(page, 'TODAY').tap();
+    await draftBlock(page, { hour: 9 });
+    await pickDate(page, 'Fri, Jan 29');
+    await expect(page.getByRole('alert')).toHaveText('Overlaps with Exam');
+  });
+
+  test('counts as an unsaved change', async ({ openApp, page }) => {
+    await openApp();
+    await draftBlock(page, { hour: 9 });
+    await pickDate(page, 'Fri, Jan 29');
+    await getButton(page, 'Cancel').tap();
+    await expect(getButton(page, 'Keep editing')).toBeVisible();
+  });
+});
+
+test('a category added in the editor is selected', async ({ openApp, page }) => {
+  await openApp();
+  await draftBlock(page, { hour: 9 });
+  await getButton(page, 'Add a category').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Part-time job');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('radio', { name: 'Part-time job' })).toBeChecked();
+});
+
+test('opening the editor ends an earlier offer to undo', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await page.getByRole('button', { name: /^Dinner/ }).tap();
+  await getButton(page, 'Delete').tap();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await tapRing(page, '18:30');
+  await expect(getButton(page, 'Undo')).toHaveCount(0, { timeout: 2000 });
+});
+
+test.describe('on a 320 × 568 screen', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('both sliders show without a scroll', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await tapRing(page, '17:30');
+    await expect(page.getByRole('group', { name: 'End' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the selected category scrolls into view', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await tapRing(page, '03:00');
+    await expect(page.getByRole('radio', { name: 'Sleep' })).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test.describe('a notification for another date', () => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addBlock, getRingPoint, startRingDrag } from './support/day';
+import { addBlock, draftBlock, getRingPoint, saveBlock, startRingDrag } from './support/day';
 import { expect, test } from './support/fixtures';
 import { dragBy, startTouch } from './support/touch';
 
@@ -37,6 +37,50 @@ test('blocks and the mood survive a restart', async ({ openApp, page }) => {
   await expect(page.getByRole('radio', { name: 'Mood: Good' })).toBeChecked();
 });
 
+test.describe('Clear this day', () => {
+  async function clearDay(page: Page) {
+    await page.getByRole('button', { name: 'Menu' }).tap();
+    await page.getByRole('button', { name: 'Clear this day' }).tap();
+    await expect(page.getByTestId('unrecorded')).toHaveText('24h');
+  }
+
+  test('leaves the other dates as they are', async ({ openApp, page }) => {
+    const app = await openApp({ scenario: 'demo' });
+    const expectedBlocks = await app.queryDatabase("SELECT id FROM blocks WHERE date <> '2027-01-13' ORDER BY id");
+    await clearDay(page);
+    expect(await app.queryDatabase('SELECT id FROM blocks ORDER BY id')).toEqual(expectedBlocks);
+  });
+
+  test('can be undone', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await clearDay(page);
+    await page.getByRole('button', { name: 'Undo' }).tap();
+    await expect(page.getByTestId('unrecorded')).toHaveText('2h 15m');
+  });
+});
+
+test.describe('an overnight pair', () => {
+  test('is listed with its whole range', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await expect(getBlockList(page)).toContainText('Sleep23:00 – 06:30 · into the next day');
+  });
+
+  test('shows its whole range while one end is dragged', async ({ openApp, page }) => {
+    await openApp({ scenario: 'demo' });
+    await startRingDrag(page, '23:30', '23:15');
+    await expect(getDonut(page)).toContainText('7h 45mSleep22:45 – 06:30');
+  });
+
+  test('leaves the next day open for a template', async ({ openApp, page }) => {
+    await openApp();
+    await draftBlock(page, { hour: 23, duration: '8h', category: 'Sleep' });
+    await page.getByRole('button', { name: 'End next day' }).tap();
+    await saveBlock(page);
+    await page.getByRole('radio', { name: 'Thu, Jan 14' }).tap();
+    await expect(page.getByRole('button', { name: 'Apply template' })).toBeVisible();
+  });
+});
+
 test.describe('the clock', () => {
   test('moves the time and the time left each minute', async ({ openApp, page }) => {
     const app = await openApp({ scenario: 'demo' });
@@ -63,6 +107,13 @@ test.describe('the clock', () => {
     await expect(getDateHeading(page)).toHaveText('Tue, Mar 10');
     await app.advanceMinutes(1);
     await expect(getDateHeading(page)).toHaveText('Wed, Mar 11');
+  });
+
+  test('opens the new day on its donut', async ({ openApp, page }) => {
+    const app = await openApp({ scenario: 'demo' });
+    await page.getByRole('button', { name: /^Journal/ }).scrollIntoViewIfNeeded();
+    await app.setNow('2027-01-14T08:00');
+    await expect(getDonut(page)).toBeInViewport({ ratio: 0.95 });
   });
 
   test('leaves the view on another date at midnight', async ({ openApp, page }) => {

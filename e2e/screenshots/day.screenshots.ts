@@ -28,6 +28,22 @@ defineScreenshots('day', {
   },
   'month-picker': { steps: ({ page, t }) => page.getByRole('button', { name: t('day.pickDate') }).tap() },
   menu: { steps: ({ page, t }) => page.getByRole('button', { name: t('day.menu') }).tap() },
+  cleared: {
+    async steps({ page, t }) {
+      await page.getByRole('button', { name: t('day.menu') }).tap();
+      await page.getByRole('button', { name: t('day.clearDay') }).tap();
+    },
+  },
+  'only-last-night': {
+    scenario: 'empty',
+    async steps({ page, app, t }) {
+      await tapRing(page, '23:30');
+      await page.getByRole('switch', { name: t('blockEditor.endsNextDay') }).tap();
+      await page.getByRole('button', { name: t('common.save'), exact: true }).tap();
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+      await app.setNow('2027-01-14T08:00');
+    },
+  },
   'write-failed': {
     async steps({ page, app, t }) {
       await app.failWrites();
@@ -65,6 +81,29 @@ defineScreenshots('block-editor', {
         .getByRole('radio')
         .last()
         .tap();
+    },
+  },
+  'time-picker': {
+    use12h: true,
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page
+        .getByRole('group', { name: t('blockEditor.end') })
+        .getByRole('button')
+        .nth(1)
+        .tap();
+    },
+  },
+  options: {
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page.getByRole('switch', { name: t('blockEditor.saveAsPreset') }).tap();
+    },
+  },
+  'new-category': {
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page.getByRole('button', { name: t('common.addCategory') }).tap();
     },
   },
   'notification-denied': {

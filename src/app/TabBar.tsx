@@ -14,6 +14,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { useToastClearance } from '@/shared/ui/use-toast-clearance';
 
 const ICONS = { Day: DayIcon, Analytics: AnalyticsIcon, Reports: ReportsIcon, Todo: TodoIcon, Memo: MemoIcon };
 const SELECTED_ICONS = { ...ICONS, Reports: SelectedReportsIcon };
@@ -21,6 +22,7 @@ const SELECTED_ICONS = { ...ICONS, Reports: SelectedReportsIcon };
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useToastClearance(TAB_BAR_HEIGHT);
 
   return (
     <View

@@ -19,7 +19,9 @@ export type ArcLabel = Point & {
 export const ARC_LABEL_LINE_HEIGHT = 1.25;
 
 const MIN_LEVEL_LABEL_MINUTES = 135;
-const EDGE_PADDING = 3;
+/** Fractions of the arc, in order of preference. A level label has more room towards the ring's top and bottom. */
+const LEVEL_LABEL_POSITIONS = [0.5, 0.4, 0.6, 0.3, 0.7];
+const EDGE_PADDING = 2.5;
 const HAND_CLEARANCE_MINUTES = 4;
 const MIN_FONT_SIZE = 9;
 
@@ -28,24 +30,26 @@ export function layoutArcLabel(input: ArcLabelInput, ring: Ring, handMinute: num
   const range = handMinute === null ? input : getLargerSide(input, handMinute);
   const thickness = ring.outerRadius - ring.innerRadius;
   const middleRadius = ring.innerRadius + thickness / 2;
-  const middleMinute = (range.startMin + range.endMin) / 2;
-  const center = getPoint(middleMinute, middleRadius);
   const maxFontSize = thickness >= 56 ? 11 : 10;
   const radialWidth = thickness - 2 * EDGE_PADDING;
 
   if (getDuration(range) >= MIN_LEVEL_LABEL_MINUTES) {
-    const width = measureLevelWidth(center, maxFontSize * 2, range, ring);
     const requiredWidth = Math.max(
       estimateTextWidth(input.durationText, maxFontSize - 1),
       Math.min(estimateTextWidth(input.title, maxFontSize), radialWidth * 0.85),
     );
-    if (width >= requiredWidth) {
-      return { ...center, rotation: 0, ...fitTitle(input.title, maxFontSize, width), durationText: input.durationText };
+    for (const position of LEVEL_LABEL_POSITIONS) {
+      const point = getPoint(range.startMin + position * getDuration(range), middleRadius);
+      const width = measureLevelWidth(point, maxFontSize * 2, range, ring);
+      if (width < requiredWidth) continue;
+      return { ...point, rotation: 0, ...fitTitle(input.title, maxFontSize, width), durationText: input.durationText };
     }
   }
 
   const arcLength = getAngle(getDuration(range)) * (ring.innerRadius + thickness / 4);
   if (arcLength < maxFontSize) return null;
+  const middleMinute = (range.startMin + range.endMin) / 2;
+  const center = getPoint(middleMinute, middleRadius);
   const degrees = (middleMinute / MINUTES_PER_DAY) * 360;
   const rotation = degrees < 180 ? degrees - 90 : degrees - 270;
   const label = { ...center, rotation, ...fitTitle(input.title, maxFontSize, radialWidth), durationText: null };

@@ -37,6 +37,11 @@ export function setEnd(draft: BlockDraft, endMin: number): BlockDraft {
   return { ...updateContent(draft, { endMin: Math.max(endMin, minEnd) }), isEndPinned: true };
 }
 
+/** `minute` counts from the day start, 0–1439. One that is not after the start is on the next day. */
+export function setEndTimeOfDay(draft: BlockDraft, minute: number): BlockDraft {
+  return setEnd(draft, minute > draft.content.startMin ? minute : minute + MINUTES_PER_DAY);
+}
+
 export function setDuration(draft: BlockDraft, durationMin: number): BlockDraft {
   return { ...updateContent(draft, { endMin: draft.content.startMin + durationMin }), isEndPinned: false };
 }

@@ -6,7 +6,7 @@ import { sortByStart } from './minute-range';
 import { splitAtDayEnd } from './overnight';
 
 /** An `endMin` above 1440 in `content` is an overnight draft. `replaced` holds the stored blocks being edited. */
-export type BlockChange = { date: string; content: BlockContent; replaced: readonly Block[] };
+export type DatedDraft = { date: string; content: BlockContent; replaced: readonly Block[] };
 
 export type GoalEffect = GoalResult & { resultWithoutDraft: GoalResult };
 
@@ -15,7 +15,7 @@ export type GoalEffect = GoalResult & { resultWithoutDraft: GoalResult };
  * `endBy` uses the date on which the draft ends.
  */
 export function listDraftEffects(
-  { date, content, replaced }: BlockChange,
+  { date, content, replaced }: DatedDraft,
   blocksByDate: BlocksByDate,
   revisions: readonly GoalRevision[],
 ): GoalEffect[] {

@@ -1,6 +1,7 @@
 import { getBlockContent, type Block, type BlockContent, type BlocksByDate } from './block';
 import { addDays } from './calendar-date';
 import { MINUTES_PER_DAY } from './logical-day';
+import type { MinuteRange } from './minute-range';
 
 /** What the user sees as one block: a single stored block, or an overnight pair. */
 export type BlockParts = readonly [Block] | readonly [Block, Block];
@@ -38,6 +39,12 @@ export function getBlockParts(block: Block, blocksByDate: BlocksByDate): BlockPa
 /** Expresses both parts relative to the first one's date, so `endMin` may exceed 1440. */
 export function joinParts([first, second]: readonly [BlockContent, BlockContent?]): BlockContent {
   return { ...getBlockContent(first), endMin: second ? MINUTES_PER_DAY + second.endMin : first.endMin };
+}
+
+/** The range that the user thinks of as the block's: both parts of an overnight pair, whichever `block` is. */
+export function getWholeRange(block: Block, blocksByDate: BlocksByDate): MinuteRange {
+  const { startMin, endMin } = joinParts(getBlockParts(block, blocksByDate));
+  return { startMin, endMin };
 }
 
 /** The inverse of `joinParts`. The first part keeps the notification. */

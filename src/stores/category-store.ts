@@ -25,7 +25,8 @@ export type CategoryRemoval = { kind: 'archived' } | { kind: 'deleted'; undo: Un
 
 export type CategoryState = {
   categories: readonly Category[];
-  addCategory(draft: CategoryDraft): Promise<void>;
+  /** Resolves to the new category's id. */
+  addCategory(draft: CategoryDraft): Promise<string>;
   editCategory(categoryId: string, draft: CategoryDraft): Promise<void>;
   /** `categoryIds` lists the active categories in their new order. */
   reorderCategories(categoryIds: readonly string[]): Promise<void>;
@@ -54,13 +55,16 @@ export async function createCategoryStore({ databaseStore, clockStore }: StoreDe
   const store = createStore<CategoryState>(() => ({
     categories: [],
 
-    addCategory: (draft) =>
-      insertCategory((categories) => ({
+    async addCategory(draft) {
+      const id = createId();
+      await insertCategory((categories) => ({
         ...draft,
-        id: createId(),
+        id,
         archived: false,
         sortOrder: getNextSortOrder(categories),
-      })),
+      }));
+      return id;
+    },
 
     editCategory: (categoryId, { name, colorIndex }) =>
       writeCategories((transaction, categories) => {

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { Database, TableName } from '@/database/schema';
 import { sumRevisions } from './database-store';
@@ -16,7 +17,10 @@ export type DatabaseQuery<Data> = {
 /** Reads again after each write to one of `tables`. The previous data stays until the new data arrives. */
 export function useDatabaseQuery<Data>({ key, tables, read, enabled }: DatabaseQuery<Data>): UseQueryResult<Data> {
   const { databaseStore } = useStores();
-  const revision = useStore(databaseStore, (state) => (enabled === false ? null : sumRevisions(state, tables)));
+  const latestRevision = useStore(databaseStore, (state) => (enabled === false ? null : sumRevisions(state, tables)));
+  // A disabled query keeps its key, so that it reads again on return only if something was written meanwhile.
+  const [revision, setRevision] = useState(latestRevision);
+  if (latestRevision !== null && latestRevision !== revision) setRevision(latestRevision);
 
   return useQuery({
     queryKey: ['database', ...key, revision],

@@ -13,6 +13,11 @@ test('a long block has a level title and duration', () => {
   expect(layoutLabel('13:00-17:00')).toMatchObject({ rotation: 0, title: 'Work', durationText: '4h' });
 });
 
+test('a level label moves along a thin ring to where its duration fits', () => {
+  const sleep = { ...toRange('00:00-06:30'), title: '睡眠', durationText: '6時間30分' };
+  expect(layoutArcLabel(sleep, { innerRadius: 61, outerRadius: 109 }, null)?.durationText).toBe('6時間30分');
+});
+
 test('a 24-hour block has a level label', () => {
   expect(layoutLabel('00:00-24:00')).toMatchObject({ rotation: 0, title: 'Work' });
 });

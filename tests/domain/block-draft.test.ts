@@ -7,6 +7,7 @@ import {
   setDuration,
   setEnd,
   setEndsNextDay,
+  setEndTimeOfDay,
   setStart,
 } from '@/domain/block-draft';
 import { createBlock, toMinutes, toRange } from '../support/block-factory';
@@ -24,6 +25,15 @@ test('moving the start keeps an end that the user has set', () => {
 
 test('the end stays five minutes after the start', () => {
   expect(setEnd(createDraftAt('09:00-10:00'), toMinutes('07:00')).content).toMatchObject(toRange('09:00-09:05'));
+});
+
+test.each([
+  ['23:30', 1410],
+  ['00:00', 1440],
+  ['06:00', 1800],
+  ['22:00', 2760],
+])('after a 22:00 start, an end at %s is minute %i', (time, expectedEnd) => {
+  expect(setEndTimeOfDay(createDraftAt('22:00-23:00'), toMinutes(time)).content.endMin).toBe(expectedEnd);
 });
 
 test('a preset fills everything but the start', () => {

@@ -52,7 +52,7 @@ export const ACTIONS: Record<string, Action> = {
     const block = pickItem(await readAllBlocks(stores), args.index);
     if (!block) return;
     const content = createContent(stores, args);
-    await stores.dayStore.getState().saveBlock({ date: block.date, content, replaced: [block], savesPreset: true });
+    await stores.dayStore.getState().saveBlock({ date: args.date, content, replaced: [block], savesPreset: true });
   },
 
   async moveBlock(stores, { index, startMin, duration }) {
@@ -104,8 +104,9 @@ export const ACTIONS: Record<string, Action> = {
   restoreCategory: (stores, { index }) =>
     stores.categoryStore.getState().restoreCategory(pickCategoryId(stores, index)),
 
-  addCategory: (stores, { index, hour }) =>
-    stores.categoryStore.getState().addCategory({ name: `Category ${index % 4}`, colorIndex: hour }),
+  async addCategory(stores, { index, hour }) {
+    await stores.categoryStore.getState().addCategory({ name: `Category ${index % 4}`, colorIndex: hour });
+  },
 
   createGoal: (stores, { index, hour, duration, date }) =>
     stores.goalStore

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_BLOCKS, type Block, type BlockContent, type BlocksByDate } from '@/domain/block';
 import { addDays } from '@/domain/calendar-date';
@@ -9,8 +9,11 @@ import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
 import { useBlankContent } from '@/shared/block-form/use-blank-content';
 import { DraftGoalEffects } from '@/shared/goals/DraftGoalEffects';
 import { useFormatters } from '@/shared/i18n/use-formatters';
+import { useRunAction } from '@/shared/ui/use-run-action';
 import type { BlockEditorRequest } from '@/stores/sheet-store';
 import { useStores } from '@/stores/stores-context';
+import { DateRows } from './DateRows';
+import { useEditorDate } from './use-editor-date';
 
 function listOccupied(blocksByDate: BlocksByDate, date: string, replaced: readonly Block[]): Block[] {
   const nextDayBlocks = (blocksByDate[addDays(date, 1)] ?? NO_BLOCKS).map((block) =>
@@ -25,13 +28,18 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { dayStore, sheetStore, toastStore } = useStores();
+  const runAction = useRunAction();
   const blankContent = useBlankContent();
   const isNew = request.kind === 'newBlock';
-  const date = isNew ? request.date : request.parts[0].date;
+  const initialDate = isNew ? request.date : request.parts[0].date;
+  const { date, blocksByDate, changeDate } = useEditorDate(initialDate);
   const replaced = isNew ? NO_BLOCKS : request.parts;
   const initialContent: BlockContent = isNew ? { ...request.range, ...blankContent } : joinParts(request.parts);
-  // Read once: a subscription would show the saved block as overlapping its own draft while the sheet closes.
-  const [occupied] = useState(() => listOccupied(dayStore.getState().blocksByDate, date, replaced));
+
+  async function saveBlock(content: BlockContent, savesPreset: boolean): Promise<void> {
+    await dayStore.getState().saveBlock({ date, content, replaced, savesPreset });
+    if (date !== initialDate) runAction(() => dayStore.getState().selectDate(date));
+  }
 
   async function deleteBlock(): Promise<void> {
     const undo = await dayStore.getState().deleteBlocks(replaced);
@@ -41,10 +49,14 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
   return (
     <BlockFormSheet
       initialContent={initialContent}
-      occupied={occupied}
+      occupied={listOccupied(blocksByDate, date, replaced)}
       contextLabel={formatDate(date)}
-      renderNote={(content) => <DraftGoalEffects date={date} content={content} replaced={replaced} />}
-      onSave={(content, savesPreset) => dayStore.getState().saveBlock({ date, content, replaced, savesPreset })}
+      renderNote={(content) => (
+        <DraftGoalEffects date={date} content={content} replaced={replaced} blocksByDate={blocksByDate} />
+      )}
+      extraRows={<DateRows date={date} onChangeDate={changeDate} />}
+      hasExtraChanges={date !== initialDate}
+      onSave={saveBlock}
       onDelete={isNew ? undefined : deleteBlock}
       onClose={sheetStore.getState().closeSheet}
     />

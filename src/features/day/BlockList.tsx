@@ -2,24 +2,23 @@ import { Fragment, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Block } from '@/domain/block';
+import { NO_BLOCKS, type Block, type BlocksByDate } from '@/domain/block';
 import { containsMinute, listGaps, sortByStart, type MinuteRange } from '@/domain/minute-range';
-import { findNextPart, findPreviousPart } from '@/domain/overnight';
+import { findNextPart, findPreviousPart, getWholeRange } from '@/domain/overnight';
 import { BlockRow, GapRow } from '@/shared/block-form/BlockRows';
 import { TemplateShortcuts } from '@/shared/templates/TemplateShortcuts';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
+import { Chip } from '@/shared/ui/Chip';
 import { Divider } from '@/shared/ui/Divider';
 import { Text } from '@/shared/ui/Text';
-import { useLoadedBlocks } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 import { useBlockEditor } from './use-block-editor';
 
 /** The day's blocks and gaps. Today's list starts at the current one, and those already past follow. */
-export function BlockList({ date }: { date: string }): ReactElement {
+export function BlockList({ date, blocksByDate }: { date: string; blocksByDate: BlocksByDate }): ReactElement {
   const { t } = useTranslation();
-  const { clockStore, dayStore } = useStores();
-  const blocks = useLoadedBlocks(date);
-  const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
+  const { clockStore, sheetStore } = useStores();
+  const blocks = blocksByDate[date] ?? NO_BLOCKS;
   const { editBlock, addBlockInGap } = useBlockEditor(date);
   const items = useMemo(() => sortByStart<Block | MinuteRange>([...blocks, ...listGaps(blocks)]), [blocks]);
   const currentItem = useStore(clockStore, ({ today, minute }) =>
@@ -31,44 +30,64 @@ export function BlockList({ date }: { date: string }): ReactElement {
     return findNextPart(block, blocksByDate) && t('day.intoNextDay');
   }
 
+  function renderBlock(block: Block): ReactElement {
+    const note = getOvernightNote(block);
+    return (
+      <BlockRow
+        block={block}
+        badge={block === currentItem ? t('day.now') : undefined}
+        note={note}
+        range={note ? getWholeRange(block, blocksByDate) : undefined}
+        onPress={editBlock}
+      />
+    );
+  }
+
+  /** Keyed by position, so that another date reuses the rows. */
   function renderItem(item: Block | MinuteRange): ReactElement {
     return (
-      <Fragment key={item.startMin}>
+      <Fragment key={items.indexOf(item)}>
         <Divider />
-        {'id' in item ? (
-          <BlockRow
-            block={item}
-            badge={item === currentItem ? t('day.now') : undefined}
-            note={getOvernightNote(item)}
-            onPress={editBlock}
-          />
-        ) : (
-          <GapRow gap={item} onPress={addBlockInGap} />
-        )}
+        {'id' in item ? renderBlock(item) : <GapRow gap={item} onPress={addBlockInGap} />}
       </Fragment>
     );
   }
 
   if (blocks.length === 0) return <EmptyDay date={date} />;
   const firstIndex = currentItem ? items.indexOf(currentItem) : 0;
+  const hasOnlyLastNight = blocks.every((block) => findPreviousPart(block, blocksByDate));
 
   return (
     <View testID="block-list">
-      {items.slice(firstIndex).map(renderItem)}
-      {firstIndex > 0 && (
-        <>
-          <Divider />
-          <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
-            {t('day.earlier')}
-          </Text>
-        </>
+      {hasOnlyLastNight && (
+        <Chip
+          label={t('day.applyTemplate')}
+          onPress={() => sheetStore.getState().openSheet({ kind: 'applyTemplate', date })}
+          style={styles.templateChip}
+        />
       )}
-      {items.slice(0, firstIndex).map(renderItem)}
+      {[
+        ...items.slice(firstIndex).map(renderItem),
+        firstIndex > 0 && <EarlierHeading key="earlier" />,
+        ...items.slice(0, firstIndex).map(renderItem),
+      ]}
       <Divider />
       <Text variant="caption" color="textSecondary" style={styles.hint}>
         {t('day.dragHint')}
       </Text>
     </View>
+  );
+}
+
+function EarlierHeading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Divider />
+      <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
+        {t('day.earlier')}
+      </Text>
+    </>
   );
 }
 
@@ -92,6 +111,7 @@ function EmptyDay({ date }: { date: string }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+  templateChip: { alignSelf: 'flex-start', marginLeft: SCREEN_MARGIN, marginBottom: SPACING.sm },
   hint: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
   empty: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { MonthPickerSheet } from '@/shared/donut-chart/MonthPickerSheet';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
@@ -14,7 +15,6 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useToday } from '@/stores/hooks';
 import { DayMenuSheet } from './DayMenuSheet';
-import { MonthPickerSheet } from './MonthPickerSheet';
 import { useSelectDate } from './use-select-date';
 
 /** The screen width, at normal text size, from which the date fits beside the buttons in the title font. */

@@ -23,18 +23,24 @@ type DayDonutProps = { date: string; dimensions: DonutDimensions; isSelected: bo
 
 export const DayDonut = memo(function DayDonut({ date, dimensions, isSelected }: DayDonutProps) {
   const blocks = useLoadedBlocks(date);
-  const isToday = useToday() === date;
+  const today = useToday();
+  const isToday = date === today;
   const { gesture, adjustment } = useDonutGestures({ date, dimensions, isEnabled: isSelected });
   const adjustedId = adjustment?.block.id;
   const restingBlocks = useMemo(() => blocks.filter(({ id }) => id !== adjustedId), [blocks, adjustedId]);
   const gapArcs = useGapArcs(restingBlocks);
   const blockArcs = useBlockArcs(restingBlocks);
-  const restingCenter = isToday ? <TodayCenter /> : <DateCenter blocks={blocks} />;
+  const restingCenter = isToday ? <TodayCenter /> : <DateCenter blocks={blocks} isFuture={date > today} />;
 
   return (
     <GestureDetector gesture={gesture}>
       <View testID={isSelected ? 'day-donut' : undefined} collapsable={false}>
-        <DonutChart {...dimensions} center={adjustment ? <DragCenter block={adjustment.block} /> : restingCenter}>
+        <DonutChart
+          {...dimensions}
+          center={
+            adjustment ? <DragCenter title={adjustment.block.title} range={adjustment.wholeRange} /> : restingCenter
+          }
+        >
           <HourMarkLayer />
           <ArcLayer arcs={gapArcs} />
           <HourGridLayer ranges={gapArcs} />

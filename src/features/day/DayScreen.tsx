@@ -1,15 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { DayNotes } from '@/shared/notes/DayNotes';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/shared/ui/FloatingAddButton';
 import { Screen } from '@/shared/ui/Screen';
+import { useToday } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
-import { BlockList } from './BlockList';
 import { DayAppBar } from './DayAppBar';
+import { DayDetails } from './DayDetails';
 import { DaySummary } from './DaySummary';
 import { DonutPager } from './DonutPager';
 import { useBlockEditor } from './use-block-editor';
@@ -23,6 +23,9 @@ export function DayScreen(): ReactElement {
   const { addBlock } = useBlockEditor(date);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  // A new day opens on its donut, wherever the night before was left.
+  const today = useToday();
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [today]);
 
   return (
     <Screen>
@@ -33,8 +36,7 @@ export function DayScreen(): ReactElement {
           <View style={styles.content}>
             <DonutPager date={date} pageIndex={pageIndex} position={position} />
             <DaySummary date={date} />
-            <BlockList date={date} />
-            <DayNotes date={date} />
+            <DayDetails date={date} />
           </View>
         </GestureDetector>
       </ScrollView>

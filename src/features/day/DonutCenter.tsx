@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Block } from '@/domain/block';
 import { getCurrentActivity } from '@/domain/current-activity';
-import { getDuration, sumDurations } from '@/domain/minute-range';
+import { getDuration, sumDurations, type MinuteRange } from '@/domain/minute-range';
 import { estimateTextWidth } from '@/domain/text-width';
 import { useRing } from '@/shared/donut-chart/DonutChart';
 import { useFormatters } from '@/shared/i18n/use-formatters';
@@ -46,7 +46,7 @@ export function TodayCenter(): ReactElement {
   return <CenterText overline={dayPeriod} figure={digits} {...describeActivity()} />;
 }
 
-export function DateCenter({ blocks }: { blocks: readonly Block[] }): ReactElement {
+export function DateCenter({ blocks, isFuture }: { blocks: readonly Block[]; isFuture: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   if (blocks.length === 0) return <CenterText title={t('day.nothingPlanned')} caption={t('day.tapToAdd')} />;
@@ -54,17 +54,15 @@ export function DateCenter({ blocks }: { blocks: readonly Block[] }): ReactEleme
   return (
     <CenterText
       figure={formatDuration(sumDurations(blocks))}
-      title={t('day.recorded')}
+      title={t(isFuture ? 'day.planned' : 'day.recorded')}
       caption={t('day.blockCount', { count: blocks.length })}
     />
   );
 }
 
-export function DragCenter({ block }: { block: Block }): ReactElement {
+export function DragCenter({ title, range }: { title: string; range: MinuteRange }): ReactElement {
   const { formatDuration, formatTimeRange } = useFormatters();
-  return (
-    <CenterText figure={formatDuration(getDuration(block))} title={block.title} caption={formatTimeRange(block)} />
-  );
+  return <CenterText figure={formatDuration(getDuration(range))} title={title} caption={formatTimeRange(range)} />;
 }
 
 type CenterTextProps = { overline?: string | null; figure?: string; title: string; caption: string };

@@ -4,7 +4,6 @@ import { DEFAULT_START_CLOCK_MINUTE, getHourInGap, suggestRange, suggestRangeInG
 import { toLogicalMinute } from '@/domain/logical-day';
 import { containsMinute, listGaps, type MinuteRange } from '@/domain/minute-range';
 import { getBlockParts } from '@/domain/overnight';
-import type { BlockEditorRequest } from '@/stores/sheet-store';
 import { useStores } from '@/stores/stores-context';
 
 export type BlockEditor = {
@@ -17,22 +16,19 @@ export type BlockEditor = {
 
 /** The ways in which Day opens the block editor for `date`. */
 export function useBlockEditor(date: string): BlockEditor {
-  const { dayStore, clockStore, sheetStore, toastStore } = useStores();
+  const { dayStore, clockStore, sheetStore } = useStores();
 
   return useMemo(() => {
-    function openEditor(request: BlockEditorRequest): void {
-      // An earlier Undo would overwrite what the user is about to save.
-      toastStore.getState().dismissToast();
-      sheetStore.getState().openSheet(request);
-    }
+    const { openSheet } = sheetStore.getState();
+
     function getPreferredMinute(): number {
       const { today, minute, dayStartHour } = clockStore.getState();
       return date === today ? minute : toLogicalMinute(DEFAULT_START_CLOCK_MINUTE, dayStartHour);
     }
     const getBlocks = (): readonly Block[] => dayStore.getState().blocksByDate[date] ?? NO_BLOCKS;
-    const addBlockInRange = (range: MinuteRange): void => openEditor({ kind: 'newBlock', date, range });
+    const addBlockInRange = (range: MinuteRange): void => openSheet({ kind: 'newBlock', date, range });
     const editBlock = (block: Block): void =>
-      openEditor({ kind: 'editBlock', parts: getBlockParts(block, dayStore.getState().blocksByDate) });
+      openSheet({ kind: 'editBlock', parts: getBlockParts(block, dayStore.getState().blocksByDate) });
 
     return {
       editBlock,
@@ -45,5 +41,5 @@ export function useBlockEditor(date: string): BlockEditor {
         if (gap) addBlockInRange(getHourInGap(gap, minute));
       },
     };
-  }, [date, dayStore, clockStore, sheetStore, toastStore]);
+  }, [date, dayStore, clockStore, sheetStore]);
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useCompetingGestures, type ComposedGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import type { Block } from '@/domain/block';
+import type { Block, BlocksByDate } from '@/domain/block';
 import { listDragTargets, type DragTarget } from '@/domain/block-drag';
 import type { MinuteRange } from '@/domain/minute-range';
+import { getWholeRange } from '@/domain/overnight';
 import { getRing, type DonutDimensions } from '@/shared/donut-chart/DonutChart';
 import { useRingTap } from '@/shared/donut-chart/use-ring-tap';
 import { useFormatters } from '@/shared/i18n/use-formatters';
@@ -19,9 +20,14 @@ import { useDragGestures } from './use-drag-gestures';
 export type Adjustment = {
   /** The block at the range that it has been dragged to. */
   block: Block;
+  /** The range of `block`, with the other part of an overnight pair. */
+  wholeRange: MinuteRange;
   target: DragTarget;
   liveRange: SharedValue<MinuteRange>;
 };
+
+/** A page that is out of view takes no touches, so it need not re-render when another date changes. */
+const NO_DATES: BlocksByDate = {};
 
 type Options = { date: string; dimensions: DonutDimensions; isEnabled: boolean };
 
@@ -35,7 +41,7 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
   const runAction = useRunAction();
   const { openAtMinute } = useBlockEditor(date);
   const blocks = useLoadedBlocks(date);
-  const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
+  const blocksByDate = useStore(dayStore, (state) => (isEnabled ? state.blocksByDate : NO_DATES));
   const targets = useMemo(() => listDragTargets(blocks, blocksByDate), [blocks, blocksByDate]);
 
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -48,7 +54,10 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
     const block = blocks.find(({ id }) => id === blockId);
     if (!block || (block.startMin === range.startMin && block.endMin === range.endMin)) return;
     const undo = await dayStore.getState().moveBlock(block, range);
-    const message = t('day.moved', { title: block.title, range: formatTimeRange(range) });
+    const message = t('day.moved', {
+      title: block.title,
+      range: formatTimeRange(getWholeRange({ ...block, ...range }, blocksByDate)),
+    });
     toastStore.getState().showToast({ message, undo });
   }
 
@@ -75,11 +84,10 @@ export function useDonutGestures({ date, dimensions, isEnabled }: Options): {
     else if (minute !== null) openAtMinute(minute);
   });
 
-  return {
-    gesture: useCompetingGestures(handleDrag, longPressDrag, tap),
-    adjustment:
-      selectedBlock && selectedTarget
-        ? { block: { ...selectedBlock, ...draggedRange }, target: selectedTarget, liveRange }
-        : null,
-  };
+  const gesture = useCompetingGestures(handleDrag, longPressDrag, tap);
+  if (!selectedBlock || !selectedTarget) return { gesture, adjustment: null };
+
+  const block = { ...selectedBlock, ...draggedRange };
+  const wholeRange = getWholeRange(block, blocksByDate);
+  return { gesture, adjustment: { block, wholeRange, target: selectedTarget, liveRange } };
 }

@@ -23,7 +23,6 @@ export function AiConsentSheet({ onAgree, onClose }: AiConsentSheetProps): React
   const providerQuery = useQuery({
     queryKey: ['aiProviderName'],
     queryFn: useStores().aiStore.getState().getProviderName,
-    networkMode: 'always',
     gcTime: 0,
     retry: false,
   });

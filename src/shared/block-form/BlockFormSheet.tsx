@@ -34,6 +34,10 @@ type BlockFormSheetProps = {
   /** Names the date or the template that the block belongs to. */
   contextLabel: string;
   renderNote?: (content: BlockContent) => ReactNode;
+  /** Shown among the form's own options. */
+  extraRows?: ReactNode;
+  /** Whether `extraRows` hold unsaved changes. */
+  hasExtraChanges?: boolean;
   /** `content.endMin` exceeds 1440 for an overnight block, and `content.title` is as typed. */
   onSave: (content: BlockContent, savesPreset: boolean) => Promise<void>;
   /** Given for an existing block only. */
@@ -47,6 +51,8 @@ export function BlockFormSheet({
   occupied,
   contextLabel,
   renderNote,
+  extraRows,
+  hasExtraChanges,
   onSave,
   onDelete,
   onClose,
@@ -91,7 +97,7 @@ export function BlockFormSheet({
     <Sheet
       title={t(onDelete ? 'blockEditor.editTitle' : 'blockEditor.newTitle')}
       onClose={onClose}
-      hasUnsavedChanges={JSON.stringify(content) !== JSON.stringify(initialDraft.content)}
+      hasUnsavedChanges={hasExtraChanges || JSON.stringify(content) !== JSON.stringify(initialDraft.content)}
       headerTrailing={
         onDelete && <IconButton icon={DeleteIcon} color="danger" label={t('common.delete')} onPress={deletion.submit} />
       }
@@ -134,7 +140,9 @@ export function BlockFormSheet({
         savesPreset={savesPreset}
         onChangeDraft={changeDraft}
         onChangeSavesPreset={setSavesPreset}
-      />
+      >
+        {extraRows}
+      </OptionRows>
     </Sheet>
   );
 }

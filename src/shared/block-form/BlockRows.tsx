@@ -1,10 +1,10 @@
 import AddIcon from '@material-symbols/svg-400/rounded/add.svg';
 import NotificationIcon from '@material-symbols/svg-400/rounded/notifications.svg';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
-import type { MinuteRange } from '@/domain/minute-range';
+import { getDuration, type MinuteRange } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
@@ -14,18 +14,29 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { getNotifyOffsetLabel } from './notify-offset-label';
 
-type BlockRowProps<Content> = { block: Content; badge?: string; note?: string; onPress: (block: Content) => void };
+type BlockRowProps<Content> = {
+  block: Content;
+  badge?: string;
+  note?: string;
+  /** Shown in place of the block's own range, for one part of an overnight pair. */
+  range?: MinuteRange;
+  onPress: (block: Content) => void;
+};
 
-export function BlockRow<Content extends BlockContent>({
+function UnmemoizedBlockRow<Content extends BlockContent>({
   block,
   badge,
   note,
+  range = block,
   onPress,
 }: BlockRowProps<Content>): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
   const { getCategoryColor, getCategoryName } = useCategoryLookup();
-  const details = [formatTimeRange(block), getCategoryName(block.categoryId), note].filter(Boolean).join(' · ');
+  const categoryName = getCategoryName(block.categoryId);
+  const details = [formatTimeRange(range), categoryName !== block.title && categoryName, note]
+    .filter(Boolean)
+    .join(' · ');
   const notificationText =
     block.notifyOffset === null
       ? undefined
@@ -50,15 +61,18 @@ export function BlockRow<Content extends BlockContent>({
   );
 }
 
+// `memo` drops the type parameter.
+export const BlockRow = memo(UnmemoizedBlockRow) as typeof UnmemoizedBlockRow;
+
 export function GapRow({ gap, onPress }: { gap: MinuteRange; onPress: (gap: MinuteRange) => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeRange } = useFormatters();
+  const { formatDuration, formatTimeRange } = useFormatters();
 
   return (
     <Touchable accessibilityHint={t('day.addBlock')} onPress={() => onPress(gap)} style={styles.row}>
       <Icon source={AddIcon} size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary" isTabular style={styles.texts}>
-        {formatTimeRange(gap)} · {t('common.unrecorded')}
+        {formatTimeRange(gap)} · {t('common.unrecorded')} {formatDuration(getDuration(gap))}
       </Text>
     </Touchable>
   );

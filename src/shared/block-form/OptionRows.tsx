@@ -1,6 +1,6 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { NotifyOffset } from '@/domain/block';
 import { setEndsNextDay, updateContent, type DraftUpdate } from '@/domain/block-draft';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/tokens';
@@ -8,13 +8,15 @@ import { Divider } from '@/shared/ui/Divider';
 import { SwitchRow } from '@/shared/ui/SwitchRow';
 import { NotifyOffsetRow } from './NotifyOffsetRow';
 
-type OptionRowsProps = {
+export const OPTION_ROW_STYLE = { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 };
+
+type OptionRowsProps = PropsWithChildren<{
   endsNextDay: boolean;
   notifyOffset: NotifyOffset | null;
   savesPreset: boolean;
   onChangeDraft: (update: DraftUpdate) => void;
   onChangeSavesPreset: (savesPreset: boolean) => void;
-};
+}>;
 
 export const OptionRows = memo(function OptionRows({
   endsNextDay,
@@ -22,6 +24,7 @@ export const OptionRows = memo(function OptionRows({
   savesPreset,
   onChangeDraft,
   onChangeSavesPreset,
+  children,
 }: OptionRowsProps) {
   const { t } = useTranslation();
   return (
@@ -30,25 +33,22 @@ export const OptionRows = memo(function OptionRows({
         title={t('blockEditor.endsNextDay')}
         isOn={endsNextDay}
         onChange={(isOn) => onChangeDraft((draft) => setEndsNextDay(draft, isOn))}
-        style={styles.row}
+        style={OPTION_ROW_STYLE}
       />
       <Divider />
       <NotifyOffsetRow
         value={notifyOffset}
         onChange={(offset) => onChangeDraft((draft) => updateContent(draft, { notifyOffset: offset }))}
-        style={styles.row}
+        style={OPTION_ROW_STYLE}
       />
+      {children}
       <Divider />
       <SwitchRow
         title={t('blockEditor.saveAsPreset')}
         isOn={savesPreset}
         onChange={onChangeSavesPreset}
-        style={styles.row}
+        style={OPTION_ROW_STYLE}
       />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { Preset } from '@/domain/preset';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
-import { SCREEN_MARGIN } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
+import { ChipScrollView } from '@/shared/ui/ChipScrollView';
 import { useCategories } from '@/stores/hooks';
 import { useStores } from '@/stores/stores-context';
 
@@ -20,13 +20,7 @@ export const PresetChips = memo(function PresetChips({ onSelect }: { onSelect: (
   if (presets.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScrollView>
       {presets.map((preset) => (
         <Chip
           key={preset.id}
@@ -36,12 +30,10 @@ export const PresetChips = memo(function PresetChips({ onSelect }: { onSelect: (
           style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -SCREEN_MARGIN },
-  chips: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
   chip: { maxWidth: 240 },
 });

@@ -7,17 +7,20 @@ import {
   MAX_END_MINUTE,
   setDuration,
   setEnd,
+  setEndTimeOfDay,
   setStart,
   type BlockDraft,
   type DraftUpdate,
 } from '@/domain/block-draft';
-import { MINUTES_PER_DAY } from '@/domain/logical-day';
+import { MINUTES_PER_DAY, toClockMinute, toLogicalMinute } from '@/domain/logical-day';
 import { getDuration, STEP_MINUTES } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { MinuteSlider } from '@/shared/ui/MinuteSlider';
 import { Text } from '@/shared/ui/Text';
+import type { TimeSelection } from '@/shared/ui/TimePickerSheet';
+import { useDayStartHour } from '@/stores/hooks';
 import { DayStrip } from './DayStrip';
 import { DurationChips } from './DurationChips';
 
@@ -30,6 +33,7 @@ type TimeFieldsProps = {
 export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatEndTime, formatDuration } = useFormatters();
+  const dayStartHour = useDayStartHour();
   const { content } = draft;
   const color = useCategoryLookup().getCategoryColor(content.categoryId);
   const [endTrackMin, endTrackMax] = isOvernight(draft) ? [MINUTES_PER_DAY, MAX_END_MINUTE] : [0, MINUTES_PER_DAY];
@@ -37,6 +41,13 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
     (duration: number) => onChange((current) => setDuration(current, duration)),
     [onChange],
   );
+
+  function createTimeSelection(minute: number, setTime: typeof setStart): TimeSelection {
+    return {
+      clockMinute: toClockMinute(minute, dayStartHour),
+      onSelect: (clockMinute) => onChange((current) => setTime(current, toLogicalMinute(clockMinute, dayStartHour))),
+    };
+  }
 
   return (
     <View style={styles.fields}>
@@ -56,6 +67,7 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
         min={0}
         max={MINUTES_PER_DAY - STEP_MINUTES}
         color={color}
+        timeSelection={createTimeSelection(content.startMin, setStart)}
         onChange={(startMin) => onChange((current) => setStart(current, startMin))}
       />
       <MinuteSlider
@@ -66,6 +78,7 @@ export function TimeFields({ draft, occupied, onChange }: TimeFieldsProps): Reac
         max={endTrackMax}
         lowerLimit={Math.max(content.startMin, endTrackMin) + STEP_MINUTES}
         color={color}
+        timeSelection={createTimeSelection(content.endMin, setEndTimeOfDay)}
         onChange={(endMin) => onChange((current) => setEnd(current, endMin))}
       />
       <DurationChips value={getDuration(content)} onChange={changeDuration} />

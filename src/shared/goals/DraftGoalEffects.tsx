@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import type { BlocksByDate } from '@/domain/block';
 import { isTimeOfDayType } from '@/domain/goal';
 import {
   isExceededByOtherBlocks,
   listDraftEffects,
   selectMainEffects,
-  type BlockChange,
+  type DatedDraft,
   type GoalEffect,
 } from '@/domain/goal-effects';
 import { getTargetDistance, isTargetExceeded } from '@/domain/goal-evaluation';
@@ -57,11 +58,11 @@ function EffectLine({ effect }: { effect: GoalEffect }): ReactElement {
   );
 }
 
+type DraftGoalEffectsProps = DatedDraft & { blocksByDate: BlocksByDate };
+
 /** The number of lines depends on the goals and not on the draft's times, so a moving slider keeps the height. */
-export function DraftGoalEffects(draft: BlockChange): ReactElement | null {
-  const { dayStore, goalStore } = useStores();
-  const blocksByDate = useStore(dayStore, (state) => state.blocksByDate);
-  const revisions = useStore(goalStore, (state) => state.revisions);
+export function DraftGoalEffects({ blocksByDate, ...draft }: DraftGoalEffectsProps): ReactElement | null {
+  const revisions = useStore(useStores().goalStore, (state) => state.revisions);
   const effects = selectMainEffects(listDraftEffects(draft, blocksByDate, revisions), MAX_LINE_COUNT);
   if (effects.length === 0) return null;
 

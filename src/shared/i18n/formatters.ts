@@ -6,6 +6,9 @@ import { DATE_TIME_PATTERNS, type DateParts } from './date-time-patterns';
 
 export type FormatOptions = { language: Language; use12h: boolean; dayStartHour: number };
 
+/** The digits and the AM/PM marker separately; the marker is null in the 24-hour format. */
+export type TimeParts = { digits: string; dayPeriod: string | null };
+
 export type Formatters = {
   /** From minutes since midnight: "09:05", "9:05 AM", "午前9:05". */
   formatClockTime(clockMinute: number): string;
@@ -14,8 +17,7 @@ export type Formatters = {
   /** Like `formatTime`, but midnight is "24:00" in the 24-hour format. */
   formatEndTime(minute: number): string;
   formatTimeRange(range: MinuteRange): string;
-  /** The digits and the AM/PM marker separately; the marker is null in the 24-hour format. */
-  formatTimeParts(minute: number): { digits: string; dayPeriod: string | null };
+  formatTimeParts(minute: number): TimeParts;
   /** An axis label, from minutes since the day start: "15", "3pm", "午後3". */
   formatHour(minute: number): string;
   /** "2h 15m", "2時間15分". */
@@ -55,7 +57,7 @@ function getDateParts(date: string): DateParts {
 export function createFormatters({ language, use12h, dayStartHour }: FormatOptions): Formatters {
   const patterns = DATE_TIME_PATTERNS[language];
 
-  function getClockParts(clockMinute: number): { hour: number; digits: string; dayPeriod: string | null } {
+  function getClockParts(clockMinute: number): TimeParts & { hour: number } {
     const hour = Math.floor(clockMinute / MINUTES_PER_HOUR);
     const minuteDigits = padTwoDigits(clockMinute % MINUTES_PER_HOUR);
     if (!use12h) return { hour, digits: `${padTwoDigits(hour)}:${minuteDigits}`, dayPeriod: null };

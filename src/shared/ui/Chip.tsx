@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const MARKER_WIDTH = 10;
 
-type ChipProps = {
+export type ChipProps = {
   label: string;
   onPress: () => void;
   /** `radio` and `checkbox` chips announce `isSelected`. */

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
 import { IconButton } from './IconButton';
+import { useToastClearance } from './use-toast-clearance';
 
 const BUTTON_SIZE = 56;
 
@@ -12,6 +13,7 @@ export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
 export function FloatingAddButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const { colors } = useTheme();
+  useToastClearance(BUTTON_SIZE + SPACING.lg);
   return (
     <IconButton
       icon={AddIcon}

@@ -8,8 +8,11 @@ import { clamp } from '@/domain/math';
 import { STEP_MINUTES } from '@/domain/minute-range';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useTheme } from '@/shared/theme/use-theme';
+import type { Action } from './Banner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { TimePickerSheet, type TimeSelection } from './TimePickerSheet';
+import { Touchable } from './Touchable';
 
 type MinuteSliderProps = {
   label: string;
@@ -21,6 +24,8 @@ type MinuteSliderProps = {
   lowerLimit?: number;
   step?: number;
   color?: string;
+  /** For a time of day: makes the value a button that opens the time picker. */
+  timeSelection?: TimeSelection;
   onChange: (value: number) => void;
 };
 
@@ -41,14 +46,18 @@ export function MinuteSlider({
   lowerLimit = min,
   step = STEP_MINUTES,
   color,
+  timeSelection,
   onChange,
 }: MinuteSliderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // The native slider moves only when its `value` changes, so returning the thumb to `lowerLimit` takes a remount.
   const [resetCount, setResetCount] = useState(0);
-  // The value's box never narrows: resizing the track under the finger would make the value oscillate.
-  const [valueWidth, setValueWidth] = useState(MIN_VALUE_WIDTH);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pickerAction = {
+    label: t('common.chooseTime', { label, time: valueText }),
+    onPress: () => setIsPickerOpen(true),
+  };
   const getValueAt = (position: number): number => min + ((max - min) * position) / MAX_POSITION;
   const changeValue = (nextValue: number): void =>
     onChange(clamp(Math.round(nextValue / step) * step, lowerLimit, max));
@@ -82,31 +91,50 @@ export function MinuteSlider({
         <IconButton
           icon={RemoveIcon}
           size={18}
-          label={t('common.decrease', { label })}
+          label={t('common.decrease', { label, step })}
           valueText={valueText}
           isDisabled={value <= lowerLimit}
           onPress={() => changeValue(value - step)}
         />
-        <Text
-          variant="bodyStrong"
-          align="center"
-          isTabular
-          isCompact
-          onLayout={({ nativeEvent }) => setValueWidth(Math.max(valueWidth, Math.floor(nativeEvent.layout.width)))}
-          style={[styles.value, { minWidth: valueWidth }]}
-        >
-          {valueText}
-        </Text>
+        <ValueBox text={valueText} action={timeSelection && pickerAction} />
         <IconButton
           icon={AddIcon}
           size={18}
-          label={t('common.increase', { label })}
+          label={t('common.increase', { label, step })}
           valueText={valueText}
           isDisabled={value >= max}
           onPress={() => changeValue(value + step)}
         />
       </View>
+      {timeSelection && isPickerOpen && (
+        <TimePickerSheet title={label} {...timeSelection} onClose={() => setIsPickerOpen(false)} />
+      )}
     </View>
+  );
+}
+
+/** It never narrows: resizing the track under the finger would make the value oscillate. */
+function ValueBox({ text, action }: { text: string; action?: Action }): ReactElement {
+  const [minWidth, setMinWidth] = useState(MIN_VALUE_WIDTH);
+  const content = (
+    <Text
+      variant="bodyStrong"
+      color={action ? 'accent' : 'text'}
+      align="center"
+      isTabular
+      isCompact
+      onLayout={({ nativeEvent }) => setMinWidth(Math.max(minWidth, Math.floor(nativeEvent.layout.width)))}
+      style={{ minWidth }}
+    >
+      {text}
+    </Text>
+  );
+
+  if (!action) return <View style={styles.value}>{content}</View>;
+  return (
+    <Touchable aria-label={action.label} onPress={action.onPress} style={styles.value}>
+      {content}
+    </Touchable>
   );
 }
 
@@ -115,5 +143,6 @@ const styles = StyleSheet.create({
   label: { minWidth: 32 },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
-  value: { marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
+  // Reaches under the two buttons, which keep their whole touch targets.
+  value: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginHorizontal: -SPACING.sm, zIndex: -1 },
 });

@@ -34,9 +34,9 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
           {overlays.map((overlay) => (
             <OverlayModal key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
           ))}
+          <ToastHost isOverSheet={topOverlay !== undefined} />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost isOverSheet={topOverlay !== undefined} />
     </OverlayContext>
   );
 }

@@ -2,6 +2,7 @@ import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '@/shared/theme/tokens';
+import { useStores } from '@/stores/stores-context';
 import { AppBar } from './AppBar';
 import { useOverlayStore } from './overlay-store';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -35,6 +36,7 @@ export function Sheet({
   const { t } = useTranslation();
   const id = useId();
   const overlayStore = useOverlayStore();
+  const { toastStore } = useStores();
   const confirmDiscard = useConfirmDiscard();
 
   async function closeIfConfirmed(): Promise<void> {
@@ -63,11 +65,13 @@ export function Sheet({
   useLayoutEffect(() => overlayStore.getState().showOverlay({ id, content, onRequestClose, hasUnsavedChanges }));
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast would cover the header, and its Undo could overwrite what the user is about to save.
+    toastStore.getState().dismissToast();
     return () => {
       Keyboard.dismiss();
       overlayStore.getState().hideOverlay(id);
     };
-  }, [overlayStore, id]);
+  }, [overlayStore, toastStore, id]);
 
   return null;
 }

@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { DARK_COLORS, FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/shared/theme/tokens';
+import { DARK_COLORS, FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
 import { useStores } from '@/stores/stores-context';
-import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
+import { useOverlayStore } from './overlay-store';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useRunAction } from './use-run-action';
 
 const MESSAGE_DURATION_MS = 3500;
 const ERROR_OR_UNDO_DURATION_MS = 8000;
-const BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE - SPACING.sm;
 const TOAST_BACKGROUND = '#34373d';
 
-/** Sits above the tab bar and the add button. Over a sheet it moves to the top, clear of its buttons and the keyboard. */
+/** Sits above the keyboard, the tab bar and the add button. Over a sheet it moves to the top, clear of its buttons. */
 export function ToastHost({ isOverSheet }: { isOverSheet: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const runAction = useRunAction();
   const { toast, dismissToast } = useStore(useStores().toastStore);
+  const clearance = useStore(useOverlayStore(), (state) => state.toastClearance);
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +40,7 @@ export function ToastHost({ isOverSheet }: { isOverSheet: boolean }): ReactEleme
       role="status"
       style={[
         styles.toast,
-        isOverSheet ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_CLEARANCE },
+        isOverSheet ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + clearance + SPACING.sm },
       ]}
     >
       <Touchable accessibilityHint={t('common.close')} onPress={dismissToast} style={styles.message}>

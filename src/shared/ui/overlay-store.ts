@@ -13,6 +13,9 @@ export type Overlay = {
 export type OverlayState = {
   /** Bottom to top. */
   overlays: readonly Overlay[];
+  /** The height of the controls at the bottom of the screen in view. */
+  toastClearance: number;
+  addToastClearance(height: number): void;
   /** Adds the overlay on top, or updates the one with the same `id` in place. */
   showOverlay(overlay: Omit<Overlay, 'isVisible'>): void;
   hideOverlay(id: string): void;
@@ -24,6 +27,8 @@ export type OverlayState = {
 export function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>((set, get) => ({
     overlays: [],
+    toastClearance: 0,
+    addToastClearance: (height) => set(({ toastClearance }) => ({ toastClearance: toastClearance + height })),
     showOverlay: (overlay) =>
       set(({ overlays }) => {
         const shown = { ...overlay, isVisible: true };

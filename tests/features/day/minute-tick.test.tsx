@@ -35,9 +35,9 @@ test('a tick redraws no arc', async () => {
   expect(createArcPath).not.toHaveBeenCalled();
 });
 
-test('a tick re-renders no list row', async () => {
+test('a tick does not re-render the list', async () => {
   const { tick } = await renderDay();
-  const BlockRow = jest.spyOn(blockRows, 'BlockRow');
+  const GapRow = jest.spyOn(blockRows, 'GapRow');
   tick();
-  expect(BlockRow).not.toHaveBeenCalled();
+  expect(GapRow).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DonutCalendar } from '@/shared/donut-chart/DonutCalendar';
 import { Sheet } from '@/shared/ui/Sheet';
+import { DonutCalendar } from './DonutCalendar';
 
 type MonthPickerSheetProps = { date: string; onSelect: (date: string) => void; onClose: () => void };
 
