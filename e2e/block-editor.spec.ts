@@ -223,6 +223,17 @@ test.describe('changing the date', () => {
   });
 });
 
+test('a block repeats on the dates chosen after Save', async ({ openApp, page }) => {
+  const app = await openApp();
+  await draftBlock(page, { hour: 9 });
+  await page.getByRole('switch', { name: 'Repeat on other dates' }).tap();
+  await getButton(page, 'Save').tap();
+  await page.getByRole('checkbox', { name: 'Wed, Jan 20' }).tap();
+  await getButton(page, 'Repeat on 1 date').tap();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  expect(await app.queryDatabase(SELECT_BLOCKS)).toMatchObject([{ date: '2027-01-13' }, { date: '2027-01-20' }]);
+});
+
 test('a category added in the editor is selected', async ({ openApp, page }) => {
   await openApp();
   await draftBlock(page, { hour: 9 });

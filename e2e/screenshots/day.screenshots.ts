@@ -97,7 +97,14 @@ defineScreenshots('block-editor', {
   options: {
     async steps({ page, t }) {
       await tapRing(page, '17:30');
-      await page.getByRole('switch', { name: t('blockEditor.saveAsPreset') }).tap();
+      await page.getByRole('switch', { name: t('blockEditor.repeat') }).tap();
+    },
+  },
+  repeat: {
+    async steps({ page, t }) {
+      await tapRing(page, '17:30');
+      await page.getByRole('switch', { name: t('blockEditor.repeat') }).tap();
+      await page.getByRole('button', { name: t('common.save'), exact: true }).tap();
     },
   },
   'new-category': {

@@ -8,7 +8,7 @@ import { groupBlocksByDate, type Block, type BlockContent, type BlocksByDate } f
 import { addDays, DAYS_PER_WEEK, expandRange, getWeekRange, type DateRange } from '@/domain/calendar-date';
 import type { MinuteRange } from '@/domain/minute-range';
 import type { MoodLevel } from '@/domain/mood';
-import { splitAtDayEnd } from '@/domain/overnight';
+import { splitAtDayEnd, type BlockParts } from '@/domain/overnight';
 import { getPresetContent } from '@/domain/preset';
 import { createId } from './create-id';
 import type { StoreDependencies } from './store-dependencies';
@@ -31,7 +31,7 @@ export type DayState = {
   moodByDate: Readonly<Record<string, MoodLevel>>;
   /** Selects `date` at once when its week is loaded, and otherwise as soon as it is, so no frame shows it empty. */
   selectDate(date: string): Promise<void>;
-  saveBlock(input: SaveBlockInput): Promise<void>;
+  saveBlock(input: SaveBlockInput): Promise<BlockParts>;
   moveBlock(block: Block, range: MinuteRange): Promise<Undo>;
   deleteBlocks(blocks: readonly Block[]): Promise<Undo>;
   setMood(date: string, level: MoodLevel | null): Promise<void>;
@@ -91,14 +91,17 @@ export async function createDayStore({ services, databaseStore, clockStore }: St
       write(savesPreset ? ['blocks', 'presets'] : ['blocks'], async (transaction) => {
         const title = await resolveBlockTitle(transaction, content);
         const now = services.clock.getNow();
-        const added = splitAtDayEnd({ ...content, title }).map((part, index) => ({
+        const toBlock = (part: BlockContent, index: number): Block => ({
           ...part,
           id: replaced[index]?.id ?? createId(),
           date: addDays(date, index),
           updatedAt: now.getTime(),
-        }));
+        });
+        const [first, second] = splitAtDayEnd({ ...content, title });
+        const added: BlockParts = second ? [toBlock(first, 0), toBlock(second, 1)] : [toBlock(first, 0)];
         await applyBlockChange(transaction, { removed: replaced, added }, now);
         if (savesPreset) await upsertPreset(transaction, { ...getPresetContent(content), title, id: createId() });
+        return added;
       }),
 
     moveBlock: (block, { startMin, endMin }) =>

@@ -45,8 +45,9 @@ function createContent(stores: Stores, { startMin, duration, title, notifyOffset
 
 /** The store actions that the random sequence draws from. One that has nothing to act on does nothing. */
 export const ACTIONS: Record<string, Action> = {
-  addBlock: (stores, args) =>
-    stores.dayStore.getState().saveBlock({ date: args.date, content: createContent(stores, args), replaced: [] }),
+  async addBlock(stores, args) {
+    await stores.dayStore.getState().saveBlock({ date: args.date, content: createContent(stores, args), replaced: [] });
+  },
 
   async editBlock(stores, args) {
     const block = pickItem(await readAllBlocks(stores), args.index);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_BLOCKS, type Block, type BlockContent, type BlocksByDate } from '@/domain/block';
 import { addDays } from '@/domain/calendar-date';
@@ -26,7 +26,7 @@ function listOccupied(blocksByDate: BlocksByDate, date: string, replaced: readon
 
 export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTimeRange } = useFormatters();
   const { dayStore, sheetStore, toastStore } = useStores();
   const runAction = useRunAction();
   const blankContent = useBlankContent();
@@ -35,10 +35,23 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
   const { date, blocksByDate, changeDate } = useEditorDate(initialDate);
   const replaced = isNew ? NO_BLOCKS : request.parts;
   const initialContent: BlockContent = isNew ? { ...request.range, ...blankContent } : joinParts(request.parts);
+  const [repeats, setRepeats] = useState(false);
+
+  function formatSummary(content: BlockContent): string {
+    const range = formatTimeRange(content);
+    return `${formatDate(date)} · ${content.endMin > MINUTES_PER_DAY ? t('blockEditor.nextDayRange', { range }) : range}`;
+  }
 
   async function saveBlock(content: BlockContent, savesPreset: boolean): Promise<void> {
-    await dayStore.getState().saveBlock({ date, content, replaced, savesPreset });
+    const parts = await dayStore.getState().saveBlock({ date, content, replaced, savesPreset });
     if (date !== initialDate) runAction(() => dayStore.getState().selectDate(date));
+    if (repeats) sheetStore.getState().openSheet({ kind: 'copyBlock', parts });
+  }
+
+  /** After a save that repeats, the next sheet has already taken the editor's place. */
+  function closeEditor(): void {
+    const { sheet, closeSheet } = sheetStore.getState();
+    if (sheet === request) closeSheet();
   }
 
   async function deleteBlock(): Promise<void> {
@@ -50,15 +63,15 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
     <BlockFormSheet
       initialContent={initialContent}
       occupied={listOccupied(blocksByDate, date, replaced)}
-      contextLabel={formatDate(date)}
+      formatSummary={formatSummary}
       renderNote={(content) => (
         <DraftGoalEffects date={date} content={content} replaced={replaced} blocksByDate={blocksByDate} />
       )}
-      extraRows={<DateRows date={date} onChangeDate={changeDate} />}
+      extraRows={<DateRows date={date} repeats={repeats} onChangeDate={changeDate} onChangeRepeats={setRepeats} />}
       hasExtraChanges={date !== initialDate}
       onSave={saveBlock}
       onDelete={isNew ? undefined : deleteBlock}
-      onClose={sheetStore.getState().closeSheet}
+      onClose={closeEditor}
     />
   );
 }

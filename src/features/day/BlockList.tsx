@@ -48,7 +48,11 @@ export function BlockList({ date, blocksByDate }: { date: string; blocksByDate: 
     return (
       <Fragment key={items.indexOf(item)}>
         <Divider />
-        {'id' in item ? renderBlock(item) : <GapRow gap={item} onPress={addBlockInGap} />}
+        {'id' in item ? (
+          renderBlock(item)
+        ) : (
+          <GapRow gap={item} label={t('common.unrecorded')} onPress={addBlockInGap} />
+        )}
       </Fragment>
     );
   }

@@ -6,6 +6,7 @@ import { shiftRange, type MinuteRange } from '@/domain/minute-range';
 import { removeTemplateBlock, type Template } from '@/domain/template';
 import { BlockFormSheet } from '@/shared/block-form/BlockFormSheet';
 import { useBlankContent } from '@/shared/block-form/use-blank-content';
+import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Text } from '@/shared/ui/Text';
 import { useStores } from '@/stores/stores-context';
 import { useWrapNote } from './use-wrap-note';
@@ -25,6 +26,7 @@ function listOccupied({ blocks }: Template, replaced: BlockContent | undefined):
 
 export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
   const { templateStore, toastStore } = useStores();
   const blankContent = useBlankContent();
   const formatWrapNote = useWrapNote();
@@ -52,7 +54,7 @@ export function TemplateBlockSheet({ template, item, onClose }: TemplateBlockShe
     <BlockFormSheet
       initialContent={replaced ?? { ...item, ...blankContent }}
       occupied={occupied}
-      contextLabel={template.name}
+      formatSummary={(content) => `${template.name} · ${formatTimeRange(content)}`}
       renderNote={renderNote}
       onSave={(content, savesPreset) =>
         templateStore.getState().saveBlock(template.id, { content, replaced, savesPreset })

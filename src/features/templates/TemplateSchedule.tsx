@@ -41,6 +41,7 @@ export function TemplateSchedule({ template }: { template: Template }): ReactEle
             <GapRow
               key={item.startMin}
               gap={item}
+              label={t('templates.gap')}
               onPress={(gap) => setEditedItem(suggestRangeInGap(gap, preferredMinute))}
             />
           ),

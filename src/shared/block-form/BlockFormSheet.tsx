@@ -31,8 +31,8 @@ type BlockFormSheetProps = {
   initialContent: BlockContent;
   /** The other blocks of this day, and those of the next day shifted by 1440. */
   occupied: readonly BlockContent[];
-  /** Names the date or the template that the block belongs to. */
-  contextLabel: string;
+  /** One line with the block's range, and the date or the template that it belongs to. */
+  formatSummary: (content: BlockContent) => string;
   renderNote?: (content: BlockContent) => ReactNode;
   /** Shown among the form's own options. */
   extraRows?: ReactNode;
@@ -49,7 +49,7 @@ type BlockFormSheetProps = {
 export function BlockFormSheet({
   initialContent,
   occupied,
-  contextLabel,
+  formatSummary,
   renderNote,
   extraRows,
   hasExtraChanges,
@@ -109,7 +109,7 @@ export function BlockFormSheet({
             occupied={occupied}
             overlapping={overlapping}
             errorMessage={saving.errorMessage ?? deletion.errorMessage}
-            contextLabel={contextLabel}
+            summary={formatSummary(content)}
             note={renderNote?.(content)}
             onChange={changeDraft}
           />

@@ -64,7 +64,9 @@ function UnmemoizedBlockRow<Content extends BlockContent>({
 // `memo` drops the type parameter.
 export const BlockRow = memo(UnmemoizedBlockRow) as typeof UnmemoizedBlockRow;
 
-export function GapRow({ gap, onPress }: { gap: MinuteRange; onPress: (gap: MinuteRange) => void }): ReactElement {
+type GapRowProps = { gap: MinuteRange; label: string; onPress: (gap: MinuteRange) => void };
+
+export function GapRow({ gap, label, onPress }: GapRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatTimeRange } = useFormatters();
 
@@ -72,7 +74,7 @@ export function GapRow({ gap, onPress }: { gap: MinuteRange; onPress: (gap: Minu
     <Touchable accessibilityHint={t('day.addBlock')} onPress={() => onPress(gap)} style={styles.row}>
       <Icon source={AddIcon} size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary" isTabular style={styles.texts}>
-        {formatTimeRange(gap)} · {t('common.unrecorded')} {formatDuration(getDuration(gap))}
+        {formatTimeRange(gap)} · {label} {formatDuration(getDuration(gap))}
       </Text>
     </Touchable>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockContent } from '@/domain/block';
 import {
-  isOvernight,
   needsNextDayConsent,
   setEndsNextDay,
   updateContent,
@@ -21,7 +20,7 @@ type DraftStatusProps = {
   occupied: readonly BlockContent[];
   overlapping: BlockContent | undefined;
   errorMessage: string | null;
-  contextLabel: string;
+  summary: string;
   note: ReactNode;
   onChange: (update: DraftUpdate) => void;
 };
@@ -32,7 +31,7 @@ export function DraftStatus({
   occupied,
   overlapping,
   errorMessage,
-  contextLabel,
+  summary,
   note,
   onChange,
 }: DraftStatusProps): ReactElement {
@@ -58,11 +57,10 @@ export function DraftStatus({
 
   if (errorMessage) return <Banner isError message={errorMessage} />;
 
-  const range = formatTimeRange(draft.content);
   return (
     <View style={styles.summary}>
       <Text variant="caption" color="textSecondary" align="center" isTabular isCompact>
-        {contextLabel} · {isOvernight(draft) ? t('blockEditor.nextDayRange', { range }) : range}
+        {summary}
       </Text>
       {note}
     </View>

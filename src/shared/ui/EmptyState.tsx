@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
+import { useIsShortScreen } from '@/shared/theme/use-is-short-screen';
 import { useTheme } from '@/shared/theme/use-theme';
 import type { Action } from './Banner';
 import { Button } from './Button';
@@ -9,12 +10,10 @@ import { Text } from './Text';
 
 type EmptyStateProps = PropsWithChildren<{ icon: IconSource; title: string; message: string; action?: Action }>;
 
-/** On a shorter screen the icon would push the button out of view. */
-const MIN_SCREEN_HEIGHT_FOR_ICON = 600;
-
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const hasIcon = useWindowDimensions().height >= MIN_SCREEN_HEIGHT_FOR_ICON;
+  // On a short screen the icon would push the button out of view.
+  const hasIcon = !useIsShortScreen();
 
   return (
     <View style={styles.container}>

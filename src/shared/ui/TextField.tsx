@@ -59,7 +59,13 @@ export function TextField({
           {...inputProps}
         />
         {lengthLimit !== undefined && (
-          <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} isTabular isCompact>
+          <Text
+            variant="caption"
+            color={isTooLong ? 'danger' : 'textSecondary'}
+            isTabular
+            isCompact
+            style={inputProps.multiline && styles.multilineCounter}
+          >
             {length}/{lengthLimit}
           </Text>
         )}
@@ -84,6 +90,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  multilineCounter: { alignSelf: 'flex-end', marginBottom: SPACING.md },
   input: {
     flex: 1,
     minWidth: 0,

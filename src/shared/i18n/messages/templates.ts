@@ -24,6 +24,7 @@ export const en = {
   },
   missing: { title: 'This template is gone', message: 'It was deleted, or replaced by a restored backup.' },
   blocks: 'Blocks',
+  gap: 'Free',
   wrapNote: 'A template fills one date, so {{range}} goes at the start of that same date.',
   todos: {
     title: 'Default ToDos',
@@ -124,6 +125,7 @@ export const ja: Translation<typeof en> = {
   },
   missing: { title: 'テンプレートが見つかりません', message: '削除されたか、バックアップの復元で置き換えられました。' },
   blocks: '予定',
+  gap: '空き',
   wrapNote: 'テンプレートは1日分のため、{{range}}の部分は同じ日の最初に入ります。',
   todos: {
     title: 'いつものToDo',
