@@ -68,7 +68,7 @@ export const ja: Translation<typeof en> = {
     journalTitle: '日記をはじめましょう',
     journalMessage: '1日1ページ。\nひとことだけでも大丈夫です。',
     freeTitle: 'メモはまだありません',
-    freeMessage: 'アイデアやリストなど、日付に関係なく自由に残せます。',
+    freeMessage: 'アイデアやリストなど、\n日付に関係なく自由に残せます。',
   },
   editor: {
     journalLabel: '日記の本文',

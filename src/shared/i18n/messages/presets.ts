@@ -25,7 +25,7 @@ export const ja: Translation<typeof en> = {
   notifiesBefore: '{{minutes}}分前に通知',
   empty: {
     title: 'プリセットはまだありません',
-    message: 'よく使う予定を登録しておくと、ワンタップで入力できます。',
+    message: 'よく使う予定を登録しておくと、\nワンタップで入力できます。',
     action: 'プリセットを追加',
   },
 };

@@ -120,7 +120,7 @@ export const ja: Translation<typeof en> = {
   overnightNote: '日をまたぐ予定は、この日の円に入っている部分だけが対象です。',
   empty: {
     title: 'テンプレートはまだありません',
-    message: 'よくある1日を保存しておけば、1回のタップで予定を入れられます。',
+    message: 'よくある1日を保存しておけば、\n1回のタップで予定を入れられます。',
     action: 'テンプレートを作る',
   },
   missing: { title: 'テンプレートが見つかりません', message: '削除されたか、バックアップの復元で置き換えられました。' },

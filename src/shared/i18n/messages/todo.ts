@@ -90,14 +90,14 @@ export const ja: Translation<typeof en> = {
   },
   empty: {
     title: 'ToDoはまだありません',
-    message: '日付をつけると、その日の予定と一緒に確認できます。',
+    message: '日付をつけると、その日の予定と\n一緒に確認できます。',
     dateTitle: 'この日のToDoはありません',
-    dateMessage: '日付をつけたToDoは、その日の予定の下にも表示されます。',
+    dateMessage: '日付をつけたToDoは、\nその日の予定の下にも表示されます。',
   },
   day: { progress: '{{doneCount}}/{{count}} 完了', allDone: 'すべて完了しました', none: 'この日のToDoはありません' },
   planNotice: {
     trialDaysLeft_other: '無料体験は残り{{count}}日',
-    locked: '無料プランでは閲覧のみです',
+    locked: '無料プランは閲覧のみ',
     seePlans: 'プランを見る',
   },
 };
