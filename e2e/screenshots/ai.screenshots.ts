@@ -71,7 +71,6 @@ defineScreenshots('ai', {
   locked: { plan: 'free', steps: openReview },
   'signed-out': { plan: 'premium', steps: openReview },
   available: { ...SUBSCRIBER, steps: openReview },
-  'no-data': { ...SUBSCRIBER, scenario: 'empty', steps: openReview },
   consent: {
     ...SUBSCRIBER,
     async steps(context) {
@@ -110,6 +109,13 @@ defineScreenshots('ai', {
     },
   },
   'bottleneck-locked': { plan: 'free', steps: openGoal },
+  'bottleneck-no-data': {
+    ...SUBSCRIBER,
+    async steps(context) {
+      await context.app.setNow('2027-04-14T14:20');
+      await openGoal(context);
+    },
+  },
   bottleneck: {
     ...SUBSCRIBER,
     async steps(context) {

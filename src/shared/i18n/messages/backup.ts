@@ -83,7 +83,7 @@ export const ja: Translation<typeof en> = {
   overwrite: {
     title: 'バックアップを上書きしますか？',
     message:
-      'クラウドのバックアップを、この端末のデータで上書きします。元に戻すことはできません。\n\nクラウド：{{cloud}}\nこの端末：{{device}}',
+      'クラウドのバックアップを、この端末のデータで上書きします。元には戻せません。\n\nクラウド：{{cloud}}\nこの端末：{{device}}',
     confirmLabel: '上書きする',
   },
   conflict: {

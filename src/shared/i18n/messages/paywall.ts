@@ -46,7 +46,7 @@ export const en = {
   outcomes: {
     success: 'Premium is active. Thank you!',
     nothingToRestore:
-      'This store account has no active subscription to restore. If you subscribed on another phone, sign in from Settings.',
+      'There’s no active subscription to restore. If you subscribed on another phone, sign in from Settings.',
     restoreFailed: 'Couldn’t restore your purchases. Please try again.',
     unavailable: 'Can’t reach the store. Check your connection and that purchases are allowed on this phone.',
     cancelled: 'Canceled. You weren’t charged.',
@@ -127,7 +127,6 @@ export const ja: Translation<typeof en> = {
     seePlans: 'プランを見る',
     manage: 'サブスクリプションを管理',
     footnote: 'ストアで解約するまで自動更新されます。解約しても、保存したデータは消えません。',
-    accountFootnote:
-      'ログイン中のアカウントのプレミアムを利用しています。変更や解約は、購入したストアで行ってください。',
+    accountFootnote: 'アカウントのプレミアムを利用中です。変更や解約は、購入したストアで行えます。',
   },
 };
