@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/app-driver';
 import { draftBlock, pressStepper, saveBlock, tapRing } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { failScheduleCalls, withholdExactAlarms } from './support/reminders';
 import { openSettings } from './support/settings';
 
@@ -105,9 +106,9 @@ test('granting the permission in the system settings schedules everything', asyn
 test('Allow asks for an undetermined permission', async ({ openApp, page }) => {
   const app = await openApp({ permission: 'undetermined' });
   await openReminderSettings(page);
-  await page.getByRole('button', { name: 'Allow', exact: true }).tap();
+  await getButton(page, 'Allow').tap();
   await expect.poll(() => listPending(app)).toHaveLength(50);
-  await expect(page.getByRole('button', { name: 'Allow', exact: true })).toBeHidden();
+  await expect(getButton(page, 'Allow')).toBeHidden();
 });
 
 test('withheld exact alarms link to their setting', async ({ openApp, page }) => {
@@ -157,6 +158,16 @@ test('an edited time and text are previewed and scheduled', async ({ openApp, pa
   await expect
     .poll(() => waitForFirstPending(app, 'morning'))
     .toMatchObject({ at: toTokyoInstant('2027-01-14T07:35'), body: 'Coffee first' });
+});
+
+test('the time picker sets the time of a reminder', async ({ openApp, page }) => {
+  await openApp();
+  await openReminderSettings(page);
+  await openMorningEditor(page);
+  await getButton(page, 'Choose Time: 07:30').tap();
+  await page.getByRole('radio', { name: '06', exact: true }).tap();
+  await page.getByRole('radio', { name: ':45' }).tap();
+  await expect(page.getByRole('group', { name: 'Preview' })).toContainText('Every day at 06:45');
 });
 
 test('Reset restores the default time and text', async ({ openApp, page }) => {

@@ -103,6 +103,7 @@ export function ReminderEditorSheet({ kind, onClose }: { kind: ReminderKind; onC
           valueText={formatClockTime(clockMinute)}
           min={0}
           max={MINUTES_PER_DAY - STEP_MINUTES}
+          timeSelection={{ clockMinute, onSelect: setClockMinute }}
           onChange={setClockMinute}
         />
       )}

@@ -16,7 +16,7 @@ import { ColorEditorSheet } from './ColorEditorSheet';
 export function CustomPaletteEditor(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { settingsStore, toastStore } = useStores();
+  const { settingsStore } = useStores();
   const runUndoableAction = useUndoableAction();
   const colors = useSetting('customPaletteColors');
   // An index one past the last colour adds a colour.
@@ -24,8 +24,6 @@ export function CustomPaletteEditor(): ReactElement {
   const isAdding = editedIndex === colors.length;
 
   function saveColors(customPaletteColors: string[]): Promise<void> {
-    // An earlier removal's Undo would revert this change too.
-    toastStore.getState().dismissToast();
     return settingsStore.getState().updateSettings({ customPaletteColors });
   }
 

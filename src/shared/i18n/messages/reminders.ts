@@ -91,7 +91,7 @@ export const ja: Translation<typeof en> = {
     daily: '毎日 {{time}}',
     dailyAboutPreviousDay: '毎日 {{time}}（前日分）',
     weekly: '毎週{{weekday}} {{time}}',
-    missingInput: '最後に予定を保存してから{{dayCount}}日後',
+    missingInput: '最後の入力から{{dayCount}}日後',
     missingInputAtTime: '{{dayCount}}日間入力がないときの{{time}}',
   },
   editor: {
@@ -110,7 +110,7 @@ export const ja: Translation<typeof en> = {
     allow: '許可する',
     blocksOff: '予定の通知がオフになっています。',
     turnOn: 'オンにする',
-    inexact: '「アラームとリマインダー」を許可しないと、通知が最大1時間遅れることがあります。',
+    inexact: '「アラームとリマインダー」を許可するまで、通知は最大1時間遅れます。',
     syncFailed: '一部の通知を予約できませんでした。次にアプリを開いたときに再試行します。',
     actionFailed: 'うまくいきませんでした。端末の設定からHinowaの通知を許可してください。',
   },

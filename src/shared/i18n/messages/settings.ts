@@ -126,7 +126,7 @@ export const ja: Translation<typeof en> = {
     editColor: '色を編集',
     removeColor: 'この色を削除',
     colorRemoved: '色を削除しました',
-    footnote: '色をタップすると変更・削除できます。カテゴリより色が少ないときは、同じ色が繰り返し使われます。',
+    footnote: '色をタップすると変更・削除できます。色が足りないときは、同じ色を繰り返します。',
     names: {
       vivid: 'ビビッド',
       pastel: 'パステル',
