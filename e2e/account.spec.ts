@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import {
-  getButton,
   openAccountScreen,
   requestSignInCode,
   signIn,
@@ -11,6 +10,7 @@ import {
 import type { AppDriver } from './support/app-driver';
 import { addBlock } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createEmailAddress, takeSignInCode } from './support/mail-inbox';
 
 const USER_TABLES = ['categories', 'blocks', 'moods', 'goalRevisions', 'memos', 'todos', 'presets', 'templateUses'];

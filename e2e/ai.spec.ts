@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getButton, signIn, stubError, stubResponse } from './support/account';
+import { signIn, stubError, stubResponse } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { createEmailAddress } from './support/mail-inbox';
 
 const WRITTEN_LABEL = 'Written by AI';

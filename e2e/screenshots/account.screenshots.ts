@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  getButton,
-  openAccountScreen,
-  requestSignInCode,
-  stubError,
-  stubPendingResponse,
-  stubResponse,
-} from '../support/account';
+import { openAccountScreen, requestSignInCode, stubError, stubPendingResponse, stubResponse } from '../support/account';
+import { getButton } from '../support/locators';
 import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const EMAIL = 'long.account.address@students.example.ac.jp';

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton, stubError, stubPendingResponse, stubResponse } from '../support/account';
+import { stubError, stubPendingResponse, stubResponse } from '../support/account';
+import { getButton } from '../support/locators';
 import { defineScreenshots, type StepContext } from '../support/screenshots';
 
 const COMMENTS = {

@@ -2,18 +2,15 @@ import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { ApiSchemas } from '@/api/api-client';
 import { createI18n } from '@/shared/i18n/create-i18n';
+import { getButton } from './locators';
 import { takeSignInCode } from './mail-inbox';
+import { openSettings } from './settings';
 
 const { t: translateEnglish } = createI18n('en');
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Starts on Day. */
 export async function openAccountScreen(page: Page, t: TFunction = translateEnglish) {
-  await getButton(page, t('day.menu')).tap();
-  await getButton(page, t('day.settings')).tap();
+  await openSettings(page, { menu: t('day.menu'), settings: t('day.settings') });
   await page.getByRole('button', { name: new RegExp(`^${t('settings.account.title')}`) }).tap();
 }
 

@@ -28,15 +28,20 @@ function useUnlockOnPremium({ onUnlock }: PaywallRequest): void {
   const { settingsStore, sheetStore, toastStore, services } = useStores();
 
   useEffect(() => {
+    let isUnlocked = false;
     const unsubscribe = settingsStore.subscribe(({ settings }) => {
       if (!isPremiumActive(settings, services.clock.getNow())) return;
       unsubscribe();
+      isUnlocked = true;
       sheetStore.getState().closePaywall();
       services.haptics.trigger('success');
-      toastStore.getState().showToast({ message: t('paywall.outcomes.success') });
       onUnlock?.();
     });
-    return unsubscribe;
+    return () => {
+      unsubscribe();
+      // A sheet that `onUnlock` opens dismisses earlier toasts in a layout effect, which runs before this cleanup.
+      if (isUnlocked) toastStore.getState().showToast({ message: t('paywall.outcomes.success') });
+    };
   }, [settingsStore, sheetStore, toastStore, services, t, onUnlock]);
 }
 
