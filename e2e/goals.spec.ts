@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addBlock, draftBlock, pressStepper } from './support/day';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+import { getButton } from './support/locators';
 
 type NewGoal = { category: string; type: string; value: string };
 
@@ -82,6 +80,16 @@ test('the editor reads the goal back as a sentence', async ({ openApp, page }) =
   await editor.getByRole('radio', { name: 'Weekdays' }).tap();
   await editor.getByRole('checkbox', { name: 'Friday' }).tap();
   await expect(editor.getByText('Finish Work by 18:00 on Mon, Tue, Wed, Thu.')).toBeVisible();
+});
+
+test('the time picker sets the time of a goal', async ({ openApp, page }) => {
+  await openApp({ dayStartHour: 5 });
+  await getButton(page, 'Goals').tap();
+  const editor = await draftGoal(page, { category: 'Work', type: 'End by', value: '18:00' });
+  await getButton(page, 'Choose Time: 18:00').tap();
+  const picker = page.getByRole('dialog', { name: 'Time' });
+  for (const name of ['01', ':30']) await picker.getByRole('radio', { name, exact: true }).tap();
+  await expect(editor.getByText('Finish Work by 01:30 every day.')).toBeVisible();
 });
 
 test('the editor points out a limit below a minimum', async ({ openApp, page }) => {

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
 const getLevel = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name}(, Premium)?$`) });
 
 async function openReport(page: Page, level: string) {

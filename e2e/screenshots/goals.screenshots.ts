@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/locators';
 import { defineScreenshots, type StepContext } from '../support/screenshots';
 
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true }).first().tap();
+const tapButton = (page: Page, name: string | RegExp) => getButton(page, name).first().tap();
 
 const openGoals = ({ page, t }: StepContext) => tapButton(page, t('goals.title'));
 

@@ -25,16 +25,17 @@ const STARTER_GOALS: readonly {
   { categoryId: 'sleep', type: 'min', hours: 7, days: DAY_MASKS.daily },
 ];
 
-function toGoalValue(type: GoalType, hours: number, dayStartHour: number): number {
-  return rebaseGoalValue({ type, valueMin: hours * MINUTES_PER_HOUR }, { fromHour: 0, toHour: dayStartHour });
+/** `minutes` is a duration, or for `startBy` and `endBy` the minutes since midnight. */
+export function toGoalValue(type: GoalType, minutes: number, dayStartHour: number): number {
+  return rebaseGoalValue({ type, valueMin: minutes }, { fromHour: 0, toHour: dayStartHour });
 }
 
 export function getInitialGoalValue(type: GoalType, dayStartHour: number): number {
-  return toGoalValue(type, SUGGESTED_HOURS[type].initial, dayStartHour);
+  return toGoalValue(type, SUGGESTED_HOURS[type].initial * MINUTES_PER_HOUR, dayStartHour);
 }
 
 export function listSuggestedGoalValues(type: GoalType, dayStartHour: number): number[] {
-  return SUGGESTED_HOURS[type].choices.map((hours) => toGoalValue(type, hours, dayStartHour));
+  return SUGGESTED_HOURS[type].choices.map((hours) => toGoalValue(type, hours * MINUTES_PER_HOUR, dayStartHour));
 }
 
 /** The starter goals whose category is active and has no goal yet. */
@@ -47,5 +48,8 @@ export function listStarterGoals(
     ({ categoryId }) =>
       categories.some(({ id, archived }) => id === categoryId && !archived) &&
       !goals.some((goal) => goal.categoryId === categoryId),
-  ).map(({ hours, ...rule }) => ({ ...rule, valueMin: toGoalValue(rule.type, hours, dayStartHour) }));
+  ).map(({ hours, ...rule }) => ({
+    ...rule,
+    valueMin: toGoalValue(rule.type, hours * MINUTES_PER_HOUR, dayStartHour),
+  }));
 }

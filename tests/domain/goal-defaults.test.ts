@@ -1,4 +1,4 @@
-import { getInitialGoalValue, listStarterGoals } from '@/domain/goal-defaults';
+import { getInitialGoalValue, listStarterGoals, toGoalValue } from '@/domain/goal-defaults';
 import { createRevision } from './goal-fixtures';
 
 const createCategory = (id: string, archived = false) => ({ id, name: id, colorIndex: 0, archived, sortOrder: 0 });
@@ -9,6 +9,13 @@ test.each([
   [18, 1440],
 ])('with a day start of %i, "end by 18:00" is minute %i', (dayStartHour, expected) => {
   expect(getInitialGoalValue('endBy', dayStartHour)).toBe(expected);
+});
+
+test.each([
+  ['startBy', 0],
+  ['endBy', 1440],
+] as const)('the clock time of the day start gives %s the value %i', (type, expected) => {
+  expect(toGoalValue(type, 300, 5)).toBe(expected);
 });
 
 test('a duration does not depend on the day start', () => {

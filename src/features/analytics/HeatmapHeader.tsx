@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { SCREEN_MARGIN, SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
+import { ChipScrollView } from '@/shared/ui/ChipScrollView';
 import { Text } from '@/shared/ui/Text';
 import { CELL_GAP, DATE_COLUMN_WIDTH, getColumnWidth } from './heatmap-layout';
 import { HourAxis } from './HourAxis';
@@ -33,8 +34,8 @@ export const HeatmapHeader = memo(function HeatmapHeader({
 
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('common.category')} style={styles.chips}>
+      <View role="radiogroup" aria-label={t('common.category')} style={styles.chips}>
+        <ChipScrollView>
           {categories.map(({ id, name }) => (
             <Chip
               key={id}
@@ -45,8 +46,8 @@ export const HeatmapHeader = memo(function HeatmapHeader({
               onPress={() => onSelectCategory(id)}
             />
           ))}
-        </View>
-      </ScrollView>
+        </ChipScrollView>
+      </View>
       <View aria-hidden style={styles.profile}>
         <View style={styles.bars}>
           <Text variant="microRegular" color="textSecondary" isCompact style={styles.label}>
@@ -72,7 +73,7 @@ export const HeatmapHeader = memo(function HeatmapHeader({
 });
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  chips: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   profile: { paddingHorizontal: SCREEN_MARGIN },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   label: { width: DATE_COLUMN_WIDTH },

@@ -5,6 +5,7 @@ import { findFirstBlockDate } from '@/database/blocks';
 import { getEarliestCustomStart, getRangeEndingOn, MAX_CUSTOM_YEAR_COUNT } from '@/domain/analytics-period';
 import { getYearRange, type DateRange } from '@/domain/calendar-date';
 import { Chip } from '@/shared/ui/Chip';
+import { CHIP_GAP } from '@/shared/ui/ChipScrollView';
 import { useToday } from '@/stores/hooks';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 
@@ -58,5 +59,5 @@ export function RangeShortcuts({ value, onSelect }: RangeShortcutsProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
 });

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GOAL_VALUE_BOUNDS, isTimeOfDayType, type GoalRule, type GoalType } from '@/domain/goal';
-import { listSuggestedGoalValues } from '@/domain/goal-defaults';
+import { listSuggestedGoalValues, toGoalValue } from '@/domain/goal-defaults';
+import { toClockMinute } from '@/domain/logical-day';
 import { STEP_MINUTES } from '@/domain/minute-range';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useGoalFormatters } from '@/shared/goals/use-goal-formatters';
 import { SPACING } from '@/shared/theme/tokens';
 import { Chip } from '@/shared/ui/Chip';
+import { CHIP_GAP } from '@/shared/ui/ChipScrollView';
 import { MinuteSlider } from '@/shared/ui/MinuteSlider';
 import { Text } from '@/shared/ui/Text';
 import { useDayStartHour } from '@/stores/hooks';
@@ -31,6 +33,10 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
   const dayStartHour = useDayStartHour();
   const { min, max } = GOAL_VALUE_BOUNDS[rule.type];
   const step = rule.type === 'weeklyTotal' ? WEEKLY_STEP_MINUTES : STEP_MINUTES;
+  const timeSelection = {
+    clockMinute: toClockMinute(rule.valueMin, dayStartHour),
+    onSelect: (clockMinute: number) => onValueChange(toGoalValue(rule.type, clockMinute, dayStartHour)),
+  };
 
   return (
     <View style={styles.fields}>
@@ -63,6 +69,7 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
         max={max}
         step={step}
         color={getCategoryColor(rule.categoryId)}
+        timeSelection={isTimeOfDayType(rule.type) ? timeSelection : undefined}
         onChange={onValueChange}
       />
       <View style={styles.values}>
@@ -82,7 +89,7 @@ export function GoalTargetFields({ rule, onTypeChange, onValueChange }: GoalTarg
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.xs },
-  types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
   type: { flexGrow: 1 },
   values: { flexDirection: 'row', gap: SPACING.xs },
 });

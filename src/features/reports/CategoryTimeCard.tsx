@@ -1,12 +1,12 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReportDay } from '@/domain/report-period';
 import { sumDayTotals } from '@/domain/statistics';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import type { ColorName } from '@/shared/theme/theme';
-import { SPACING } from '@/shared/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/shared/theme/tokens';
 import { Divider } from '@/shared/ui/Divider';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Text } from '@/shared/ui/Text';
@@ -14,12 +14,16 @@ import { TextButton } from '@/shared/ui/TextButton';
 import { TitledCard } from '@/shared/ui/TitledCard';
 
 const COLLAPSED_CATEGORY_COUNT = 8;
+/** Fits the longest daily mean at normal text size, so that every bar has the same scale. */
+const MEAN_WIDTH = 88;
 
 type TimeRowProps = PropsWithChildren<{ name: string; minutes: number; dayCount: number; color?: ColorName }>;
 
 function TimeRow({ name, minutes, dayCount, color, children }: TimeRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const minWidth = MEAN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+
   return (
     <View accessible style={styles.row}>
       <View style={styles.texts}>
@@ -33,7 +37,7 @@ function TimeRow({ name, minutes, dayCount, color, children }: TimeRowProps): Re
       <View style={styles.details}>
         <View style={styles.bar}>{children}</View>
         {dayCount > 1 && (
-          <Text variant="microRegular" color="textSecondary" align="right" isTabular isCompact style={styles.mean}>
+          <Text variant="microRegular" color="textSecondary" align="right" isTabular isCompact style={{ minWidth }}>
             {t('reports.time.perDay', { duration: formatDuration(minutes / dayCount) })}
           </Text>
         )}
@@ -78,6 +82,5 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
-  mean: { minWidth: 84 },
   toggle: { marginVertical: -SPACING.sm },
 });

@@ -51,5 +51,5 @@ export function PeriodGoals({ level, summaries }: PeriodGoalsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  result: { width: '38%', gap: 6 },
+  result: { minWidth: '38%', maxWidth: '50%', gap: 6 },
 });

@@ -156,7 +156,7 @@ export const ja: Translation<typeof en> = {
   planned: '達成予定',
   empty: {
     title: '目標を決めましょう',
-    message: 'スコア100点のうち70点は目標の達成で決まります。おすすめから選ぶか、自分で作成できます。',
+    message: 'スコアの70点分は目標の達成で決まります。おすすめから選ぶか、自分で作成できます。',
     action: '自分で作成する',
   },
   starters: { title: 'おすすめ', added: '目標を追加しました' },
@@ -269,7 +269,7 @@ export const ja: Translation<typeof en> = {
     deleted: '目標を削除しました',
     footnote: '一時停止や削除をしても、過去のスコアは変わりません。',
     missingTitle: 'この目標は削除されました',
-    missingMessage: '対象だった日のスコアには引き続き反映されます。',
+    missingMessage: '過去のスコアは変わりません。',
   },
   obstacles: {
     title: 'つまずきの傾向',
