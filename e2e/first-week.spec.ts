@@ -3,10 +3,9 @@ import { listDates } from '@/domain/calendar-date';
 import { createI18n } from '@/shared/i18n/create-i18n';
 import { draftBlock, saveBlock } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const WEEK_DATES = listDates({ from: '2027-01-11', to: '2027-01-17' });
-
-const tapButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).tap();
 
 test.describe('on a 320-point screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
@@ -14,10 +13,10 @@ test.describe('on a 320-point screen', () => {
   test('a student goes from the first launch to a weekly report in Japanese', async ({ openApp, page }) => {
     const { t } = createI18n('ja');
     const app = await openApp({ scenario: 'first-launch', language: 'ja', now: `${WEEK_DATES[0]}T07:30` });
-    await tapButton(page, t('onboarding.continue'));
-    await tapButton(page, t('onboarding.continue'));
-    await tapButton(page, t('onboarding.notifications.allow'));
-    await tapButton(page, t('day.goals'));
+    await getButton(page, t('onboarding.continue')).tap();
+    await getButton(page, t('onboarding.continue')).tap();
+    await getButton(page, t('onboarding.notifications.allow')).tap();
+    await getButton(page, t('day.goals')).tap();
     await page.getByRole('button', { name: /^勉強/ }).tap();
     await expect(page.getByRole('status')).toBeVisible();
 
@@ -44,7 +43,7 @@ test('a week of night shifts across a 05:00 day start adds up to 56 hours', asyn
   for (const date of WEEK_DATES) {
     await app.setNow(`${date}T20:00`);
     await draftBlock(page, { hour: 22, duration: '8h', title: 'Night shift', dayStartHour: 5 });
-    await tapButton(page, 'End next day');
+    await getButton(page, 'End next day').tap();
     await saveBlock(page);
   }
 
