@@ -9,7 +9,7 @@ export function HandLayer({ minute }: { minute: number }): ReactElement {
   const { innerRadius, outerRadius } = useRing();
   const { colors } = useTheme();
   const base = getPoint(minute, innerRadius - 2);
-  const tip = getPoint(minute, outerRadius + 1);
+  const tip = getPoint(minute, outerRadius - 2);
   const line = { x1: base.x, y1: base.y, x2: tip.x, y2: tip.y, strokeLinecap: 'round' } as const;
 
   return (
