@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { groupBlocksByDate, type Block } from './block';
 import type { LocalNotification } from './local-notification';
 import { getInstant, getLogicalTime } from './logical-day';
@@ -10,9 +10,6 @@ import { getMissingInputInstant, listOccurrences, RECURRING_KINDS, type Occurren
 
 /** Notifee's limit on Android. iOS allows 64. */
 export const MAX_PENDING_COUNT = 50;
-
-/** A recurring reminder that is further ahead than this gives its slot to any block reminder. */
-const RECURRING_PRIORITY_MILLISECONDS = 3 * millisecondsInDay;
 
 export type ReminderInput = {
   now: Date;
@@ -57,23 +54,17 @@ function compareTimes(first: Reminder, second: Reminder): number {
   return first.at.getTime() - second.at.getTime();
 }
 
-/** Lower goes first. Only the running app refills the slots, so this decides what arrives while it stays closed. */
-function getRank({ kind, at }: Reminder, now: Date): number {
-  if (kind === 'missingInput') return 0;
-  return kind === 'block' || at.getTime() - now.getTime() <= RECURRING_PRIORITY_MILLISECONDS ? 1 : 2;
-}
-
 /**
- * The `MAX_PENDING_COUNT` notifications that rank first, in time order. When some block reminders do not fit, the last
- * one that does asks the user to open the app.
+ * The nearest `MAX_PENDING_COUNT` notifications in time order. The missing-input reminder is never displaced. When some
+ * block reminders do not fit, the last one that does asks the user to open the app.
  */
 export function listDesiredNotifications(input: ReminderInput): LocalNotification[] {
-  const { now, settings, messages } = input;
+  const { settings, messages } = input;
   const blocksByDate = groupBlocksByDate(input.blocks);
-  const ranked = [...listMissingInputReminders(input), ...listBlockReminders(input), ...listRecurringReminders(input)];
-  ranked.sort((first, second) => getRank(first, now) - getRank(second, now) || compareTimes(first, second));
-  const kept = ranked.slice(0, MAX_PENDING_COUNT).sort(compareTimes);
-  const hasDroppedBlock = ranked.slice(MAX_PENDING_COUNT).some(({ kind }) => kind === 'block');
+  const others = [...listBlockReminders(input), ...listRecurringReminders(input)].sort(compareTimes);
+  const candidates = [...listMissingInputReminders(input), ...others];
+  const kept = candidates.slice(0, MAX_PENDING_COUNT).sort(compareTimes);
+  const hasDroppedBlock = candidates.slice(MAX_PENDING_COUNT).some(({ kind }) => kind === 'block');
   const lastBlockReminder = kept.filter(({ kind }) => kind === 'block').at(-1);
 
   return kept.map((reminder) => {
