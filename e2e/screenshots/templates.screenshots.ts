@@ -76,7 +76,7 @@ defineScreenshots('templates', {
   'detail-overnight-block': {
     async steps(context) {
       await openDetail(context);
-      await context.page.getByText('23:00 – 06:30').tap();
+      await context.page.getByText('23:00 – 06:30', { exact: true }).tap();
     },
   },
   'detail-crowded': { scenario: 'crowded', use12h: true, steps: openDetail },

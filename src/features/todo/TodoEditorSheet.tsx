@@ -6,6 +6,7 @@ import { MAX_TODO_LENGTH, parseLine } from '@/domain/text';
 import type { TodoItem } from '@/domain/todo';
 import { useFeatureAccess } from '@/shared/premium/use-feature-access';
 import { useTemplates } from '@/shared/templates/use-templates';
+import { SPACING } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
 import { DatePickerSheet } from '@/shared/ui/DatePickerSheet';
@@ -142,5 +143,5 @@ function ChipField({ label, children }: PropsWithChildren<{ label: string }>): R
 
 const styles = StyleSheet.create({
   input: { minHeight: 84 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

@@ -15,7 +15,7 @@ export const en = {
   noDate: 'None',
   tomorrow: 'Tomorrow',
   chooseDate: 'Choose a date',
-  otherDate: 'Other…',
+  otherDate: 'Other',
   overdue: 'Overdue · {{date}}',
   moveUp: 'Move up',
   moveDown: 'Move down',
