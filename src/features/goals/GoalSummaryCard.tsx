@@ -7,7 +7,7 @@ import type { Goal } from '@/domain/goal';
 import { calculateGoalStatistics, calculateMeanActual, getHistoryKey, type GoalOutcome } from '@/domain/goal-history';
 import { useCategoryLookup } from '@/shared/category/use-category-lookup';
 import { formatPercent, useGoalFormatters } from '@/shared/goals/use-goal-formatters';
-import { SPACING } from '@/shared/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '@/shared/theme/tokens';
 import { useIsNarrowScreen } from '@/shared/theme/use-is-narrow-screen';
 import { Card } from '@/shared/ui/Card';
 import { Divider } from '@/shared/ui/Divider';
@@ -24,7 +24,7 @@ function Statistic({ label, value }: { label: string; value: string | undefined 
       <Text variant="bodyStrong" align="center" isCompact>
         {value ?? NO_VALUE}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>
