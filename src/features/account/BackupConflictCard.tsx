@@ -45,7 +45,12 @@ export function BackupConflictCard({ conflict, actions }: BackupConflictCardProp
           onPress={restore}
         />
       )}
-      <Button label={t('backup.conflict.keepDevice')} variant="neutral" isDisabled={isBusy} onPress={overwrite} />
+      <Button
+        label={t(summaries.cloud ? 'backup.conflict.keepDevice' : 'backup.upload')}
+        variant="neutral"
+        isDisabled={isBusy}
+        onPress={overwrite}
+      />
     </BackupCard>
   );
 }
