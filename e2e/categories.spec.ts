@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/app-driver';
 import { draftBlock } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openSettings } from './support/settings';
 import { dragBy } from './support/touch';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function openCategories(page: Page) {
   await openSettings(page);

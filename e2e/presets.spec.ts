@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { saveBlock, tapRing } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getGymRow = (page: Page) => page.getByRole('button', { name: /^Gym/ });
 
 test.beforeEach(async ({ openApp, page }) => {

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { addBlock, saveBlock } from './support/day';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const SELECT_BLOCKS = 'SELECT * FROM blocks ORDER BY date, startMin';
 const SELECT_USE_DATES = 'SELECT date FROM templateUses ORDER BY date';
 
 const selectContents = (date: string) =>
   `SELECT startMin, endMin, categoryId, title, notifyOffset FROM blocks WHERE date = '${date}' ORDER BY startMin`;
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getCard = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name} .*block`) });
 const getDate = (page: Page, name: string) => page.getByRole('radio', { name });
 

@@ -89,6 +89,25 @@ export const ACTIONS: Record<string, Action> = {
     return (await applyTemplate(template.id, { dates: [date], replaced: blocks })).undo;
   },
 
+  async copyBlock(stores, args) {
+    const { findConflicts, copyBlock } = stores.templateStore.getState();
+    const content = { ...createContent(stores, args), title: 'Copy' };
+    const { blocks } = await findConflicts([content], [args.date]);
+    return copyBlock(content, { dates: [args.date], replaced: blocks });
+  },
+
+  async duplicateTemplate(stores, { index, hour }) {
+    const { templates, duplicateTemplate } = stores.templateStore.getState();
+    const template = pickItem(templates, index);
+    if (template) await duplicateTemplate(template.id, `Template ${hour % 5}`);
+  },
+
+  async removeUpcomingUses(stores, { index }) {
+    const { templates, removeUpcomingUses } = stores.templateStore.getState();
+    const template = pickItem(templates, index);
+    return template && removeUpcomingUses(template.id);
+  },
+
   async deleteTemplate(stores, { index }) {
     const { templates, deleteTemplate } = stores.templateStore.getState();
     const template = pickItem(templates, index);
