@@ -23,7 +23,7 @@ test('a new preset appears in the block editor', async ({ page }) => {
 
 test('the list shows an edited duration', async ({ page }) => {
   await getGymRow(page).tap();
-  await getButton(page, 'Increase Duration').tap();
+  await getButton(page, /^Increase Duration/).tap();
   await saveBlock(page);
   await expect(getGymRow(page)).toContainText('1h 5m');
 });

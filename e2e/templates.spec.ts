@@ -181,7 +181,7 @@ test('the overnight block of a template is edited as one', async ({ openApp, pag
   await openApp();
   await openTemplate(page, 'Workday');
   await page.getByText('23:00 – 06:30', { exact: true }).tap();
-  await getButton(page, 'Decrease End').tap();
+  await getButton(page, /^Decrease End/).tap();
   await saveBlock(page);
   await expect(page.getByText('23:00 – 06:25', { exact: true })).toBeVisible();
 });
