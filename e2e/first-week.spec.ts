@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { listDates } from '@/domain/calendar-date';
 import { createI18n } from '@/shared/i18n/create-i18n';
 import { draftBlock, saveBlock } from './support/day';

@@ -15,7 +15,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       openapi: '3.1.0',
       info: {
         title: 'Hinowa API',
-        version: '1.0.0',
+        version: '1.1.0',
         description:
           'Sign-in, cloud backup, AI comments and receipt verification for the Hinowa app. Request bodies are JSON ' +
           `of at most ${MAX_JSON_BODY_BYTES / 1024} KiB, except the snapshot. No response is cacheable.`,
