@@ -37,13 +37,13 @@ export async function findFirstBlockDate(database: Database): Promise<string | n
   return row?.date ?? null;
 }
 
-/** The dates up to `lastDate` that have a block or a mood. */
-export async function listActiveDates(database: Database, lastDate: string): Promise<string[]> {
+/** The dates in the range that have a block or a mood. */
+export async function listActiveDates(database: Database, { from, to }: DateRange): Promise<string[]> {
   // One concatenated value crosses the native bridge much faster than one row per date.
   const { rows } = await sql<{ dates: string | null }>`
     SELECT group_concat(date) AS dates FROM (
-      SELECT date FROM blockDates WHERE date <= ${lastDate}
-      UNION ALL SELECT date FROM moods WHERE date <= ${lastDate}
+      SELECT date FROM blockDates WHERE date BETWEEN ${from} AND ${to}
+      UNION ALL SELECT date FROM moods WHERE date BETWEEN ${from} AND ${to}
     )`.execute(database);
   return rows[0]?.dates?.split(',') ?? [];
 }

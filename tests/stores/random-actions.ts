@@ -9,7 +9,7 @@ import type { Undo } from '@/stores/toast-store';
 
 const FIRST_DATE = '2027-01-10';
 const DATE_COUNT = 6;
-const ALL_DATES = { from: '2000-01-01', to: '2100-01-01' };
+export const ALL_DATES = { from: '2000-01-01', to: '2100-01-01' };
 
 /** Every action draws the arguments that it needs from one record, so that a failure prints all of them. */
 export const actionArguments = fc.record({

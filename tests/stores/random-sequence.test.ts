@@ -6,7 +6,7 @@ import { RuleError } from '@/domain/rule-error';
 import { createStores, type Stores } from '@/stores/create-stores';
 import { buildSnapshot, restoreSnapshot } from '@/stores/local-snapshot';
 import { createTestStores } from '../support/test-services';
-import { actionArguments, ACTIONS, readAllBlocks } from './random-actions';
+import { actionArguments, ACTIONS, ALL_DATES, readAllBlocks } from './random-actions';
 
 const ACTION_COUNT = Number(process.env.RANDOM_ACTION_COUNT ?? 500);
 const SEED = Number(process.env.RANDOM_ACTION_SEED ?? 1);
@@ -61,7 +61,7 @@ async function expectCacheMatchesReload(stores: Stores) {
 async function expectActiveDatesMatchRecords(stores: Stores) {
   const { database } = stores.databaseStore.getState();
   const records = [...(await readAllBlocks(stores)), ...(await database.selectFrom('moods').select('date').execute())];
-  expect(new Set(await listActiveDates(database, '2100-01-01'))).toEqual(new Set(records.map(({ date }) => date)));
+  expect(new Set(await listActiveDates(database, ALL_DATES))).toEqual(new Set(records.map(({ date }) => date)));
 }
 
 function expectArchivedGoalsPaused({ categoryStore, goalStore }: Stores) {

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { listActiveDates } from '@/database/blocks';
-import { calculateStreak } from '@/domain/streak';
+import { readStreak } from '@/database/streak';
 import { useToday } from '@/stores/hooks';
 import { useDatabaseQuery } from '@/stores/use-database-query';
 
@@ -10,7 +9,7 @@ export function useStreak(): number | undefined {
   return useDatabaseQuery({
     key: ['streak', today],
     tables: ['blocks', 'moods'],
-    read: async (database) => calculateStreak(await listActiveDates(database, today), today),
+    read: (database) => readStreak(database, today),
     enabled: useIsFocused(),
   }).data;
 }

@@ -1,6 +1,6 @@
-import { listActiveDates, listBlocks } from '@/database/blocks';
+import { listBlocks } from '@/database/blocks';
+import { readStreak } from '@/database/streak';
 import { findOverlappingBlock } from '@/domain/block';
-import { calculateStreak } from '@/domain/streak';
 import { createTestServices, createTestStores } from '../../support/test-services';
 
 test('ten-years has 43,800 blocks, 20 goals, 2,000 ToDos and 3,650 memos', async () => {
@@ -17,7 +17,7 @@ test('ten-years has 43,800 blocks, 20 goals, 2,000 ToDos and 3,650 memos', async
 test('demo has a streak of 12 days', async () => {
   const { database } = (await createTestStores({ scenario: 'demo' })).databaseStore.getState();
 
-  expect(calculateStreak(await listActiveDates(database, '2027-01-13'), '2027-01-13')).toBe(12);
+  expect(await readStreak(database, '2027-01-13')).toBe(12);
 });
 
 describe.each(['demo', 'crowded', 'one-week'] as const)('%s', (scenario) => {
