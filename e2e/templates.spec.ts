@@ -205,3 +205,12 @@ test('a template is removed from its upcoming dates', async ({ openApp, page }) 
   await expect(page.getByText('Not applied yet')).toBeVisible();
   expect(await app.queryDatabase(SELECT_BLOCKS)).toEqual([]);
 });
+
+test('a toast leaves the Apply button uncovered', async ({ openApp, page }) => {
+  await openApp({ scenario: 'demo' });
+  await openTemplate(page, 'Workday');
+  await getButton(page, /^Remove from/).tap();
+  const toast = (await page.getByRole('status').boundingBox())!;
+  const button = (await getButton(page, 'Apply to dates').boundingBox())!;
+  expect(toast.y + toast.height).toBeLessThanOrEqual(button.y);
+});

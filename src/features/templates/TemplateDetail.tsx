@@ -11,11 +11,12 @@ import { isTemplateEmpty, type Template } from '@/domain/template';
 import { useCopyActions } from '@/shared/templates/use-copy-actions';
 import { SPACING } from '@/shared/theme/tokens';
 import { AppBar, BackButton } from '@/shared/ui/AppBar';
-import { Button } from '@/shared/ui/Button';
+import { Button, BUTTON_HEIGHT } from '@/shared/ui/Button';
 import { Divider } from '@/shared/ui/Divider';
 import { IconButton } from '@/shared/ui/IconButton';
 import { MenuSheet } from '@/shared/ui/MenuSheet';
 import { Screen, ScreenScrollView } from '@/shared/ui/Screen';
+import { useToastClearance } from '@/shared/ui/use-toast-clearance';
 import { useStores } from '@/stores/stores-context';
 import { DefaultTodoList } from './DefaultTodoList';
 import { TargetDatesSheet } from './TargetDatesSheet';
@@ -25,6 +26,7 @@ import { UsageCalendar } from './UsageCalendar';
 
 export function TemplateDetail({ template, onDelete }: { template: Template; onDelete: () => void }): ReactElement {
   const { t } = useTranslation();
+  useToastClearance(BUTTON_HEIGHT + 2 * SPACING.sm);
   const navigation = useNavigation();
   const { templateStore } = useStores();
   const { applyTemplate } = useCopyActions();

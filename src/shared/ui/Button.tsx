@@ -7,6 +7,8 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const BUTTON_HEIGHT = 50;
+
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'accentSubtle', foreground: 'accent' },
@@ -57,7 +59,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 50,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
