@@ -40,7 +40,7 @@ export type DayState = {
 export type DayStore = StoreApi<DayState>;
 
 /** The extra day on each side shows whether the week's first and last blocks belong to overnight pairs. */
-function getRequiredRange(date: string): DateRange {
+export function getRequiredRange(date: string): DateRange {
   return expandRange(getWeekRange(date), 1);
 }
 

@@ -48,7 +48,7 @@ export function BlockEditorSheet({ request }: { request: BlockEditorRequest }): 
     if (repeats) sheetStore.getState().openSheet({ kind: 'copyBlock', parts });
   }
 
-  /** After a save that repeats, the next sheet has already taken the editor's place. */
+  /** After a save with `repeats`, the `copyBlock` sheet has already replaced `request`. */
   function closeEditor(): void {
     const { sheet, closeSheet } = sheetStore.getState();
     if (sheet === request) closeSheet();

@@ -1,8 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { listBlocks } from '@/database/blocks';
 import { groupBlocksByDate, type BlocksByDate } from '@/domain/block';
-import { expandRange, getWeekRange } from '@/domain/calendar-date';
 import { useRunAction } from '@/shared/ui/use-run-action';
+import { getRequiredRange } from '@/stores/day-store';
 import { useStores } from '@/stores/stores-context';
 
 type EditorDate = {
@@ -12,19 +12,18 @@ type EditorDate = {
   changeDate: (date: string) => void;
 };
 
-/** The blocks are read once a date: a subscription would show a saved block as overlapping its own draft. */
+/** The blocks are read once for each date: a subscription would show a saved block as overlapping its own draft. */
 export function useEditorDate(initialDate: string): EditorDate {
   const { dayStore, databaseStore } = useStores();
   const runAction = useRunAction();
   const [day, setDay] = useState({ date: initialDate, blocksByDate: dayStore.getState().blocksByDate });
 
-  const changeDate = useCallback(
-    (date: string) =>
-      runAction(async () => {
-        const blocks = await listBlocks(databaseStore.getState().database, expandRange(getWeekRange(date), 1));
-        setDay({ date, blocksByDate: groupBlocksByDate(blocks) });
-      }),
-    [runAction, databaseStore],
-  );
+  function changeDate(date: string): void {
+    runAction(async () => {
+      const blocks = await listBlocks(databaseStore.getState().database, getRequiredRange(date));
+      setDay({ date, blocksByDate: groupBlocksByDate(blocks) });
+    });
+  }
+
   return { ...day, changeDate };
 }

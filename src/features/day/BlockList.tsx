@@ -43,7 +43,7 @@ export function BlockList({ date, blocksByDate }: { date: string; blocksByDate: 
     );
   }
 
-  /** Keyed by position, so that another date reuses the rows. */
+  /** Keyed by index, so that another date reuses the rows. */
   function renderItem(item: Block | MinuteRange): ReactElement {
     return (
       <Fragment key={items.indexOf(item)}>
@@ -59,11 +59,11 @@ export function BlockList({ date, blocksByDate }: { date: string; blocksByDate: 
 
   if (blocks.length === 0) return <EmptyDay date={date} />;
   const firstIndex = currentItem ? items.indexOf(currentItem) : 0;
-  const hasOnlyLastNight = blocks.every((block) => findPreviousPart(block, blocksByDate));
+  const hasOnlyOvernightPart = blocks.every((block) => findPreviousPart(block, blocksByDate));
 
   return (
     <View testID="block-list">
-      {hasOnlyLastNight && (
+      {hasOnlyOvernightPart && (
         <Chip
           label={t('day.applyTemplate')}
           onPress={() => sheetStore.getState().openSheet({ kind: 'applyTemplate', date })}

@@ -20,11 +20,11 @@ export function DayMenuSheet({ date, onClose }: { date: string; onClose: () => v
   const navigation = useNavigation();
   const { dayStore, sheetStore } = useStores();
   const { openSheet } = sheetStore.getState();
-  const runUndoable = useUndoableAction();
+  const runUndoableAction = useUndoableAction();
   const blocks = useLoadedBlocks(date);
 
   function clearDay(): void {
-    runUndoable(t('day.cleared', { date: formatDate(date) }), () => dayStore.getState().deleteBlocks(blocks));
+    runUndoableAction(t('day.cleared', { date: formatDate(date) }), () => dayStore.getState().deleteBlocks(blocks));
   }
 
   const itemsForPlannedDay = [

@@ -23,7 +23,7 @@ export function DayScreen(): ReactElement {
   const { addBlock } = useBlockEditor(date);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
-  // A new day opens on its donut, wherever the night before was left.
+  // Resets the scroll offset when `today` changes, so that the donut is in view.
   const today = useToday();
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [today]);
 

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listJournalDates, MEMO_TABLES } from '@/database/memos';
 import { getMonthRange } from '@/domain/calendar-date';
-import { DateCell } from '@/shared/ui/DateCell';
-import { MonthCalendar } from '@/shared/ui/MonthCalendar';
+import { MarkedCalendar } from '@/shared/ui/MarkedCalendar';
 import { Sheet } from '@/shared/ui/Sheet';
 import { useToday } from '@/stores/hooks';
 import { useDatabaseQuery } from '@/stores/use-database-query';
@@ -28,18 +27,12 @@ export function JournalCalendarSheet({ onClose }: { onClose: () => void }): Reac
 
   return (
     <Sheet title={t('memo.journal')} onClose={onClose}>
-      <MonthCalendar
+      <MarkedCalendar
         month={month}
+        isMarked={(date) => journalDates.includes(date)}
+        markDescription={t('memo.hasEntry')}
         onMonthChange={setMonth}
-        renderDate={(date) => (
-          <DateCell
-            date={date}
-            role="button"
-            isHighlighted={journalDates.includes(date)}
-            description={journalDates.includes(date) ? t('memo.hasEntry') : undefined}
-            onPress={openEntry}
-          />
-        )}
+        onPressDate={openEntry}
       />
     </Sheet>
   );

@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { listTemplateUses } from '@/database/templates';
 import { useOpenDay } from '@/shared/navigation/use-open-day';
 import { SPACING } from '@/shared/theme/tokens';
-import { DateCell } from '@/shared/ui/DateCell';
 import { ListRow } from '@/shared/ui/ListRow';
-import { MonthCalendar } from '@/shared/ui/MonthCalendar';
+import { MarkedCalendar } from '@/shared/ui/MarkedCalendar';
 import { QueryView } from '@/shared/ui/QueryView';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { useUndoableAction } from '@/shared/ui/use-undoable-action';
@@ -40,18 +39,12 @@ export function UsageCalendar({ templateId }: { templateId: string }): ReactElem
           }
         >
           <View testID="usage-calendar" style={styles.calendar}>
-            <MonthCalendar
+            <MarkedCalendar
               month={month}
+              isMarked={(date) => usedDates.has(date)}
+              markDescription={t('templates.usage.marked')}
               onMonthChange={setMonth}
-              renderDate={(date) => (
-                <DateCell
-                  date={date}
-                  role="button"
-                  isHighlighted={usedDates.has(date)}
-                  description={usedDates.has(date) ? t('templates.usage.marked') : undefined}
-                  onPress={openDay}
-                />
-              )}
+              onPressDate={openDay}
             />
           </View>
           {upcomingCount > 0 && <RemoveUpcomingRow templateId={templateId} dateCount={upcomingCount} />}
